@@ -1,0 +1,28 @@
+// Jest runs CommonJS, so Babel must translate the packages that ship as ES modules or JSX.
+const TRANSLATED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@?expo",
+  "nativewind",
+  "clipper2-ts",
+  "d3-",
+  "earcut",
+  "internmap",
+  "polylabel",
+  "three",
+  "tinyqueue",
+  "uuid",
+];
+
+module.exports = {
+  preset: "jest-expo/ios",
+  roots: ["<rootDir>/test", "<rootDir>/src"],
+  testMatch: ["**/*.test.js"],
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+  transformIgnorePatterns: [`node_modules/(?!${TRANSLATED_PACKAGES.join("|")})`],
+  // Looking a global up through Jest's sandbox is slow enough to dominate a geometry test.
+  sandboxInjectedGlobals: ["Math", "Number", "Infinity", "NaN", "undefined"],
+  testTimeout: 120_000,
+};
