@@ -1,0 +1,38 @@
+import { clamp } from "../utils/limits.js";
+import { cross2, distance2, dot2, moveAlong2, subtract2 } from "./vector2.js";
+
+const PARALLEL_SINE = 1e-12;
+const TOUCHING_M = 1e-9;
+
+/** Where two endless lines, each `{ point, direction }`, cross. Null if they are parallel. */
+export function crossingOfLines(first, second) {
+  const sine = cross2(first.direction, second.direction);
+  if (Math.abs(sine) < PARALLEL_SINE) return null;
+  const along = cross2(subtract2(second.point, first.point), second.direction) / sine;
+  return moveAlong2(first.point, first.direction, along);
+}
+
+export function nearestOnSegment(point, [start, end]) {
+  const span = subtract2(end, start);
+  const spanSquared = dot2(span, span);
+  if (spanSquared === 0) return start;
+  return moveAlong2(start, span, clamp(dot2(subtract2(point, start), span) / spanSquared, 0, 1));
+}
+
+export function distanceToSegment(point, segment) {
+  return distance2(point, nearestOnSegment(point, segment));
+}
+
+function straddles([a, b], [start, end]) {
+  const span = subtract2(end, start);
+  return cross2(span, subtract2(a, start)) * cross2(span, subtract2(b, start)) < 0;
+}
+
+function endsOn(segment, other) {
+  return segment.some((end) => distanceToSegment(end, other) < TOUCHING_M);
+}
+
+/** Whether two segments cross or touch. */
+export function segmentsMeet(first, second) {
+  return (straddles(first, second) && straddles(second, first)) || endsOn(first, second) || endsOn(second, first);
+}

@@ -1,0 +1,17 @@
+export const typing = {
+  empty: "Enter a value.",
+  notANumber: "This is not a number.",
+  twoDecimalSigns: "Use only one decimal sign.",
+  exponent: "Write the number out in full, without “e”.",
+  twoNumbers: "These are two numbers. Enter one, or feet and inches as 11' 6\".",
+  badFraction: "Write a fraction as 3/4, with a space after a whole number: 5 3/4.",
+  unknownUnit: "“%{unit}” is not a unit for this field.",
+  tooManyInches: "The inches after the feet must be under 12.",
+  feetOrInches: "Feet or inches? Add ' or \".",
+  thousandsOrDecimals: "Thousands or decimals? Write thousands without a comma or dot.",
+  wholeNumber: "Enter a whole number.",
+  mustBeAbove: "Must be more than %{limit}.",
+  mustBeAtLeast: "Must be at least %{limit}.",
+  mustBeAtMost: "Must be at most %{limit}.",
+  mustBeBelow: "Must be less than %{limit}.",
+};

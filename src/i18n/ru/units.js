@@ -1,0 +1,17 @@
+export const units = {
+  mm: "мм",
+  m: "м",
+  in: "дюйм",
+  ft: "фут",
+  m2: "м²",
+  ft2: "фут²",
+  m3: "м³",
+  yd3: "ярд³",
+  litre: "л",
+  gallon: "гал",
+  m2PerLitre: "м²/л",
+  ft2PerGallon: "фут²/гал",
+  degree: "°",
+  percent: "%",
+  none: "",
+};

@@ -1,0 +1,17 @@
+export const typing = {
+  empty: "Ange ett värde.",
+  notANumber: "Det här är inte ett tal.",
+  twoDecimalSigns: "Använd bara ett decimaltecken.",
+  exponent: "Skriv ut hela talet, utan ”e”.",
+  twoNumbers: "Det här är två tal. Ange ett, eller fot och tum som 11' 6\".",
+  badFraction: "Skriv bråk som 3/4, med mellanslag efter heltalet: 5 3/4.",
+  unknownUnit: "”%{unit}” är ingen enhet för det här fältet.",
+  tooManyInches: "Antalet tum efter foten måste vara under 12.",
+  feetOrInches: "Fot eller tum? Lägg till ' eller \".",
+  thousandsOrDecimals: "Tusental eller decimaler? Skriv tusental utan komma och punkt.",
+  wholeNumber: "Ange ett heltal.",
+  mustBeAbove: "Måste vara mer än %{limit}.",
+  mustBeAtLeast: "Måste vara minst %{limit}.",
+  mustBeAtMost: "Får vara högst %{limit}.",
+  mustBeBelow: "Måste vara mindre än %{limit}.",
+};

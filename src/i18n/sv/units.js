@@ -1,0 +1,17 @@
+export const units = {
+  mm: "mm",
+  m: "m",
+  in: "tum",
+  ft: "fot",
+  m2: "m²",
+  ft2: "ft²",
+  m3: "m³",
+  yd3: "yd³",
+  litre: "l",
+  gallon: "gal",
+  m2PerLitre: "m²/l",
+  ft2PerGallon: "ft²/gal",
+  degree: "°",
+  percent: "%",
+  none: "",
+};
