@@ -3,6 +3,7 @@ export { ar } from "./ar.js";
 export { captures } from "./captures.js";
 export { common } from "./common.js";
 export { drawings } from "./drawings.js";
+export { elementFinding } from "./elementFinding.js";
 export { elements } from "./elements.js";
 export { excavation } from "./excavation.js";
 export { exporting } from "./exporting.js";
