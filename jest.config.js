@@ -8,6 +8,8 @@ const TRANSLATED_PACKAGES = [
   "clipper2-ts",
   "d3-",
   "earcut",
+  "fast-png",
+  "iobuffer",
   "internmap",
   "polylabel",
   "three",
