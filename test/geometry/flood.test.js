@@ -1,0 +1,32 @@
+import { range } from "d3-array";
+import { floodFrom } from "../../src/geometry/flood.js";
+import { samplesNear, samplesWhere } from "../../src/geometry/samples.js";
+import { surfaceOf } from "../../src/geometry/surface.js";
+import { finishJob } from "../../src/utils/jobs.js";
+
+// Two rows of ten points a centimetre apart, with 21 cm between the rows' ends.
+const xs = [...range(10), ...range(30, 40)].map((cm) => cm / 100);
+const surface = finishJob(
+  surfaceOf({
+    positions: Float32Array.from(xs.flatMap((x) => [x, 0, 0])),
+    normals: Float32Array.from(xs.flatMap(() => [0, 1, 0])),
+  }),
+);
+const everySample = finishJob(samplesWhere(surface, () => true));
+const flood = (samples, gapM) => [...finishJob(floodFrom(surface, samples, [0.35, 0.02, 0], gapM)).sort()];
+
+test("a flood stops at a wide gap", () => {
+  expect(flood(everySample, 0.05)).toEqual(range(10, 20));
+});
+
+test("a flood crosses a gap narrower than its limit", () => {
+  expect(flood(everySample, 0.22)).toEqual(range(20));
+});
+
+test("a flood keeps to the samples that it is given", () => {
+  expect(flood(finishJob(samplesNear(surface, [0.39, 0, 0], 0.025)), 0.22)).toEqual([17, 18, 19]);
+});
+
+test("a flood over no samples is empty", () => {
+  expect(flood(new Uint32Array(0), 0.05)).toEqual([]);
+});
