@@ -1,0 +1,131 @@
+// Grows flat regions from facet to neighbouring facet, starting where the surface is smoothest.
+import { inChunks, stage } from "../utils/jobs.js";
+import { toRadians } from "./angles.js";
+import { NEARBY_CELLS, NO_FACET } from "./facets.js";
+import { addToMoments, emptyMoments, steadyPlaneOf } from "./planeFit.js";
+import { pointAt } from "./vector3.js";
+
+export const NO_REGION = -1;
+
+// Seeds are tried in this order of smoothness. A rounded edge would start a plane that belongs to neither side.
+const SMOOTHNESS_RANKS = [0.995, 0.98, 0.95, 0];
+// A facet that barely reaches into its cell looks smooth only because it has few samples.
+const LEAST_SEED_SHARE_OF_CELL = 0.5;
+const FIRST_REFIT_FACETS = 6;
+const GROWTH_BETWEEN_REFITS = 1.6;
+const FACETS_PER_STEP = 400;
+const FACETS_PER_CHUNK = 15_000;
+
+function* seedsBestFirst({ count, weights, smoothness }, cellM) {
+  const ranks = SMOOTHNESS_RANKS.map(() => []);
+  const slivers = [];
+  const leastAreaM2 = LEAST_SEED_SHARE_OF_CELL * cellM ** 2;
+  yield* inChunks(count, FACETS_PER_CHUNK, (start, end) => {
+    for (let facet = start; facet < end; facet++) {
+      let rank = 0;
+      while (smoothness[facet] < SMOOTHNESS_RANKS[rank]) rank++;
+      (weights[facet] < leastAreaM2 ? slivers : ranks[rank]).push(facet);
+    }
+  });
+  return [].concat(...ranks, slivers);
+}
+
+/** Lets the free facets that lie in the region's plane, next to `queue[start…end]`, join it. */
+function takeNeighbours({ facets, regionOf, queue, toleranceM, leastCosine }, region, start, end) {
+  const { positions, normals, cellKeys, firstInCell, nextInCell } = facets;
+  const [nx, ny, nz] = region.plane.normal;
+  const [x, y, z] = region.plane.centre;
+  const offsetM = nx * x + ny * y + nz * z;
+  const nearbyCount = NEARBY_CELLS.length;
+  for (let index = start; index < end; index++) {
+    const key = cellKeys[queue[index]];
+    for (let nearby = 0; nearby < nearbyCount; nearby++) {
+      const first = firstInCell.get(key + NEARBY_CELLS[nearby]);
+      if (first === undefined) continue;
+      for (let facet = first; facet !== NO_FACET; facet = nextInCell[facet]) {
+        if (regionOf[facet] !== NO_REGION) continue;
+        const at = 3 * facet;
+        if (!(nx * normals[at] + ny * normals[at + 1] + nz * normals[at + 2] >= leastCosine)) continue;
+        const heightM = nx * positions[at] + ny * positions[at + 1] + nz * positions[at + 2] - offsetM;
+        if (heightM > toleranceM || heightM < -toleranceM) continue;
+        regionOf[facet] = region.id;
+        queue[region.size++] = facet;
+      }
+    }
+  }
+}
+
+/** Grows a region as far as it goes. Its facets are then the first `size` in the search's queue. */
+function* growRegion(search, seed, id) {
+  const { facets, regionOf, queue, cellM } = search;
+  const centre = pointAt(facets.positions, seed);
+  const region = { id, size: 1, areaM2: 0, plane: { normal: pointAt(facets.normals, seed), centre } };
+  regionOf[seed] = id;
+  queue[0] = seed;
+  takeNeighbours(search, region, 0, 1);
+  if (region.size === 1) return region;
+
+  const moments = emptyMoments(centre);
+  let visited = 1;
+  let fitted = 0;
+  while (visited < region.size) {
+    if (region.size >= Math.max(FIRST_REFIT_FACETS, GROWTH_BETWEEN_REFITS * fitted)) {
+      region.plane = steadyPlaneOf(yield* addFacets(moments, search, fitted, region.size), cellM / 2);
+      fitted = region.size;
+    }
+    const end = Math.min(region.size, visited + FACETS_PER_STEP);
+    takeNeighbours(search, region, visited, end);
+    visited = end;
+    yield;
+  }
+  region.plane = steadyPlaneOf(yield* addFacets(moments, search, fitted, region.size), cellM / 2);
+  region.areaM2 = moments.weight;
+  return region;
+}
+
+function* addFacets(moments, { facets, queue }, from, to) {
+  for (let start = from; start < to; start += FACETS_PER_CHUNK) {
+    addToMoments(moments, facets, queue, start, Math.min(to, start + FACETS_PER_CHUNK));
+    yield;
+  }
+  return moments;
+}
+
+function closeRegion({ queue, regionOf, hasBeenTried }, region, isKept) {
+  for (let index = 0; index < region.size; index++) {
+    hasBeenTried[queue[index]] = 1;
+    if (!isKept) regionOf[queue[index]] = NO_REGION;
+  }
+}
+
+function nextUntried(seeds, from, hasBeenTried) {
+  const end = Math.min(seeds.length - 1, from + FACETS_PER_CHUNK);
+  let index = from;
+  while (index < end && hasBeenTried[seeds[index]]) index++;
+  return index;
+}
+
+/** Gives the rough `planes` of the regions, and `regionOf`: each facet's index among them, or `NO_REGION`. */
+export function* growRegions(facets, { cellM, toleranceM, angleDeg, leastAreaM2 }) {
+  const search = {
+    facets,
+    cellM,
+    toleranceM,
+    leastCosine: Math.cos(toRadians(angleDeg)),
+    regionOf: new Int32Array(facets.count).fill(NO_REGION),
+    hasBeenTried: new Uint8Array(facets.count),
+    queue: new Int32Array(facets.count),
+  };
+  const seeds = yield* stage(0, 0, seedsBestFirst(facets, cellM));
+  const planes = [];
+  for (let index = 0; index < seeds.length; index++) {
+    index = nextUntried(seeds, index, search.hasBeenTried);
+    yield index / seeds.length;
+    if (search.hasBeenTried[seeds[index]]) continue;
+    const region = yield* growRegion(search, seeds[index], planes.length);
+    const isKept = region.size > 1 && region.areaM2 >= leastAreaM2;
+    closeRegion(search, region, isKept);
+    if (isKept) planes.push(region.plane);
+  }
+  return { planes, regionOf: search.regionOf };
+}
