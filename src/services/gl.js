@@ -1,0 +1,21 @@
+import { GLView } from "expo-gl";
+import { Image } from "react-native";
+import { files } from "./files.js";
+import { takeCachedFile } from "./takeCachedFile.js";
+
+export const gl = {
+  View: GLView,
+
+  /** expo-gl decodes the file at `localUri` itself, but three.js needs the size first, to set memory aside. */
+  async loadTexture(path) {
+    const localUri = files.uriOf(path);
+    const { width, height } = await Image.getSize(localUri);
+    return { localUri, width, height };
+  },
+
+  /** The picture that the last `endFrameEXP()` put on screen. */
+  async snapshot(context) {
+    const { uri, width, height } = await GLView.takeSnapshotAsync(context, { format: "jpeg", compress: 0.9 });
+    return { bytes: await takeCachedFile(uri), width, height };
+  },
+};
