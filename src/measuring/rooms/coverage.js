@@ -1,0 +1,147 @@
+// What a running room scan has seen so far, cheap enough to keep up with the mesh.
+// Keep `coverageOfBlock` of each mesh block by the block's id, and hand them all to `summariseCoverage`.
+import { greatest, mean, min, range } from "d3-array";
+import { surfaceOf } from "../../geometry/surface.js";
+import { add2, normalize2, rotate2 } from "../../geometry/vector2.js";
+import { inChunks } from "../../utils/jobs.js";
+
+export const COVERAGE_CELL_M = 0.2;
+
+const CELLS_ACROSS = 4096;
+const SAMPLES_PER_CHUNK = 5000;
+const CELLS_PER_CHUNK = 2000;
+const LEVEL_NORMAL_Y = 0.85;
+const OVERHEAD_NORMAL_Y = -0.5;
+const UPRIGHT_NORMAL_Y = 0.3;
+
+// A phone is held between these heights, so a table is too near it to be the floor, and a stairwell too far.
+const LEAST_HOLD_M = 0.9;
+const MOST_HOLD_M = 2.1;
+const FLOOR_BAND_M = 0.2;
+const LEAST_CEILING_M = 1;
+const LEAST_WALL_TOP_M = 1.5;
+const LEAST_KNEE_WALL_M = 0.8;
+
+const DIRECTIONS = range(72).map((index) => rotate2([1, 0], (2 * Math.PI * index) / 72));
+const SIGHT_M = 12;
+// A gap of under 20° in the walls is passed over: the outline can be found across it.
+const LEAST_GAP_DIRECTIONS = 4;
+// Furniture hides much of a floor, so this share of it counts as all.
+const ENOUGH = { floor: 0.5, ceiling: 0.7, walls: 0.95 };
+
+const keyOf = (column, row) => row * CELLS_ACROSS + column;
+const indexOf = (metres) => Math.floor(metres / COVERAGE_CELL_M);
+
+function emptyCell(column, row) {
+  const centre = [(column + 0.5) * COVERAGE_CELL_M, (row + 0.5) * COVERAGE_CELL_M];
+  return { key: keyOf(column, row), centre, levelY: Infinity, overheadY: -Infinity, uprightY: -Infinity };
+}
+
+function addSamples(cells, { positions, normals, weights }, start, end) {
+  for (let sample = start; sample < end; sample++) {
+    if (weights[sample] === 0) continue;
+    const column = indexOf(positions[3 * sample]);
+    const row = indexOf(positions[3 * sample + 2]);
+    const key = keyOf(column, row);
+    if (!cells.has(key)) cells.set(key, emptyCell(column, row));
+    const cell = cells.get(key);
+    const y = positions[3 * sample + 1];
+    const normalY = normals[3 * sample + 1];
+    if (normalY > LEVEL_NORMAL_Y && y < cell.levelY) cell.levelY = y;
+    if (normalY < OVERHEAD_NORMAL_Y && y > cell.overheadY) cell.overheadY = y;
+    if (normalY < UPRIGHT_NORMAL_Y && normalY > -UPRIGHT_NORMAL_Y && y > cell.uprightY) cell.uprightY = y;
+  }
+}
+
+/** What one block of mesh, in the scan's frame, shows of each cell in plan. */
+export function* coverageOfBlock(mesh) {
+  const surface = yield* surfaceOf(mesh);
+  const cells = new Map();
+  yield* inChunks(surface.count, SAMPLES_PER_CHUNK, (start, end) => addSamples(cells, surface, start, end));
+  return [...cells.values()];
+}
+
+function* mergeBlocks(blocks) {
+  const cells = new Map();
+  const merge = (cell) => {
+    const known = cells.get(cell.key) ?? cell;
+    cells.set(cell.key, {
+      centre: cell.centre,
+      levelY: Math.min(known.levelY, cell.levelY),
+      overheadY: Math.max(known.overheadY, cell.overheadY),
+      uprightY: Math.max(known.uprightY, cell.uprightY),
+    });
+  };
+  for (const block of blocks) {
+    yield* inChunks(block.length, CELLS_PER_CHUNK, (start, end) => block.slice(start, end).forEach(merge));
+  }
+  return cells;
+}
+
+function cellTests(cells, phoneY) {
+  const levels = cells.map((cell) => cell.levelY).filter((y) => y > phoneY - MOST_HOLD_M && y < phoneY - LEAST_HOLD_M);
+  const floorY = min(levels) ?? phoneY - (LEAST_HOLD_M + MOST_HOLD_M) / 2;
+  const isKneeWall = (cell) =>
+    cell.uprightY > floorY + LEAST_KNEE_WALL_M && Math.abs(cell.overheadY - cell.uprightY) < 2 * COVERAGE_CELL_M;
+  return {
+    isFloor: (cell) => Math.abs(cell?.levelY - floorY) < FLOOR_BAND_M,
+    isCeiling: (cell) => cell?.overheadY > floorY + LEAST_CEILING_M,
+    isWall: (cell) => cell !== undefined && (cell.uprightY > floorY + LEAST_WALL_TOP_M || isKneeWall(cell)),
+  };
+}
+
+/** The cells on the way from the phone to the first wall in a direction, and whether there is such a wall. */
+function lookAlong(cells, [x, , z], [stepX, stepZ], isWall) {
+  const passed = [];
+  for (let reachM = 0; reachM < SIGHT_M; reachM += COVERAGE_CELL_M / 2) {
+    const key = keyOf(indexOf(x + reachM * stepX), indexOf(z + reachM * stepZ));
+    // A slanting wall is a staircase of cells, whose corners a single line could slip through.
+    if (isWall(cells.get(key)) || isWall(cells.get(key + 1))) return { passed, meetsWall: true };
+    passed.push(cells.get(key));
+  }
+  return { passed: passed.filter(Boolean), meetsWall: false };
+}
+
+function widestGap(looks) {
+  const gapFrom = (first) => {
+    const order = range(first, first + looks.length).map((index) => index % looks.length);
+    const length = order.findIndex((index) => looks[index].meetsWall);
+    return order.slice(0, length < 0 ? looks.length / 2 : length).map((index) => DIRECTIONS[index]);
+  };
+  return greatest(range(looks.length).map(gapFrom), (gap) => gap.length);
+}
+
+/**
+ * Sums up the blocks for someone at `standpoint`: `{ floorCells, wallCells, progress, missing }`.
+ * The cells are centres in plan. `missing` lists what to scan, the most pressing first: `{ kind: "floor" }`,
+ * `{ kind: "wall", direction }` with the direction in plan, and `{ kind: "ceiling" }`.
+ */
+export function* summariseCoverage(blocks, standpoint) {
+  const cells = yield* mergeBlocks(blocks);
+  const allCells = [...cells.values()];
+  const { isFloor, isCeiling, isWall } = cellTests(allCells, standpoint[1]);
+  const looks = [];
+  for (const direction of DIRECTIONS) {
+    looks.push(lookAlong(cells, standpoint, direction, isWall));
+    yield;
+  }
+
+  const passed = looks.flatMap((look) => look.passed);
+  const shareDone = (items, isSeen, enough) => Math.min(1, (mean(items, (item) => Number(isSeen(item))) ?? 0) / enough);
+  const floor = shareDone(passed, isFloor, ENOUGH.floor);
+  const ceiling = shareDone(passed, isCeiling, ENOUGH.ceiling);
+  const walls = shareDone(looks, (look) => look.meetsWall, ENOUGH.walls);
+  const gap = widestGap(looks);
+  yield;
+  return {
+    floorCells: allCells.filter(isFloor).map((cell) => cell.centre),
+    wallCells: allCells.filter(isWall).map((cell) => cell.centre),
+    // Until the walls are in, there is no telling how much floor and ceiling there is to see.
+    progress: (walls * (2 + floor + ceiling)) / 4,
+    missing: [
+      floor < 1 && { kind: "floor" },
+      gap.length >= LEAST_GAP_DIRECTIONS && { kind: "wall", direction: normalize2(gap.reduce(add2)) },
+      ceiling < 1 && { kind: "ceiling" },
+    ].filter(Boolean),
+  };
+}
