@@ -23,8 +23,9 @@ module.exports = {
   testMatch: ["**/*.test.js"],
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`node_modules/(?!${TRANSLATED_PACKAGES.join("|")})`],
   // Looking a global up through Jest's sandbox is slow enough to dominate a geometry test.
-  sandboxInjectedGlobals: ["Math", "Number", "Infinity", "NaN", "undefined"],
+  sandboxInjectedGlobals: ["Math", "Number", "Infinity"],
   testTimeout: 120_000,
 };
