@@ -19,7 +19,7 @@ export const ROOM = {
 const START = { at: [1.5, 1.4, 1.9], towards: [1.5, 0.9, 0] };
 
 const walks = () => ({
-  room: [...lookAround([2, 1.5]), ...lookAround([3.1, 0.5]), ...lookAround([0.6, 2.2]), START],
+  room: [...lookAround([2, 1.4, 1.5]), ...lookAround([3.1, 1.4, 0.5]), ...lookAround([0.6, 1.4, 2.2]), START],
   window: through([
     { at: [2.2, 1.4, 1.3], towards: [4, 1.45, 1.3] },
     { at: [2.6, 1.1, 1.9], towards: [4, 1.8, 0.7] },

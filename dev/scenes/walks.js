@@ -3,8 +3,6 @@ import { range } from "d3-array";
 import { toRadians } from "../../src/geometry/angles.js";
 import { add, distance, moveAlong, subtract } from "../../src/geometry/vector3.js";
 
-export const HAND_HEIGHT_M = 1.4;
-
 const POSES_PER_TURN = 12;
 const POSES_PER_CIRCLE = 36;
 const PITCHES_DEG = [-55, 0, 55];
@@ -19,8 +17,7 @@ export function directionOf(headingRad, pitchRad) {
 const fullTurn = (count) => range(count).map((index) => (2 * Math.PI * index) / count);
 
 /** Turns on the spot three times: for the floor, the walls and the ceiling. */
-export function lookAround([x, z]) {
-  const at = [x, HAND_HEIGHT_M, z];
+export function lookAround(at) {
   return PITCHES_DEG.flatMap((pitchDeg) =>
     fullTurn(POSES_PER_TURN).map((heading) => ({ at, towards: add(at, directionOf(heading, toRadians(pitchDeg))) })),
   );

@@ -11,7 +11,7 @@ const SMALL_PHOTO_LENS = resizeLens(PHOTO_LENS, 1024);
 const SNAPSHOT_PIXELS_PER_POINT = 2;
 const HIGH_CONFIDENCE = 2;
 
-const pathOf = (uri) => uri.replace("file:///", "").replace(/\/$/, "");
+export const pathOf = (uri) => uri.replace("file:///", "").replace(/\/$/, "");
 const bytesOf = (numbers) => new Uint8Array(numbers.buffer);
 
 /** The calls of docs/sensor.md over a simulated phone, and the `tick` that sends their events. */

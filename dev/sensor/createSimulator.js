@@ -69,10 +69,12 @@ export function createSimulator({ scene, seed = 1, files, noise, meshEdgeM = 0.0
   }
 
   async function walk(name, betweenPoses) {
-    const { walks } = phone.world.scene;
+    const { world } = phone;
+    const { walks } = world.scene;
     const poses = walks[name ?? Object.keys(walks)[0]];
     if (!poses) throw new Error(`The scene has no walk "${name}", only: ${Object.keys(walks).join(", ")}`);
     for (const pose of poses) {
+      if (phone.world !== world) return;
       takePose(pose);
       for (let count = 0; count < TICKS_PER_POSE; count++) tick();
       await betweenPoses?.(pose);

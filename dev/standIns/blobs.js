@@ -1,0 +1,1 @@
+export const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
