@@ -1,1 +1,4 @@
-export const terrain = {};
+export const terrain = {
+  layoutHasNoArea: "У этой разбивки нет площади для выемки. Выберите прямоугольник или контур.",
+  sectionMissesDig: "Линия проходит мимо котлована. Проведите её через котлован.",
+};

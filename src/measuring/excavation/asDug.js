@@ -1,0 +1,54 @@
+import { eachCell, emptyGrid, heightAt } from "../../geometry/heightGrid.js";
+import { meshOfGrid, shapesAbove } from "../../geometry/heightGridShapes.js";
+import { growRing } from "../../geometry/offset.js";
+import { simplifyLine } from "../../geometry/simplify.js";
+import { transformPoint } from "../../geometry/transform.js";
+import { transformScan } from "../../geometry/transformScan.js";
+import { fromPlan } from "../../geometry/vector2.js";
+import { dugHeightM, groundAround, insideTopM, placeDig } from "./dig.js";
+
+const MOST_CELLS = 20_000;
+const GROUND_SHOWN_AROUND_M = 0.75;
+const TOP_EDGE_TOLERANCE_M = 0.01;
+
+const ringsAt = (layout, growthM, heightM) =>
+  growRing(layout, growthM).map((ring) => ring.map((corner) => fromPlan(corner, heightM)));
+
+function* topEdgeOf(dig, site, ground) {
+  const isLevel = ground.heights.length === 1;
+  if (isLevel) return ringsAt(dig.layout, dig.workingSpaceM + dig.slopeHV * dig.depthM, dig.groundHeightM);
+
+  const insideTop = emptyGrid(site);
+  yield* eachCell(site, (cell) => {
+    insideTop.heights[cell] = insideTopM(dig, site.offsets[cell], site.heights[cell]);
+  });
+  const rings = shapesAbove(insideTop, 0).flat();
+  yield;
+  const onGround = ([x, z]) => transformPoint(site.toWorld, [x, heightAt(site, x, z), z]);
+  return rings.map((ring) => simplifyLine(ring, TOP_EDGE_TOLERANCE_M).map(onGround)).filter((ring) => ring.length > 2);
+}
+
+/**
+ * The finished dig with some ground around it: `{ mesh, cutDepthsM, topEdge, bottomEdge, groundHeightM, bottomHeightM }`.
+ * `cutDepthsM` has a value for each vertex: negative for fill, and NaN where the ground is untouched.
+ * Each edge is a list of rings in space. `ground` comes from `groundOf` or `levelGround`.
+ */
+export function* asDug(design, ground) {
+  const dig = yield* placeDig(design, ground);
+  const site = yield* groundAround(design.layout, ground, dig.reachM + GROUND_SHOWN_AROUND_M, MOST_CELLS);
+  const dug = emptyGrid(site);
+  const cutDepthsM = new Float32Array(site.heights.length);
+  yield* eachCell(site, (cell) => {
+    const groundM = site.heights[cell];
+    dug.heights[cell] = dugHeightM(dig, site.offsets[cell], groundM);
+    cutDepthsM[cell] = insideTopM(dig, site.offsets[cell], groundM) < 0 ? NaN : groundM - dug.heights[cell];
+  });
+  return {
+    mesh: yield* transformScan(site.toWorld, yield* meshOfGrid(dug)),
+    cutDepthsM,
+    topEdge: yield* topEdgeOf(dig, site, ground),
+    bottomEdge: ringsAt(design.layout, design.workingSpaceM, dig.bottomHeightM),
+    groundHeightM: dig.groundHeightM,
+    bottomHeightM: dig.bottomHeightM,
+  };
+}

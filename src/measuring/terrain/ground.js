@@ -1,0 +1,76 @@
+// Tells the ground from what stands on it. Piles, pits, banks and terraces are ground. A wall, a car or a person is
+// cut off from the ground by steep sides, and is tall for its width.
+import { max } from "d3-array";
+import {
+  cellAreaOf,
+  eachCell,
+  frameAround,
+  halveGrid,
+  heightAt,
+  keepCells,
+  xOfColumn,
+  zOfRow,
+} from "../../geometry/heightGrid.js";
+import { fillHoles } from "../../geometry/heightGridFill.js";
+import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
+import { findRegions } from "../../geometry/heightGridRegions.js";
+import { boundsOfScan } from "../../geometry/mesh.js";
+import { toPlan } from "../../geometry/vector2.js";
+import { stage } from "../../utils/jobs.js";
+
+const GRID_SIZE = { finestCellM: 0.05, mostCells: 100_000 };
+
+// Rise over run of 60°, which is steeper than soil lies.
+const STEEPEST_GROUND = 1.75;
+
+// Larger than a van seen from above.
+const SURELY_GROUND_M2 = 15;
+
+const KERB_HEIGHT_M = 0.15;
+const TALLEST_GROUND_PER_WIDTH = 0.25;
+
+/** For each doubtful region: how many cell sides its rim has, and how far its lowest part rises over `sureGround`. */
+function* measureDoubtfulRegions(grid, regionOf, isSure, sureGround) {
+  const shapes = isSure.map(() => ({ rimSides: 0, riseM: Infinity }));
+  const neighbourSteps = [-1, 1, -grid.columns, grid.columns];
+  yield* eachCell(grid, (cell, column, row) => {
+    const region = regionOf[cell];
+    if (region < 0 || isSure[region]) return;
+    const shape = shapes[region];
+    const groundM = heightAt(sureGround, xOfColumn(grid, column), zOfRow(grid, row));
+    shape.riseM = Math.min(shape.riseM, grid.heights[cell] - groundM);
+    for (const step of neighbourSteps) if (regionOf[cell + step] !== region) shape.rimSides++;
+  });
+  return shapes;
+}
+
+function* withoutStandingThings(grid) {
+  const { regionOf, cellCounts } = yield* findRegions(grid, STEEPEST_GROUND * grid.cellM);
+  const sureCellCount = Math.min(SURELY_GROUND_M2 / cellAreaOf(grid), max(cellCounts));
+  const isSure = cellCounts.map((count) => count >= sureCellCount);
+  if (isSure.every(Boolean)) return grid;
+
+  const sureCells = yield* keepCells(grid, (cell) => isSure[regionOf[cell]]);
+  const sureGround = yield* fillHoles(yield* halveGrid(sureCells));
+  const shapes = yield* measureDoubtfulRegions(grid, regionOf, isSure, sureGround);
+  const isGround = shapes.map(({ rimSides, riseM }, region) => {
+    const widthM = (4 * cellCounts[region] * grid.cellM) / rimSides;
+    return isSure[region] || riseM <= Math.max(KERB_HEIGHT_M, TALLEST_GROUND_PER_WIDTH * widthM);
+  });
+  return yield* keepCells(grid, (cell) => isGround[regionOf[cell]]);
+}
+
+/** The height grid of the bare ground in a scan, with holes where it was not seen. Null if the scan shows none. */
+export function* seenGroundOf(scan) {
+  const bounds = yield* stage(0, 0.1, boundsOfScan(scan));
+  if (![...bounds.min, ...bounds.max].every(Number.isFinite)) return null;
+  const frame = frameAround({ min: toPlan(bounds.min), max: toPlan(bounds.max) }, GRID_SIZE);
+  const lowest = yield* stage(0.1, 0.8, heightGridOfScan(scan, frame, bounds.min[1]));
+  return lowest.seen.includes(1) ? yield* stage(0.8, 1, withoutStandingThings(lowest)) : null;
+}
+
+/** The same with its holes filled in, as an excavation needs it. */
+export function* groundOf(scan) {
+  const seenGround = yield* stage(0, 0.85, seenGroundOf(scan));
+  return seenGround && (yield* stage(0.85, 1, fillHoles(seenGround)));
+}
