@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 // The database lies in the documents folder too, and must never be taken for a stray file.
-const root = new Directory(Paths.document, "files");
+const root = new Directory(Paths.document, "files/");
 
 // The library's own joining leaves brackets unescaped, and iOS then escapes the whole address a second time.
 const uriOf = (path) => root.uri + path.split("/").map(encodeURIComponent).join("/");
