@@ -7,7 +7,7 @@ import { distance2, meanPoint2, toPlan } from "../../src/geometry/vector2.js";
 import { add, pointAt } from "../../src/geometry/vector3.js";
 import { finishJob } from "../../src/utils/jobs.js";
 import { eyeOf } from "../sensor/optics.js";
-import { lookAround } from "./walks.js";
+import { HAND_HEIGHT_M, lookAround } from "./walks.js";
 
 const SPLAT_CORNERS = [
   [0, 0.04],
@@ -18,7 +18,6 @@ const MOST_FLOOR_SAMPLES = 5000;
 const LEVEL_NORMAL_Y = 0.9;
 const FLOOR_BAND_M = 0.2;
 const STANDPOINTS = 5;
-const HAND_HEIGHT_M = 1.4;
 
 /** Points stop no rays, so each becomes a small triangle. */
 function meshOfPoints(points) {

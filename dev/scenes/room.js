@@ -46,7 +46,7 @@ export function room() {
     facets: [
       ...emptyRoom({
         outline: rectangle([0, 0], [ROOM.widthM, ROOM.depthM]),
-        heightAt: () => ROOM.heightM,
+        heightM: ROOM.heightM,
         openings: [ROOM.window, ROOM.door],
         colour: "#E4DCCB",
       }),

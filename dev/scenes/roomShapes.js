@@ -8,18 +8,16 @@ import { edgesOf } from "../../src/geometry/polygon.js";
 import { fromAxes } from "../../src/geometry/transform.js";
 import { direction2, distance2, fromPlan } from "../../src/geometry/vector2.js";
 import { cross, UP } from "../../src/geometry/vector3.js";
+import { CEILING, FLOOR, PLASTER } from "./looks.js";
 import { facing, rectangle, transformShape } from "./shapes.js";
 
 const FRAME_WIDTH_M = 0.06;
 const DOWN = [0, -1, 0];
 
-const FLOOR = { colour: "#B98F62", faceClass: FACE_CLASS.floor };
-const REVEAL = { colour: "#F4F1EA", faceClass: FACE_CLASS.wall };
 const DOOR = { colour: "#7D9B8A", faceClass: FACE_CLASS.door };
 const FRAME = { colour: "#FFFFFF", faceClass: FACE_CLASS.window };
-export const CEILING = { colour: "#FAFAF7", faceClass: FACE_CLASS.ceiling };
 
-const panel = (min, max, depthM) => rectangle(min, max).map(([x, y]) => [x, y, -depthM]);
+const panel = (min, max, depthM = 0) => rectangle(min, max).map(([x, y]) => [x, y, -depthM]);
 
 function bandBetween(outer, inner, look) {
   return edgesOf(range(4)).map(([from, to]) => ({
@@ -32,7 +30,7 @@ function recessOf({ kind, startM, widthM, sillM, heightM, revealM }) {
   const outline = (insetM, depthM) =>
     panel([startM + insetM, sillM + insetM], [startM + widthM - insetM, sillM + heightM - insetM], depthM);
   const back = outline(0, revealM);
-  const [sill, ...reveals] = bandBetween(outline(0, 0), back, REVEAL);
+  const [sill, ...reveals] = bandBetween(outline(0, 0), back, PLASTER);
   const fillings = {
     door: [{ ...DOOR, corners: back }],
     doorway: [],
@@ -41,21 +39,17 @@ function recessOf({ kind, startM, widthM, sillM, heightM, revealM }) {
   return [sillM > 0 ? sill : { ...sill, ...FLOOR }, ...reveals, ...fillings[kind]];
 }
 
-/** A wall from `left` to `right` in plan, with a height at each end. Its openings are listed from the left. */
-export function wall({ left, right, heightsM: [leftM, rightM], openings, colour }) {
-  const lengthM = distance2(left, right);
-  const topAt = (x) => [x, leftM + ((rightM - leftM) * x) / lengthM, 0];
-  const upToTop = (from, to, bottomM) => [[from, bottomM, 0], [to, bottomM, 0], topAt(to), topAt(from)];
-
+/** A wall from `left` to `right` in plan. Its openings are listed from the left. */
+export function wall({ left, right, heightM: topM, openings, colour }) {
   const pieces = [];
   let reachedM = 0;
   for (const { startM, widthM, sillM, heightM } of openings) {
-    pieces.push(upToTop(reachedM, startM, 0));
+    pieces.push(panel([reachedM, 0], [startM, topM]));
     reachedM = startM + widthM;
-    pieces.push(upToTop(startM, reachedM, sillM + heightM));
-    if (sillM > 0) pieces.push(panel([startM, 0], [reachedM, sillM], 0));
+    pieces.push(panel([startM, sillM + heightM], [reachedM, topM]));
+    if (sillM > 0) pieces.push(panel([startM, 0], [reachedM, sillM]));
   }
-  pieces.push(upToTop(reachedM, lengthM, 0));
+  pieces.push(panel([reachedM, 0], [distance2(left, right), topM]));
 
   const along = fromPlan(direction2(left, right), 0);
   return transformShape(fromAxes([along, UP, cross(along, UP)], fromPlan(left, 0)), [
@@ -64,24 +58,18 @@ export function wall({ left, right, heightsM: [leftM, rightM], openings, colour 
   ]);
 }
 
-function covering(outline, heightAt, direction, look) {
-  const corners = earcut(outline.flat()).map((index) => fromPlan(outline[index], heightAt(outline[index])));
+function covering(outline, heightM, direction, look) {
+  const corners = earcut(outline.flat()).map((index) => fromPlan(outline[index], heightM));
   return range(0, corners.length, 3).map((first) => facing(direction, corners.slice(first, first + 3), look));
 }
 
 /**
- * A floor at height 0, walls, and a ceiling in the plane of `heightAt(corner)`. The outline runs from left to right as
- * seen from inside, and each opening names its `wall` by the corner where that wall starts.
+ * A floor at height 0, walls and a ceiling. The outline runs from left to right as seen from inside, and each opening
+ * names its `wall` by the corner where that wall starts.
  */
-export function emptyRoom({ outline, heightAt, openings, colour }) {
+export function emptyRoom({ outline, heightM, openings, colour }) {
   const walls = edgesOf(outline).flatMap(([left, right], index) =>
-    wall({
-      left,
-      right,
-      heightsM: [heightAt(left), heightAt(right)],
-      openings: openings.filter((opening) => opening.wall === index),
-      colour,
-    }),
+    wall({ left, right, heightM, openings: openings.filter((opening) => opening.wall === index), colour }),
   );
-  return [...covering(outline, () => 0, UP, FLOOR), ...walls, ...covering(outline, heightAt, DOWN, CEILING)];
+  return [...covering(outline, 0, UP, FLOOR), ...walls, ...covering(outline, heightM, DOWN, CEILING)];
 }

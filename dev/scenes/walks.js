@@ -3,10 +3,15 @@ import { range } from "d3-array";
 import { toRadians } from "../../src/geometry/angles.js";
 import { add, distance, moveAlong, subtract } from "../../src/geometry/vector3.js";
 
+export const HAND_HEIGHT_M = 1.4;
+
 const POSES_PER_TURN = 12;
 const POSES_PER_CIRCLE = 36;
 const PITCHES_DEG = [-55, 0, 55];
 const STRIDE_M = 0.25;
+const SWEEP_STRIDE_M = 1;
+const LANE_M = 1.5;
+const AHEAD_M = 1.5;
 
 /** The direction that is turned `headingRad` to the left from −z, and raised by `pitchRad`. */
 export function directionOf(headingRad, pitchRad) {
@@ -40,4 +45,15 @@ function strides(from, to) {
 /** Moves smoothly through the poses. */
 export function through(poses) {
   return poses.flatMap((pose, index) => (index === 0 ? [pose] : strides(poses[index - 1], pose)));
+}
+
+/** Goes to and fro over a plan rectangle as if mowing it, aiming at the ground ahead. */
+export function sweep({ min, max, heightAt }) {
+  return range(min[1], max[1] + LANE_M / 2, LANE_M).flatMap((z, lane) => {
+    const [fromX, toX, way] = lane % 2 === 0 ? [min[0], max[0], 1] : [max[0], min[0], -1];
+    return range(fromX - way * AHEAD_M, toX, way * SWEEP_STRIDE_M).map((x) => ({
+      at: [x, heightAt(x, z) + HAND_HEIGHT_M, z],
+      towards: [x + way * AHEAD_M, heightAt(x, z), z],
+    }));
+  });
 }
