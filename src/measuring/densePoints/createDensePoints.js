@@ -1,0 +1,39 @@
+import { surfaceOfDepth } from "../../geometry/depthFrame.js";
+import { samplesNear } from "../../geometry/samples.js";
+import { inChunks } from "../../utils/jobs.js";
+import { addToCells, createCells } from "./cells.js";
+import { pointsOfCells } from "./pointsOfCells.js";
+
+// Enough for 60 m² of surface or more, in at most 120 MB.
+const MOST_CELLS = 2_000_000;
+// Beyond this, depth is too noisy for joinery.
+const FARTHEST_M = 3.5;
+const SAMPLES_PER_CHUNK = 2500;
+
+/**
+ * Gathers depth frames into points about 1 cm apart, within `radiusM` of `centre` if those are given.
+ *
+ * - `addFrame(depthFrame)` is a job. Skip the frames that come while one is running.
+ * - `readPoints()` is a job that gives `{ positions, normals }`. Gathering can go on during it and after it.
+ * - `isFull()` is true once memory is used up. From then on frames refine what is there, and add no new surface.
+ */
+export function createDensePoints({ centre = [0, 0, 0], radiusM = Infinity, mostCells = MOST_CELLS } = {}) {
+  const cells = createCells(mostCells);
+  let frameCount = 0;
+
+  function* addQuarter(depthFrame, left, top) {
+    const surface = yield* surfaceOfDepth(depthFrame, { left, top, stride: 2, farthestM: FARTHEST_M });
+    const samples = yield* samplesNear(surface, centre, radiusM);
+    yield* inChunks(samples.length, SAMPLES_PER_CHUNK, (start, end) => addToCells(cells, surface, samples, start, end));
+  }
+
+  // Neighbouring pixels share their errors, so half each of two frames tells more than the whole of one. The frames
+  // take turns to give the black and the white squares of a chessboard.
+  function* addFrame(depthFrame) {
+    const left = frameCount++ % 2;
+    yield* addQuarter(depthFrame, left, 0);
+    yield* addQuarter(depthFrame, 1 - left, 1);
+  }
+
+  return { addFrame, readPoints: () => pointsOfCells(cells), isFull: () => cells.isFull };
+}
