@@ -23,6 +23,12 @@ module.exports = {
   testMatch: ["**/*.test.js"],
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+  moduleNameMapper: {
+    // Metro takes this from its source too: the built copy has lost its worklets.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    "\\.css$": "<rootDir>/test/support/noStyles.js",
+  },
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`node_modules/(?!${TRANSLATED_PACKAGES.join("|")})`],
   // Looking a global up through Jest's sandbox is slow enough to dominate a geometry test.

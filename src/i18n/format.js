@@ -35,11 +35,17 @@ export function createFormat({ language, unitSystem }) {
     return number(value / size, decimals) + gap + unitSymbols[name];
   }
 
-  /** A bare number for a CSV cell or a field. */
+  /** A bare number for a CSV cell. */
   function plain(quantity, value) {
     if (!Number.isFinite(value)) return "";
     const { size, fileDecimals } = unitOf(quantity, unitSystem);
     return String(Number((value / size).toFixed(fileDecimals))).replace(".", decimalSign);
+  }
+
+  /** A value as it would be typed into its field. */
+  function editable(quantity, value) {
+    const isFeetAndInches = unitSystem === "imperial" && isLength(quantity) && Number.isFinite(value);
+    return isFeetAndInches ? feetAndInches(value) : plain(quantity, value);
   }
 
   /** A message. A blank may be filled with `amount(quantity, value)`, which is shown with its unit. */
@@ -64,6 +70,7 @@ export function createFormat({ language, unitSystem }) {
     unit,
     show,
     plain,
+    editable,
     date: dateAs("PP"),
     dateTime: dateAs("PPp"),
   };

@@ -23,3 +23,12 @@ const MEASUREMENT_COLOURS = ["#3B82F6", "#EC4899", "#8B5CF6", "#06B6D4", "#F43F5
 export function colourOfNumber(number) {
   return MEASUREMENT_COLOURS[(number - 1) % MEASUREMENT_COLOURS.length];
 }
+
+export const shadows = {
+  card: { boxShadow: "0 2px 12px rgba(28, 40, 70, 0.07)" },
+  floating: { boxShadow: "0 8px 28px rgba(0, 0, 0, 0.22)" },
+  glow: (colour) => ({ boxShadow: `0 0 12px ${colour}99` }),
+};
+
+/** The pale ground behind an icon of this colour. */
+export const tintOf = (colour) => `${colour}1F`;

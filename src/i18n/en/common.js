@@ -1,1 +1,22 @@
-export const common = {};
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  create: "Create",
+  delete: "Delete",
+  deleteNamed: "Delete “%{name}”?",
+  done: "Done",
+  ok: "OK",
+  rename: "Rename",
+  retry: "Retry",
+  save: "Save",
+  undo: "Undo",
+  name: "Name",
+  moreFor: "More for %{name}",
+  tips: "Tips",
+  accuracy: "How accurate is it?",
+  showTools: "Show tools",
+  hideTools: "Hide tools",
+  notDone: "That didn’t work",
+  unexpected: "Something went wrong. What you saved earlier is safe, so try again. (%{detail})",
+};

@@ -1,1 +1,8 @@
-export const scanning = {};
+export const scanning = {
+  nothingScanned: "Nothing has been scanned yet. Move the device slowly over what you want to measure.",
+  finish: "Finish scan",
+  stoppedBy: {
+    heat: "The device is too hot, so the scan has stopped. All of it so far is kept.",
+    limit: "The scan has reached its largest size and has stopped. All of it is kept.",
+  },
+};

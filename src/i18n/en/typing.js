@@ -14,4 +14,5 @@ export const typing = {
   mustBeAtLeast: "Must be at least %{limit}.",
   mustBeAtMost: "Must be at most %{limit}.",
   mustBeBelow: "Must be less than %{limit}.",
+  nameTooLong: "Use at most %{limit} characters.",
 };

@@ -1,1 +1,22 @@
-export const common = {};
+export const common = {
+  back: "Назад",
+  cancel: "Отмена",
+  close: "Закрыть",
+  create: "Создать",
+  delete: "Удалить",
+  deleteNamed: "Удалить «%{name}»?",
+  done: "Готово",
+  ok: "Понятно",
+  rename: "Переименовать",
+  retry: "Повторить",
+  save: "Сохранить",
+  undo: "Отменить",
+  name: "Название",
+  moreFor: "Действия: %{name}",
+  tips: "Советы",
+  accuracy: "Насколько это точно?",
+  showTools: "Показать инструменты",
+  hideTools: "Скрыть инструменты",
+  notDone: "Не получилось",
+  unexpected: "Что-то пошло не так. Всё сохранённое цело, попробуйте ещё раз. (%{detail})",
+};

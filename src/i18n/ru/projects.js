@@ -1,1 +1,10 @@
-export const projects = {};
+export const projects = {
+  title: "Проекты",
+  new: "Новый проект",
+  baseName: "Проект",
+  emptyTitle: "Замеры, сканы и разбивка",
+  empty: "Создайте проект для дома, заказа или участка. Всё хранится на этом устройстве и работает без сети.",
+  captureCount: { one: "%{count} замер", few: "%{count} замера", many: "%{count} замеров", other: "%{count} замера" },
+  report: "PDF проекта",
+  deleteWarning: "Все замеры и файлы проекта будут удалены с устройства. Это нельзя отменить.",
+};

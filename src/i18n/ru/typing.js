@@ -14,4 +14,5 @@ export const typing = {
   mustBeAtLeast: "Должно быть не меньше %{limit}.",
   mustBeAtMost: "Должно быть не больше %{limit}.",
   mustBeBelow: "Должно быть меньше %{limit}.",
+  nameTooLong: "Не больше %{limit} символов.",
 };

@@ -1,1 +1,22 @@
-export const common = {};
+export const common = {
+  back: "Tillbaka",
+  cancel: "Avbryt",
+  close: "Stäng",
+  create: "Skapa",
+  delete: "Radera",
+  deleteNamed: "Radera ”%{name}”?",
+  done: "Klar",
+  ok: "OK",
+  rename: "Byt namn",
+  retry: "Försök igen",
+  save: "Spara",
+  undo: "Ångra",
+  name: "Namn",
+  moreFor: "Mer för %{name}",
+  tips: "Tips",
+  accuracy: "Hur noggrant är det?",
+  showTools: "Visa verktyg",
+  hideTools: "Dölj verktyg",
+  notDone: "Det gick inte",
+  unexpected: "Något gick fel. Det du har sparat finns kvar, så försök igen. (%{detail})",
+};

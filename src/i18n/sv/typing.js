@@ -14,4 +14,5 @@ export const typing = {
   mustBeAtLeast: "Måste vara minst %{limit}.",
   mustBeAtMost: "Får vara högst %{limit}.",
   mustBeBelow: "Måste vara mindre än %{limit}.",
+  nameTooLong: "Använd högst %{limit} tecken.",
 };
