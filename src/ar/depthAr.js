@@ -1,0 +1,32 @@
+import { createEvents } from "../utils/events.js";
+import { runJob } from "../utils/jobs.js";
+import { createMeshGatherer } from "./meshGatherer.js";
+import { startMeshScan } from "./scanning.js";
+import { createSession } from "./session.js";
+import { createSnapping } from "./snapping.js";
+
+/**
+ * The JavaScript half of depth-ar, over the Swift sensor or the simulated one.
+ * `on` hears frame, trackingState, anchorAdded, anchorsMoved, meshProgress, modelDone and failure.
+ */
+export function createDepthAr(sensor) {
+  const events = createEvents();
+  const session = { ...events, ...createSession(sensor, events) };
+
+  async function readWholeMesh() {
+    const gatherer = createMeshGatherer(sensor);
+    await gatherer.gather();
+    return runJob(gatherer.readScan());
+  }
+
+  return {
+    ...session,
+    ...createSnapping(sensor, session),
+    isDepthSupported: () => sensor.isDepthSupported(),
+    hitTest: (x, y) => sensor.hitTest(x, y),
+    snapshot: (uri) => sensor.snapshot(uri),
+    saveWorldMap: (uri) => sensor.saveWorldMap(uri),
+    startMeshScan: (mode, options) => startMeshScan(sensor, session, mode, options),
+    readWholeMesh,
+  };
+}

@@ -1,0 +1,60 @@
+import { sum } from "d3-array";
+import { faceCountOf, joinMeshes } from "../geometry/mesh.js";
+import { transformPositions } from "../geometry/transform.js";
+import { inChunks, runJob } from "../utils/jobs.js";
+
+export const MOST_TRIANGLES = 2_000_000;
+
+const VERTICES_PER_CHUNK = 10_000;
+
+function* meshInWorld({ transform, vertices, faces, classes }) {
+  const local = new Float32Array(vertices.buffer, vertices.byteOffset, vertices.length / 4);
+  const positions = new Float32Array(local.length);
+  yield* inChunks(local.length / 3, VERTICES_PER_CHUNK, (start, end) =>
+    transformPositions(transform, local, positions, start, end),
+  );
+  return {
+    positions,
+    faces: new Uint32Array(faces.buffer, faces.byteOffset, faces.length / 4),
+    classes: classes.length > 0 ? classes : null,
+  };
+}
+
+// Tracking can move a block without changing its revision.
+const versionOf = ({ revision, transform }) => `${revision} ${transform}`;
+
+/** Keeps a copy of the sensor's mesh. `onBlock(id, mesh)` hears of each change, with null for a removed block. */
+export function createMeshGatherer(sensor, { onBlock } = {}) {
+  const blocks = new Map();
+
+  function forgetAllBut(listed) {
+    const ids = new Set(listed.map((entry) => entry.id));
+    for (const id of [...blocks.keys()].filter((known) => !ids.has(known))) {
+      blocks.delete(id);
+      onBlock?.(id, null);
+    }
+  }
+
+  async function gather() {
+    const listed = await sensor.listMesh();
+    // An empty list means that the session has stopped, not that the room is gone.
+    if (listed.length === 0) return;
+    for (const { id } of listed.filter((entry) => blocks.get(entry.id)?.version !== versionOf(entry))) {
+      const block = await sensor.readMesh(id);
+      if (!block) continue;
+      const mesh = await runJob(meshInWorld(block));
+      blocks.set(id, { version: versionOf(block), mesh });
+      await onBlock?.(id, mesh);
+    }
+    forgetAllBut(listed);
+  }
+
+  const meshes = () => [...blocks.values()].map((block) => block.mesh);
+
+  return {
+    restS: 0.5,
+    gather,
+    size: () => ({ count: sum(meshes(), faceCountOf), limit: MOST_TRIANGLES }),
+    readScan: () => joinMeshes(meshes()),
+  };
+}
