@@ -1,0 +1,50 @@
+// A shape is something drawn over the camera, a model or a picture: `{ colour, line, dots, labels, filled, dashed }`,
+// of which only the colour is needed. `line` and `dots` are points in space, and a label is `{ point, text, number }`.
+import { distance, meanPoint, midpoint } from "../../geometry/vector3.js";
+import { TOOLS } from "../../measuring/tools/tools.js";
+import { colourOfNumber } from "../../utils/theme.js";
+
+const LONGEST_PILL_LABEL = 18;
+
+export function itemName(item, { t }) {
+  return item.label || t(`measure.tools.${item.tool}`);
+}
+
+export function itemValue({ readings: [main] }, format) {
+  return format.show(main.quantity, main.value);
+}
+
+function shortened(text) {
+  const characters = [...text];
+  return characters.length > LONGEST_PILL_LABEL ? `${characters.slice(0, LONGEST_PILL_LABEL - 1).join("")}…` : text;
+}
+
+function sideLabels(measuredPoints, points, format) {
+  return points.slice(1).map((end, index) => ({
+    point: midpoint(points[index], end),
+    text: format.show("length", distance(measuredPoints[index], measuredPoints[index + 1])),
+  }));
+}
+
+/** An item drawn at `points`, which tracking may have moved. Its figures are always the saved ones. */
+export function itemShape(item, format, points = item.points) {
+  const { tool, number } = item;
+  const { outline } = TOOLS[tool];
+  const isChain = (tool === "distance" || tool === "pipe") && points.length > 2;
+  const isSpot = item.table === "markers" && points.length === 1;
+  const text = isSpot ? shortened(itemName(item, format)) : itemValue(item, format);
+  const labels = isChain
+    ? [{ point: points.at(-1), number, text: `Σ ${text}` }, ...sideLabels(item.points, points, format)]
+    : [{ point: meanPoint(points), number, text }];
+  return {
+    colour: colourOfNumber(number),
+    line: outline?.(points) ?? points,
+    filled: Boolean(outline),
+    dots: points,
+    labels,
+  };
+}
+
+export function draftShape({ points }, number, format) {
+  return { colour: colourOfNumber(number), line: points, dots: points, labels: sideLabels(points, points, format) };
+}

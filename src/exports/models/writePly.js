@@ -1,0 +1,74 @@
+import { strToU8 } from "fflate";
+import { faceCountOf, isMesh, vertexCountOf } from "../../geometry/mesh.js";
+import { inChunks } from "../../utils/jobs.js";
+
+const ROWS_PER_CHUNK = 10_000;
+// A count in one byte, and three indices of four.
+const TRIANGLE_LIST_BYTES = 13;
+
+const floats = (...names) => names.map((name) => `property float ${name}`);
+
+function headerOf(elementLines) {
+  const lines = ["ply", "format binary_little_endian 1.0", "comment Tumstock scan, in metres with Y up"];
+  return strToU8([...lines, ...elementLines, "end_header\n"].join("\n"));
+}
+
+const bytesOf = (array) => new Uint8Array(array.buffer, array.byteOffset, array.byteLength);
+
+/** A file that starts with the header and the vertices, and has room for `faceBytes` after them. */
+function startFile(header, vertices, faceBytes) {
+  const file = new Uint8Array(header.length + vertices.byteLength + faceBytes);
+  file.set(header);
+  file.set(bytesOf(vertices), header.length);
+  return file;
+}
+
+function writeFaces({ faces, classes }, rows, stride, start, end) {
+  const view = new DataView(rows.buffer, rows.byteOffset);
+  for (let face = start; face < end; face++) {
+    const byte = face * stride;
+    rows[byte] = 3;
+    view.setUint32(byte + 1, faces[3 * face], true);
+    view.setUint32(byte + 5, faces[3 * face + 1], true);
+    view.setUint32(byte + 9, faces[3 * face + 2], true);
+    if (classes) rows[byte + TRIANGLE_LIST_BYTES] = classes[face];
+  }
+}
+
+function* writeMesh(mesh) {
+  const faceCount = faceCountOf(mesh);
+  const header = headerOf([
+    `element vertex ${vertexCountOf(mesh)}`,
+    ...floats("x", "y", "z"),
+    `element face ${faceCount}`,
+    "property list uchar int vertex_indices",
+    ...(mesh.classes ? ["property uchar classification"] : []),
+  ]);
+  const stride = TRIANGLE_LIST_BYTES + (mesh.classes ? 1 : 0);
+  const file = startFile(header, mesh.positions, faceCount * stride);
+  const rows = file.subarray(header.length + mesh.positions.byteLength);
+  yield;
+  yield* inChunks(faceCount, ROWS_PER_CHUNK, (start, end) => writeFaces(mesh, rows, stride, start, end));
+  return file;
+}
+
+function interleave({ positions, normals }, rows, start, end) {
+  for (let point = start; point < end; point++) {
+    for (let axis = 0; axis < 3; axis++) {
+      rows[6 * point + axis] = positions[3 * point + axis];
+      rows[6 * point + 3 + axis] = normals[3 * point + axis];
+    }
+  }
+}
+
+function* writePoints(points) {
+  const count = vertexCountOf(points);
+  const rows = new Float32Array(6 * count);
+  yield* inChunks(count, ROWS_PER_CHUNK, (start, end) => interleave(points, rows, start, end));
+  return startFile(headerOf([`element vertex ${count}`, ...floats("x", "y", "z", "nx", "ny", "nz")]), rows, 0);
+}
+
+/** A job that gives the bytes of a mesh or of dense points as a binary PLY. */
+export function writePly(scan) {
+  return isMesh(scan) ? writeMesh(scan) : writePoints(scan);
+}

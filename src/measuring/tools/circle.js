@@ -1,0 +1,40 @@
+import { angleBetweenDeg } from "../../geometry/angles.js";
+import { coordinatesOfPlane } from "../../geometry/plane.js";
+import { add, cross, distance, dot, moveAlong, normalize, scale, subtract } from "../../geometry/vector3.js";
+import { Refusal } from "../../utils/refusal.js";
+
+// A triangle with a wider corner than this spans under 30° of its circle, and a millimetre swings the diameter.
+const WIDEST_CORNER_DEG = 165;
+const OUTLINE_SEGMENTS = 36;
+
+function circleThrough([a, b, c]) {
+  const ab = subtract(b, a);
+  const ac = subtract(c, a);
+  const normal = cross(ab, ac);
+  const towardsCentre = add(scale(cross(normal, ab), dot(ac, ac)), scale(cross(ac, normal), dot(ab, ab)));
+  const centre = moveAlong(a, towardsCentre, 1 / (2 * dot(normal, normal)));
+  return { centre, normal: normalize(normal), radiusM: distance(centre, a) };
+}
+
+function widestCornerDeg(points) {
+  const cornerAt = (point, index) =>
+    angleBetweenDeg(subtract(points[(index + 1) % 3], point), subtract(points[(index + 2) % 3], point));
+  return Math.max(...points.map(cornerAt));
+}
+
+export function measureCircle(points) {
+  const { radiusM } = circleThrough(points);
+  if (!Number.isFinite(radiusM) || widestCornerDeg(points) > WIDEST_CORNER_DEG)
+    throw new Refusal("measure.circleInLine");
+  return { value: 2 * radiusM, extras: { circumference: 2 * Math.PI * radiusM, area_circle: Math.PI * radiusM ** 2 } };
+}
+
+export function outlineOfCircle(circle) {
+  const { toSpace } = coordinatesOfPlane(circle);
+  return Array.from({ length: OUTLINE_SEGMENTS + 1 }, (_, index) => {
+    const angle = (2 * Math.PI * index) / OUTLINE_SEGMENTS;
+    return toSpace([circle.radiusM * Math.cos(angle), circle.radiusM * Math.sin(angle)]);
+  });
+}
+
+export const circleOutline = (points) => outlineOfCircle(circleThrough(points));

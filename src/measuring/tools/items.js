@@ -1,0 +1,54 @@
+// An item is a measurement or a marker, in the one form that screens and reports show:
+// `{ id, table, number, tool, label, points, readings }`. Its first reading is the main one.
+import { sum } from "d3-array";
+import { Refusal } from "../../utils/refusal.js";
+import { hasEnoughPoints, MARKER_CATEGORIES, QUANTITY_OF_READING, TOOLS } from "./tools.js";
+
+function readingsOf(valuesByName) {
+  return Object.entries(valuesByName).map(([name, value]) => ({ name, quantity: QUANTITY_OF_READING[name], value }));
+}
+
+function itemOfMeasurement({ id, number, kind, label, points, value, extras }) {
+  return {
+    id,
+    table: "measurements",
+    number,
+    tool: kind,
+    label,
+    points,
+    readings: readingsOf({ [kind]: value, ...extras }),
+  };
+}
+
+function itemOfMarker({ id, number, category, label, position, run, lengthM, heightM }) {
+  const readings = readingsOf(run ? { pipe: lengthM, height: heightM } : { height: heightM });
+  return { id, table: "markers", number, tool: category, label, points: run ?? [position], readings };
+}
+
+export function itemsOf({ measurements, markers }) {
+  return [...measurements.map(itemOfMeasurement), ...markers.map(itemOfMarker)].sort((a, b) => a.number - b.number);
+}
+
+export function nextItemNumber({ measurements, markers }) {
+  return Math.max(0, ...[...measurements, ...markers].map((row) => row.number)) + 1;
+}
+
+/** The main reading that a draft would get if it were finished now, or null if it cannot be. */
+export function readingOfDraft(draft) {
+  const { measure } = TOOLS[draft.tool];
+  if (!measure || !hasEnoughPoints(draft)) return null;
+  try {
+    return readingsOf({ [draft.tool]: measure(draft.points).value })[0];
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
+  }
+}
+
+/** How many markers there are of each category in use, and how many metres of pipe. */
+export function takeoffOf(markers) {
+  return MARKER_CATEGORIES.map((category) => {
+    const found = markers.filter((marker) => marker.category === category);
+    return { category, count: found.length, lengthM: category === "pipe" ? sum(found, (pipe) => pipe.lengthM) : null };
+  }).filter(({ count }) => count > 0);
+}
