@@ -1,0 +1,1 @@
+export const furniture = { type: "scan", subType: "furniture" };

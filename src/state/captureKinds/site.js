@@ -1,0 +1,1 @@
+export const site = { type: "scan", subType: "site" };

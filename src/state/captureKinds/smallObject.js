@@ -1,0 +1,1 @@
+export const smallObject = { type: "scan", subType: "smallObject" };

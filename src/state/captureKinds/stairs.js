@@ -1,0 +1,1 @@
+export const stairs = { type: "element", subType: "stairs" };

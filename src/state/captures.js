@@ -1,0 +1,46 @@
+import { unusedName } from "../utils/typedNames.js";
+import { CAPTURE_KINDS, kindOf } from "./captureKinds/index.js";
+import { keepDraftIfComplete } from "./measure/drafts.js";
+import { editCapture, isEmptyRecord, readRecord, refreshRecord } from "./records.js";
+
+/** Adds a capture to the open project, and returns its id. `fill(change, captureId)` may give it its first rows. */
+export function createCapture(app, kindName, { t }, fill) {
+  return app.enqueueEdit(async () => {
+    const { project, records } = app.projects.getState();
+    const owner = { projectId: project.id, captureId: app.store.newId() };
+    const { type, subType } = CAPTURE_KINDS[kindName];
+    const takenNames = Object.values(records).map((record) => record.capture.name);
+    const name = unusedName(t(`captures.kinds.${kindName}.baseName`), takenNames);
+    await app.store.save(owner, async (change) => {
+      change.insert("captures", { id: owner.captureId, type, subType, name, status: "capturing" });
+      await fill?.(change, owner.captureId);
+    });
+    await refreshRecord(app, owner);
+    return owner.captureId;
+  });
+}
+
+export function changeCapture(app, captureId, fields) {
+  return editCapture(app, captureId, (change) => change.update("captures", captureId, fields));
+}
+
+export async function deleteCapture(app, captureId) {
+  await editCapture(app, captureId, (change) => change.remove("captures", captureId));
+  app.jobs.getState()[captureId]?.cancel();
+}
+
+function restingStatus({ capture }) {
+  if (capture.status === "processing") return { status: "failed", failure: { key: "captures.cutOff" } };
+  if (capture.status !== "capturing") return null;
+  return kindOf(capture).process ? { status: "failed", failure: { key: "captures.unfinished" } } : { status: "ready" };
+}
+
+/** Puts a capture to rest when its screens have closed, or when the app quit with them open. */
+export async function settleCapture(app, captureId) {
+  const record = await readRecord(app, captureId);
+  if (!record || app.jobs.getState()[captureId]) return;
+  if (record.capture.status === "capturing" && isEmptyRecord(record)) return deleteCapture(app, captureId);
+  if (record.capture.draft) await keepDraftIfComplete(app, captureId);
+  const fields = restingStatus(record);
+  if (fields) await changeCapture(app, captureId, fields);
+}

@@ -1,0 +1,35 @@
+import { itemSections, shapesInSnapshot, snapshotFigure } from "../../exports/measurements/itemSections.js";
+import { itemsOf } from "../../measuring/tools/items.js";
+import { usefulSnapshots } from "../../measuring/tools/snapshots.js";
+import { kindOf } from "../captureKinds/index.js";
+
+// More than this, and the PDF is too large to send.
+const MOST_PICTURES = 24;
+
+/** All that is drawn on one of a capture's snapshots. */
+export function shapesOnSnapshot(record, snapshot, format) {
+  const own = kindOf(record.capture).snapshotShapes?.(record, format) ?? [];
+  return [...own, ...shapesInSnapshot(snapshot, itemsOf(record), format)];
+}
+
+async function pictureSections(app, record, format) {
+  const useful = usefulSnapshots(record.snapshots, itemsOf(record));
+  const figures = [];
+  for (const snapshot of useful.slice(-MOST_PICTURES)) {
+    // A lost picture must not keep the numbers from being shared. The note says that one is left out.
+    const jpeg = await app.store.readFileAsBase64(snapshot.path).catch(() => null);
+    if (jpeg) figures.push(snapshotFigure(snapshot, shapesOnSnapshot(record, snapshot, format), jpeg));
+  }
+  const leftOut = useful.length - figures.length;
+  const notes = leftOut > 0 ? [format.t("report.picturesLeftOut", { count: leftOut })] : [];
+  return useful.length > 0 ? [{ title: format.t("report.pictures"), figures, notes }] : [];
+}
+
+/** A capture's part of a report or CSV. */
+export async function captureSections(app, record, format, { withPictures }) {
+  return [
+    ...((await kindOf(record.capture).sections?.(app, record, format)) ?? []),
+    ...(withPictures ? await pictureSections(app, record, format) : []),
+    ...itemSections(record, format),
+  ];
+}

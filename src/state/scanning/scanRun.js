@@ -1,0 +1,86 @@
+import { createStore } from "zustand/vanilla";
+import { vertexCountOf } from "../../geometry/mesh.js";
+import { createQueue } from "../../utils/queue.js";
+import { Refusal } from "../../utils/refusal.js";
+import { inBackground } from "../failures.js";
+import { editCapture } from "../records.js";
+import { prepareScanEdit, RAW_SCAN } from "./scanFiles.js";
+
+// Saving a large scan takes some seconds, and no more than 30 s of scanning may ever be unsaved.
+const CHECKPOINT_EVERY_S = 20;
+
+/**
+ * One scan for a capture, saved as it grows. `mode` is "mesh" or "points", and `role` names its mesh asset.
+ * `status` holds `{ count, limit, stoppedBy }`, where `stoppedBy` is "heat" or "limit" once it has stopped by itself.
+ */
+export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gatherOptions }) {
+  const status = createStore(() => ({ count: 0, limit: Infinity, stoppedBy: null }));
+  const inTurn = createQueue();
+  let scanning = null;
+  let stops = [];
+  let hasUnsaved = false;
+  let checkpointTimeS;
+
+  async function writeScan() {
+    if (!hasUnsaved) return;
+    hasUnsaved = false;
+    try {
+      const { scan, standpoints } = await scanning.read();
+      if (vertexCountOf(scan) === 0) return;
+      const storeScan = await prepareScanEdit(scan, { role, standpoints });
+      await editCapture(app, captureId, async (change, record) => {
+        await storeScan(change, record);
+        change.update("captures", captureId, { status: "capturing", failure: null });
+      });
+    } catch (error) {
+      hasUnsaved = true;
+      throw error;
+    }
+  }
+  const save = () => inTurn(writeScan);
+
+  function stop() {
+    stops.forEach((stopOne) => stopOne());
+    stops = [];
+    return save();
+  }
+
+  function stopBy(stoppedBy) {
+    status.setState({ stoppedBy });
+    inBackground(app, stop());
+  }
+
+  function onProgress({ count, limit }) {
+    hasUnsaved = true;
+    status.setState({ count, limit });
+    if (count >= limit) stopBy("limit");
+  }
+
+  function onFrame({ timeS }) {
+    if (app.ar.status.getState().tracking.thermal === "critical") return stopBy("heat");
+    checkpointTimeS ??= timeS;
+    if (timeS - checkpointTimeS < CHECKPOINT_EVERY_S) return;
+    checkpointTimeS = timeS;
+    inBackground(app, save());
+  }
+
+  // The system may end an interrupted app without another word.
+  function onTracking({ reason }) {
+    if (reason === "interrupted") inBackground(app, save());
+  }
+
+  function start() {
+    scanning = app.ar.startMeshScan(mode, gatherOptions);
+    const { on } = app.ar;
+    stops = [scanning.stop, on("meshProgress", onProgress), on("frame", onFrame), on("trackingState", onTracking)];
+  }
+
+  /** Stops, with all that was seen saved. It can be called again if the saving fails. */
+  async function finish() {
+    if (stops.length > 0) await scanning.catchUp();
+    if (status.getState().count === 0) throw new Refusal("scanning.nothingScanned");
+    await stop();
+  }
+
+  return { status, start, stop, finish };
+}
