@@ -1,10 +1,28 @@
 import "./global.css";
-import { Text, View } from "react-native";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import FormatProvider from "./src/components/FormatProvider.js";
+import Launch from "./src/components/Launch.js";
+import Navigator from "./src/screens/Navigator.js";
+import { createApp } from "./src/state/createApp.js";
+import { AppContext } from "./src/state/hooks.js";
 
-export default function App() {
+export default function App({ services }) {
+  const [app] = useState(() => createApp(services));
   return (
-    <View className="flex-1 items-center justify-center bg-page">
-      <Text className="text-3xl text-ink">Tumstock</Text>
-    </View>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppContext value={app}>
+          <FormatProvider>
+            <StatusBar style="dark" />
+            <Launch>
+              <Navigator />
+            </Launch>
+          </FormatProvider>
+        </AppContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

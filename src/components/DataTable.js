@@ -1,0 +1,76 @@
+import { max, sum } from "d3-array";
+import { useWindowDimensions, View } from "react-native";
+import { numericColumnsOf, rowsAsText } from "../exports/table.js";
+import { useFormat } from "../state/hooks.js";
+import { mergeClasses } from "../utils/mergeClasses.js";
+import AppText from "./AppText.js";
+import FactRow from "./FactRow.js";
+import { useViewSize } from "./useViewSize.js";
+
+const CHARACTER_WIDTH = 8.4;
+const COLUMN_GAP = 8;
+
+const longestWord = (text) => max(text.split(" "), (word) => word.length);
+
+/** The columns that have something in them, each with the least width at which no word or number breaks. */
+function columnsToShow(table, rows, fontScale) {
+  const isNumeric = numericColumnsOf(table);
+  return table.columns.flatMap(({ heading }, index) => {
+    const longestCell = max(rows, (row) => (isNumeric[index] ? row[index].length : longestWord(row[index])));
+    const width = Math.max(longestCell, longestWord(heading)) * CHARACTER_WIDTH * fontScale;
+    const isUsed = table.rows.some((row) => (row[index] ?? "") !== "");
+    return isUsed ? [{ index, heading, width, isNumeric: isNumeric[index] }] : [];
+  });
+}
+
+function GridRow({ columns, cells, isHeading }) {
+  return (
+    <View
+      accessible
+      className={mergeClasses("flex-row gap-2 py-2", isHeading ? "items-end pt-0" : "border-t border-line")}
+    >
+      {columns.map(({ index, width, isNumeric }) => (
+        <AppText
+          key={index}
+          variant={isHeading ? "tiny" : "note"}
+          className={mergeClasses(isHeading ? "text-ink-quiet" : "text-ink", isNumeric && "text-right font-strong")}
+          style={{ flex: width }}
+        >
+          {cells[index]}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+function StackedRow({ columns, cells }) {
+  return (
+    <View className="border-t border-line py-2">
+      {columns
+        .filter(({ index }) => cells[index] !== "")
+        .map(({ index, heading }) => (
+          <FactRow key={index} name={heading} value={cells[index]} />
+        ))}
+    </View>
+  );
+}
+
+/** A table from exports/table.js. Where its columns do not fit side by side, each row becomes a short list. */
+export default function DataTable({ table }) {
+  const format = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const [{ width }, onLayout] = useViewSize();
+  const rows = rowsAsText(table, format);
+  const columns = columnsToShow(table, rows, fontScale);
+  const fits = sum(columns, (column) => column.width + COLUMN_GAP) <= width + COLUMN_GAP;
+  const Row = fits ? GridRow : StackedRow;
+
+  return (
+    <View onLayout={onLayout}>
+      {fits && <GridRow columns={columns} cells={table.columns.map((column) => column.heading)} isHeading />}
+      {rows.map((cells, index) => (
+        <Row key={index} columns={columns} cells={cells} />
+      ))}
+    </View>
+  );
+}

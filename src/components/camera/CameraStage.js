@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from "react";
+import Stage from "../stage/Stage.js";
+import CameraScene from "./CameraScene.js";
+import { useCameraPhase, useHeldCamera } from "./hooks.js";
+import RelocalisingCard from "./RelocalisingCard.js";
+import TrackingBadge from "./TrackingBadge.js";
+
+/**
+ * A Stage over the camera, which holds the capture's AR session with the options in `session`.
+ * `onLost` is called when a saved capture's place is not found again, or the user stops looking for it.
+ * The rest goes to CameraScene: `showMesh`, `shapes`, an `aim` for the reticle, `aimFrom`, `onPick` and `overlay`.
+ */
+export default function CameraStage({
+  captureId,
+  session,
+  tipsKey,
+  badge,
+  legend,
+  corner,
+  onLost,
+  children,
+  ...scene
+}) {
+  useHeldCamera(captureId, session);
+  const phase = useCameraPhase(captureId);
+  const isLive = phase === "live";
+
+  const reportLost = useEffectEvent(() => onLost());
+  useEffect(() => {
+    if (phase === "lost") reportLost();
+  }, [phase]);
+
+  return (
+    <Stage
+      scene={<CameraScene isLive={isLive} {...scene} />}
+      badge={<TrackingBadge>{badge}</TrackingBadge>}
+      legend={isLive && legend}
+      corner={isLive && corner}
+      tipsKey={tipsKey}
+    >
+      {phase === "relocalising" && <RelocalisingCard captureId={captureId} onGiveUp={onLost} />}
+      {isLive && children}
+    </Stage>
+  );
+}

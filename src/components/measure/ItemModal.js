@@ -1,0 +1,61 @@
+import { View } from "react-native";
+import { itemFacts, takeoffSection } from "../../exports/measurements/itemSections.js";
+import { itemName } from "../../exports/measurements/itemShapes.js";
+import { itemsOf } from "../../measuring/tools/items.js";
+import { useApp, useFormat, useRecord } from "../../state/hooks.js";
+import { deleteItem, labelItem } from "../../state/measure/items.js";
+import Button from "../Button.js";
+import Card from "../Card.js";
+import FactRow from "../FactRow.js";
+import ConfirmModal from "../modals/ConfirmModal.js";
+import NameModal from "../modals/NameModal.js";
+import SheetModal from "../modals/SheetModal.js";
+import { useModal } from "../modals/useModal.js";
+import SectionCard from "../SectionCard.js";
+
+/** All readings of one measurement or marker, with its label and deletion. */
+export default function ItemModal({ captureId, space, itemId, onClose }) {
+  const app = useApp();
+  const format = useFormat();
+  const { t } = format;
+  const showModal = useModal();
+  const record = useRecord(captureId);
+  const item = itemsOf(record).find(({ id }) => id === itemId);
+  if (!item) return null;
+  const title = `${item.number}. ${itemName(item, format)}`;
+
+  const askForLabel = () =>
+    showModal(NameModal, {
+      title: t("report.label"),
+      initialName: item.label,
+      mayBeEmpty: true,
+      onSubmit: (label) => labelItem(app, captureId, item, label),
+    });
+
+  const askToDelete = () =>
+    showModal(ConfirmModal, {
+      title: t("common.deleteNamed", { name: title }),
+      onConfirm: () => deleteItem(app, captureId, space, item).then(onClose),
+    });
+
+  return (
+    <SheetModal title={title} onClose={onClose}>
+      <Card>
+        {itemFacts(item, format).map(([name, { quantity, value }]) => (
+          <FactRow key={name} name={name} value={format.show(quantity, value)} />
+        ))}
+      </Card>
+      {item.table === "markers" && <SectionCard section={takeoffSection(record.markers, format)} />}
+      <View className="flex-row gap-3">
+        <Button
+          label={t("common.delete")}
+          icon="trash-outline"
+          tone="quietDanger"
+          onPress={askToDelete}
+          className="flex-1"
+        />
+        <Button label={t("report.label")} icon="pencil" onPress={askForLabel} className="flex-1" />
+      </View>
+    </SheetModal>
+  );
+}

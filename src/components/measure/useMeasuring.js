@@ -1,0 +1,43 @@
+import { useMemo, useState } from "react";
+import { itemsOf, nextItemNumber, readingOfDraft } from "../../measuring/tools/items.js";
+import { hasEnoughPoints } from "../../measuring/tools/tools.js";
+import { useApp, useFormat, useRecord } from "../../state/hooks.js";
+import { finishDraft, placePoint, undoPoint } from "../../state/measure/drafts.js";
+
+function hintFor(tool, draft, { t }) {
+  if (!draft) return t(`measure.firstHints.${tool}`);
+  const reading = readingOfDraft(draft);
+  return reading ? t("measure.soFar", { value: reading }) : t("measure.nextHint", { number: draft.points.length + 1 });
+}
+
+/** The state and actions of the measuring tools, in the camera's space or a model's. */
+export function useMeasuring(captureId, space) {
+  const app = useApp();
+  const format = useFormat();
+  const { capture, measurements, markers } = useRecord(captureId);
+  const { draft } = capture;
+  const [chosenTool, setChosenTool] = useState("distance");
+  const tool = draft?.tool ?? chosenTool;
+  const items = useMemo(() => itemsOf({ measurements, markers }), [measurements, markers]);
+  const finish = () => finishDraft(app, captureId, space);
+
+  return {
+    tool,
+    items,
+    draft,
+    draftNumber: nextItemNumber({ measurements, markers }),
+    hint: hintFor(tool, draft, format),
+    canUndo: Boolean(draft) || items.length > 0,
+    canFinish: Boolean(draft) && hasEnoughPoints(draft),
+    finish,
+    undo: () => undoPoint(app, captureId, space),
+    async place(point) {
+      await placePoint(app, captureId, space, { tool, point });
+      app.services.haptics.tap();
+    },
+    async chooseTool(name) {
+      if (draft) await finish();
+      setChosenTool(name);
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { hasResults, kindNameOf, kindOf, screenOf } from "../../state/captureKinds/index.js";
+import { changeCapture, deleteCapture } from "../../state/captures.js";
+import { useApp, useFormat, useProcessing } from "../../state/hooks.js";
+import { colours, shadows } from "../../utils/theme.js";
+import AppText from "../AppText.js";
+import ExportModal from "../exporting/ExportModal.js";
+import Icon from "../Icon.js";
+import ConfirmModal from "../modals/ConfirmModal.js";
+import MenuModal from "../modals/MenuModal.js";
+import NameModal from "../modals/NameModal.js";
+import { useModal } from "../modals/useModal.js";
+import ProgressBar from "../ProgressBar.js";
+import Touchable from "../Touchable.js";
+import { CAPTURE_LOOKS } from "./captureLooks.js";
+import Thumbnail from "./Thumbnail.js";
+
+function useCaptureMenu(record) {
+  const app = useApp();
+  const { t } = useFormat();
+  const navigation = useNavigation();
+  const showModal = useModal();
+  const { id: captureId, name } = record.capture;
+
+  const rename = () =>
+    showModal(NameModal, {
+      title: t("common.rename"),
+      initialName: name,
+      onSubmit: (newName) => changeCapture(app, captureId, { name: newName }),
+    });
+  const askToDelete = () =>
+    showModal(ConfirmModal, {
+      title: t("common.deleteNamed", { name }),
+      text: t("captures.deleteWarning"),
+      onConfirm: () => deleteCapture(app, captureId),
+    });
+
+  const forResults = [
+    { icon: "share-outline", name: t("exporting.export"), onPress: () => showModal(ExportModal, { captureId }) },
+    {
+      icon: "list",
+      tone: "cyan",
+      name: t("captures.results"),
+      onPress: () => navigation.navigate("Results", { captureId }),
+    },
+  ];
+  const choices = [
+    ...(hasResults(record) ? forResults : []),
+    { icon: "pencil", tone: "violet", name: t("common.rename"), onPress: rename },
+    { icon: "trash-outline", tone: "red", name: t("common.delete"), onPress: askToDelete },
+  ];
+  return () => showModal(MenuModal, { title: name, choices });
+}
+
+function summaryOf(record, format) {
+  const { status } = record.capture;
+  return status === "ready" ? kindOf(record.capture).summary(record, format) : format.t(`captures.statuses.${status}`);
+}
+
+export default function CaptureCard({ record }) {
+  const format = useFormat();
+  const navigation = useNavigation();
+  const openMenu = useCaptureMenu(record);
+  const { capture } = record;
+  const job = useProcessing(capture.id);
+  const summary = summaryOf(record, format);
+
+  return (
+    <View className="flex-row rounded-card bg-white" style={shadows.card}>
+      <Touchable
+        label={capture.name}
+        accessibilityHint={summary}
+        onPress={() => navigation.navigate(screenOf(record), { captureId: capture.id })}
+        className="flex-1 flex-row items-center gap-3 py-3 pl-3"
+      >
+        <Thumbnail path={capture.thumbnailPath} {...CAPTURE_LOOKS[kindNameOf(capture)]} />
+        <View className="flex-1">
+          <AppText variant="strong" numberOfLines={2}>
+            {capture.name}
+          </AppText>
+          <AppText variant="note" className={capture.status === "failed" ? "text-orange-deep" : "text-ink-soft"}>
+            {summary}
+          </AppText>
+          {job ? (
+            <ProgressBar label={summary} fraction={job.progress} />
+          ) : (
+            <AppText variant="tiny" className="font-body text-ink-quiet">
+              {format.dateTime(capture.createdAt)}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      <Touchable
+        label={format.t("common.moreFor", { name: capture.name })}
+        onPress={openMenu}
+        className="w-12 items-center justify-center"
+      >
+        <Icon name="ellipsis-horizontal" colour={colours.ink.soft} />
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { useEffect } from "react";
+import AppText from "../components/AppText.js";
+import Button from "../components/Button.js";
+import Message from "../components/Message.js";
+import ConfirmModal from "../components/modals/ConfirmModal.js";
+import MenuModal from "../components/modals/MenuModal.js";
+import NameModal from "../components/modals/NameModal.js";
+import { useModal } from "../components/modals/useModal.js";
+import Page from "../components/Page.js";
+import CaptureCard from "../components/projects/CaptureCard.js";
+import RoundButton from "../components/RoundButton.js";
+import UnitToggle from "../components/UnitToggle.js";
+import { shareProjectReport } from "../state/exporting/sharing.js";
+import { useApp, useFormat, useProjects } from "../state/hooks.js";
+import { changeProject, closeProject, deleteProject } from "../state/projects.js";
+
+const CAPTURE_TYPES = ["measure", "room", "element", "scan", "stakeout", "excavation"];
+
+function CaptureGroup({ type, records }) {
+  const { t } = useFormat();
+  const newestFirst = records.filter((record) => record.capture.type === type).reverse();
+  if (newestFirst.length === 0) return null;
+  return (
+    <>
+      <AppText variant="label" role="heading" className="px-1 pt-1 text-ink-quiet">
+        {t(`captures.groups.${type}`)}
+      </AppText>
+      {newestFirst.map((record) => (
+        <CaptureCard key={record.capture.id} record={record} />
+      ))}
+    </>
+  );
+}
+
+export default function ProjectScreen({ navigation, route }) {
+  const { projectId } = route.params;
+  const app = useApp();
+  const format = useFormat();
+  const { t } = format;
+  const showModal = useModal();
+  const name = useProjects((state) => state.project?.name);
+  const records = Object.values(useProjects((state) => state.records));
+  useEffect(() => () => closeProject(app, projectId), [app, projectId]);
+
+  const rename = () =>
+    showModal(NameModal, {
+      title: t("common.rename"),
+      initialName: name,
+      onSubmit: (newName) => changeProject(app, { name: newName }),
+    });
+  const askToDelete = () =>
+    showModal(ConfirmModal, {
+      title: t("common.deleteNamed", { name }),
+      text: t("projects.deleteWarning"),
+      onConfirm: () => deleteProject(app, projectId).then(navigation.goBack),
+    });
+  const openMenu = () =>
+    showModal(MenuModal, {
+      title: name,
+      choices: [
+        { icon: "pencil", tone: "violet", name: t("common.rename"), onPress: rename },
+        { icon: "trash-outline", tone: "red", name: t("common.delete"), onPress: askToDelete },
+      ],
+    });
+
+  const tools = (
+    <>
+      <UnitToggle />
+      <RoundButton icon="ellipsis-horizontal" label={t("common.moreFor", { name })} onPress={openMenu} />
+    </>
+  );
+  const footer = (
+    <>
+      {records.length > 0 && (
+        <Button
+          icon="share-outline"
+          label={t("projects.report")}
+          tone="tinted"
+          onPress={() => shareProjectReport(app, format)}
+          className="flex-1"
+        />
+      )}
+      <Button
+        icon="add"
+        label={t("captures.new")}
+        onPress={() => navigation.navigate("NewCapture")}
+        className="flex-1"
+      />
+    </>
+  );
+
+  return (
+    <Page title={name} tools={tools} footer={footer}>
+      {records.length === 0 && (
+        <Message icon="scan-outline" title={t("captures.emptyTitle")} text={t("captures.empty")} />
+      )}
+      {CAPTURE_TYPES.map((type) => (
+        <CaptureGroup key={type} type={type} records={records} />
+      ))}
+    </Page>
+  );
+}
