@@ -1,0 +1,1 @@
+// Metro turns the stylesheet into styles. Jest lays nothing out, and needs none.

@@ -1,0 +1,6 @@
+import { createElement } from "react";
+
+/** The gl service with no GPU behind it. */
+export function createTestGl() {
+  return { View: (props) => createElement("View", { testID: "gl", ...props }) };
+}
