@@ -1,7 +1,7 @@
 import { strFromU8 } from "fflate";
 import { compose, transformPoint } from "../../src/geometry/transform.js";
 import { depthPicture, distanceAhead, LIDAR_RANGE_M } from "./depthPicture.js";
-import { withNote } from "./jpeg.js";
+import { withNote } from "./pictures.js";
 import { aimThrough, chipOf, eyeOf, PHOTO_LENS, resizeLens, viewProjectionOf } from "./optics.js";
 import { createPhotogrammetry } from "./photogrammetry.js";
 import { createSession } from "./session.js";
@@ -20,7 +20,7 @@ export function createSensor(phone, { files, noise, takePicture }) {
   let isRunning = false;
 
   const frame = () => phone.session.tracking.frame();
-  const isSeeing = () => isRunning && !phone.faults.interrupted;
+  const isSeeing = () => isRunning && phone.session.hasStarted() && !phone.faults.interrupted;
   const camera = () => compose(frame(), chipOf(phone.pose));
   const viewProjection = () => viewProjectionOf(compose(frame(), eyeOf(phone.pose)), phone.viewLens);
 
@@ -38,7 +38,7 @@ export function createSensor(phone, { files, noise, takePicture }) {
     if (!isSeeing() || phone.faults.trackingLost) return null;
     const eye = eyeOf(aimThrough(phone.pose, phone.viewLens, place));
     const distanceM = distanceAhead(phone.world.exactBlocks, eye) + phone.random.noise(noise.hitM);
-    return distanceM < Infinity ? transformPoint(compose(frame(), eye), [0, 0, -distanceM]) : null;
+    return distanceM <= LIDAR_RANGE_M ? transformPoint(compose(frame(), eye), [0, 0, -distanceM]) : null;
   }
 
   function start(options, map) {
@@ -106,7 +106,7 @@ export function createSensor(phone, { files, noise, takePicture }) {
     },
 
     async saveWorldMap(uri) {
-      if (!isRunning || !phone.session.isMapped()) throw new Error("Too little is mapped");
+      if (!isSeeing() || !phone.session.isMapped()) throw new Error("Too little is mapped");
       const map = { place: phone.world.scene.place, ...phone.session.tracking.toMap() };
       await files.write(pathOf(uri), JSON.stringify(map));
     },

@@ -2,7 +2,7 @@ import { invertRigid, transformPoint } from "../../src/geometry/transform.js";
 import { add, subtract } from "../../src/geometry/vector3.js";
 import { seededRandom } from "../seededRandom.js";
 import { createSensor } from "./createSensor.js";
-import { blankJpeg } from "./jpeg.js";
+import { blankJpeg } from "./pictures.js";
 import { eyeOf, lensOfView, screenPlaceOf } from "./optics.js";
 import { createSession } from "./session.js";
 import { createWorld } from "./world.js";

@@ -1,37 +1,49 @@
 import { range } from "d3-array";
 import { faceCountOf } from "../../src/geometry/mesh.js";
 import { compose, invertRigid, positionOf, translation } from "../../src/geometry/transform.js";
-import { distance } from "../../src/geometry/vector3.js";
+import { distance, dot, normalize, pointAt } from "../../src/geometry/vector3.js";
+import { areaVectorOf } from "../scenes/shapes.js";
 import { partOfMesh } from "./blocks.js";
 import { depthPicture, isInView, LIDAR_RANGE_M, verticesInView } from "./depthPicture.js";
 import { PHOTO_LENS, resizeLens } from "./optics.js";
 
 const SIGHT_LENS = resizeLens(PHOTO_LENS, 128);
-// The mesh is noisy, so a face that is in plain sight may lie this far behind the exact surface.
-const SIGHT_SLACK_M = 0.03;
+// The mesh is noisy, so a face in plain sight may lie this far behind the exact surface: along the ray, and square to it.
+const DEPTH_SLACK_M = 0.03;
+const COVER_SLACK_M = 0.015;
 
-function facesTheEye(v, a, b, c) {
-  const volume =
-    v[a] * (v[b + 1] * v[c + 2] - v[b + 2] * v[c + 1]) +
-    v[a + 1] * (v[b + 2] * v[c] - v[b] * v[c + 2]) +
-    v[a + 2] * (v[b] * v[c + 1] - v[b + 1] * v[c]);
-  return volume < 0;
+/** Whether the face is turned to the eye, and one of the pixels shows it or something beyond its plane. */
+function isUncovered(corners, pixels, depths) {
+  const { width, height, focal } = SIGHT_LENS;
+  const normal = normalize(areaVectorOf(corners));
+  const planeM = dot(normal, corners[0]);
+  const rayOf = (pixel) => [
+    ((pixel % width) - width / 2) / focal,
+    (height / 2 - Math.floor(pixel / width)) / focal,
+    -1,
+  ];
+  return planeM < 0 && pixels.some((pixel) => depths[pixel] * dot(normal, rayOf(pixel)) - planeM <= COVER_SLACK_M);
 }
 
 function isInSight(depths, vertices, faces, face) {
   const { width, height, focal } = SIGHT_LENS;
-  const a = 3 * faces[3 * face];
-  const b = 3 * faces[3 * face + 1];
-  const c = 3 * faces[3 * face + 2];
-  const depth = -(vertices[a + 2] + vertices[b + 2] + vertices[c + 2]) / 3;
+  const a = faces[3 * face];
+  const b = faces[3 * face + 1];
+  const c = faces[3 * face + 2];
+  const centreOn = (axis) => (vertices[3 * a + axis] + vertices[3 * b + axis] + vertices[3 * c + axis]) / 3;
+  const depth = -centreOn(2);
   if (depth <= 0 || depth > LIDAR_RANGE_M) return false;
-  const column = Math.floor(width / 2 + (focal * (vertices[a] + vertices[b] + vertices[c])) / (3 * depth));
-  const row = Math.floor(height / 2 - (focal * (vertices[a + 1] + vertices[b + 1] + vertices[c + 1])) / (3 * depth));
+  const column = Math.floor(width / 2 + (focal * centreOn(0)) / depth);
+  const row = Math.floor(height / 2 - (focal * centreOn(1)) / depth);
   if (column < 0 || column >= width - 1 || row < 0 || row >= height - 1) return false;
+
   // A slanting surface lies between the depths of the four pixels around the face.
-  const pixel = row * width + column;
-  const farthest = Math.max(depths[pixel], depths[pixel + 1], depths[pixel + width], depths[pixel + width + 1]);
-  return depth <= farthest + SIGHT_SLACK_M && facesTheEye(vertices, a, b, c);
+  const first = row * width + column;
+  const around = [first, first + 1, first + width, first + width + 1];
+  const reaching = around.filter((pixel) => depth <= depths[pixel] + DEPTH_SLACK_M);
+  if (reaching.length === 0) return false;
+  const corners = [a, b, c].map((vertex) => pointAt(vertices, vertex));
+  return isUncovered(corners, reaching, depths);
 }
 
 /** The part of a world's mesh that one session has seen. A `frame` takes the scene into the session's coordinates. */

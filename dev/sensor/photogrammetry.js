@@ -1,19 +1,11 @@
-import { range } from "d3-array";
-import { faceCountOf, vertexCountOf } from "../../src/geometry/mesh.js";
 import { compose, fromAxes, positionOf, transformPoint } from "../../src/geometry/transform.js";
-import { pointAt } from "../../src/geometry/vector3.js";
 import { meshOfShape } from "../scenes/sampling.js";
-import { transformShape } from "../scenes/shapes.js";
-import { noteOf } from "./jpeg.js";
+import { noteOf } from "./pictures.js";
+import { modelFilesOf } from "./modelFiles.js";
 import { eyeOf } from "./optics.js";
 
 const BUILD_TICKS = 30;
-
-function objOf(mesh) {
-  const vertices = range(vertexCountOf(mesh)).map((vertex) => ["v", ...pointAt(mesh.positions, vertex)]);
-  const faces = range(faceCountOf(mesh)).map((face) => ["f", ...pointAt(mesh.faces, face).map((vertex) => vertex + 1)]);
-  return [...vertices, ...faces].map((words) => `${words.join(" ")}\n`).join("");
-}
+const MODEL_EDGE_M = 0.01;
 
 /** Photos tell neither size nor gravity, so the model comes at any scale and turn. */
 function arbitraryFrame(random) {
@@ -42,8 +34,8 @@ export function createPhotogrammetry(phone, files) {
     const { smallObject } = phone.world.scene;
     if (phone.faults.buildFails || !smallObject || photos.length === 0) throw new Error("The photos show no object");
     const { toModel, poseInModel } = arbitraryFrame(phone.random);
-    const mesh = meshOfShape(transformShape(toModel, smallObject), { edgeM: 0.02 });
-    await files.write(`${outputFolder}/model.obj`, objOf(mesh));
+    const modelFiles = modelFilesOf(meshOfShape(smallObject, { edgeM: MODEL_EDGE_M }), toModel);
+    for (const [name, content] of Object.entries(modelFiles)) await files.write(`${outputFolder}/${name}`, content);
     return photos.map(({ name, chip }) => ({ name, transform: poseInModel(chip) }));
   }
 
@@ -54,6 +46,7 @@ export function createPhotogrammetry(phone, files) {
 
     async start(imagesFolder, outputFolder) {
       if (!isSupported()) throw new Error("This device cannot build a model from photos");
+      if (build) throw new Error("Another model is being built");
       const paths = (await files.list()).filter((path) => path.slice(0, path.lastIndexOf("/")) === imagesFolder);
       const readPhoto = async (path) => ({ name: path.split("/").at(-1), ...noteOf(await files.read(path)) });
       build = { photos: await Promise.all(paths.map(readPhoto)), outputFolder, ticks: 0 };

@@ -4,19 +4,24 @@ import { createTracking } from "./tracking.js";
 
 const RELOCALISING_TICKS = 5;
 
+const NORMAL = { state: "normal", reason: "none", mapping: "mapped" };
+const LOST = { state: "limited", reason: "insufficientFeatures", mapping: "limited" };
+const RELOCALISING = { state: "limited", reason: "relocalizing", mapping: "limited" };
+const INTERRUPTED = { state: "unavailable", reason: "interrupted", mapping: "notAvailable" };
+
 /** One run of the camera. With a world `map`, it starts by looking for the place where the map was saved. */
 export function createSession(phone, options, map = null) {
   const tracking = createTracking(phone.originRandom, phone.pose.at);
   let mesh = null;
   let meshed = {};
   let soughtMap = map;
-  let ticks = 0;
+  let relocalisingTicksLeft = map ? RELOCALISING_TICKS : 0;
   let reported = null;
 
-  function limitation() {
-    if (phone.faults.interrupted) return "interrupted";
-    if (soughtMap) return "relocalizing";
-    return phone.faults.trackingLost ? "insufficientFeatures" : null;
+  function status() {
+    if (phone.faults.interrupted) return INTERRUPTED;
+    if (relocalisingTicksLeft > 0) return RELOCALISING;
+    return phone.faults.trackingLost ? LOST : NORMAL;
   }
 
   function reportAnchors() {
@@ -25,20 +30,20 @@ export function createSession(phone, options, map = null) {
   }
 
   function relocalise() {
-    const { relocalisingFails, trackingLost, interrupted } = phone.faults;
-    if (relocalisingFails || trackingLost || interrupted || soughtMap.place !== phone.world.scene.place) return;
+    const isElsewhere = soughtMap && soughtMap.place !== phone.world.scene.place;
+    if (phone.faults.relocalisingFails || phone.faults.trackingLost || isElsewhere) return;
+    relocalisingTicksLeft -= 1;
+    if (relocalisingTicksLeft > 0 || !soughtMap) return;
     tracking.restore(soughtMap);
     soughtMap = null;
     reportAnchors();
   }
 
   function reportStatus() {
-    const reason = limitation() ?? "none";
-    const { thermal } = phone.faults;
-    if (reported?.reason === reason && reported.thermal === thermal) return;
-    const isNormal = reason === "none";
-    reported = { state: isNormal ? "normal" : "limited", reason, mapping: isNormal ? "mapped" : "limited", thermal };
-    phone.emit("onTracking", reported);
+    const now = { ...status(), thermal: phone.faults.thermal };
+    if (reported?.reason === now.reason && reported.thermal === now.thermal) return;
+    reported = now;
+    phone.emit("onTracking", now);
   }
 
   function growMesh() {
@@ -52,12 +57,13 @@ export function createSession(phone, options, map = null) {
     options,
     tracking,
     mesh: () => mesh,
-    isMapped: () => !limitation(),
+    hasStarted: () => reported !== null,
+    isMapped: () => status() === NORMAL,
 
     tick() {
-      ticks += 1;
-      if (soughtMap && ticks >= RELOCALISING_TICKS) relocalise();
-      if (options.mesh && !phone.faults.noLidar && !limitation()) growMesh();
+      if (phone.faults.interrupted) relocalisingTicksLeft = RELOCALISING_TICKS;
+      else if (relocalisingTicksLeft > 0) relocalise();
+      if (options.mesh && !phone.faults.noLidar && status() === NORMAL) growMesh();
       reportStatus();
     },
 

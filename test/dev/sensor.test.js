@@ -1,28 +1,10 @@
-import { deviation, extent, max, range, sum } from "d3-array";
+import { deviation, max, min, range, sum } from "d3-array";
 import { strFromU8 } from "fflate";
-import { joinMeshes } from "../../src/geometry/mesh.js";
-import { surfaceOf } from "../../src/geometry/surface.js";
-import { positionOf, transformPoint, transformPositions, translation } from "../../src/geometry/transform.js";
-import { distance, pointAt } from "../../src/geometry/vector3.js";
-import { finishJob } from "../../src/utils/jobs.js";
-import { near, startPhone } from "./simulatedPhone.js";
+import { positionOf, transformPoint, translation } from "../../src/geometry/transform.js";
+import { distance } from "../../src/geometry/vector3.js";
+import { near, seenFaces, startPhone } from "./simulatedPhone.js";
 
 const ON_THE_BARE_WALL = [1.2, 1.3, 0];
-
-async function seenFaces({ simulator, sensor }) {
-  const meshes = [];
-  for (const { id } of await sensor.listMesh()) {
-    const block = await sensor.readMesh(id);
-    const positions = new Float32Array(block.vertices.buffer);
-    transformPositions(block.transform, positions, positions, 0, positions.length / 3);
-    meshes.push({ positions, faces: new Uint32Array(block.faces.buffer) });
-  }
-  const surface = finishJob(surfaceOf(finishJob(joinMeshes(meshes))));
-  return range(surface.count).map((face) => {
-    const [x, y, z] = simulator.toScene(pointAt(surface.positions, face));
-    return { x, y, z, areaM2: surface.weights[face] };
-  });
-}
 
 describe("seeing", () => {
   test("a hit test finds the point that is shown at that place on the screen", async () => {
@@ -160,6 +142,17 @@ describe("tracking", () => {
     expect(await anchorInScene()).toEqual(near(ON_THE_BARE_WALL));
   });
 
+  test("after an interruption the phone must recognise the place again", async () => {
+    const { simulator, heard, tickForASecond } = await startPhone();
+
+    simulator.setFaults({ interrupted: true });
+    tickForASecond();
+    simulator.setFaults({ interrupted: false });
+    tickForASecond();
+
+    expect(heard("onTracking").map(({ reason }) => reason)).toEqual(["none", "interrupted", "relocalizing", "none"]);
+  });
+
   test("relocalising that fails goes on and on", async () => {
     const { simulator, sensor, heard, tickForASecond } = await startPhone();
     await sensor.saveWorldMap("file:///map");
@@ -192,7 +185,7 @@ describe("photogrammetry", () => {
     const [first, second] = poses.map(({ transform }) => positionOf(transform));
     const lines = strFromU8(await files.read("model/model.obj")).match(/^v .*/gm);
     const vertices = lines.map((line) => line.split(" ").slice(1, 4).map(Number));
-    const [nearestM] = extent(vertices, (vertex) => distance(vertex, first) / distance(first, second));
+    const nearestM = min(vertices, (vertex) => distance(vertex, first) / distance(first, second));
     // The photos are 1 m apart, and the eaves' nearest corner is at [3, 0.82, 1.04].
     expect(nearestM).toBeCloseTo(Math.hypot(1, 0.18, 0.54), 3);
   });

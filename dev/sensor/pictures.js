@@ -6,7 +6,14 @@ const COMMENT_MARKER = [0xff, 0xfe];
 const BLANK_BASE64 =
   "/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQEBAQH/wAARCAAGAAgDAREAAhEAAxEA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAgADAAA/AAP/2Q==";
 
-export const blankJpeg = () => Uint8Array.from(atob(BLANK_BASE64), (letter) => letter.charCodeAt(0));
+// 40 × 36 pixels: a dark roof over a red wall, with the door to the left, and the window and chimney to the right.
+const TOY_HOUSE_FRONT_BASE64 =
+  "iVBORw0KGgoAAAANSUhEUgAAACgAAAAkCAIAAAB0Xu9BAAAAa0lEQVRYw2O0tnZgoDbYunoSmoh3aB6aCBPVbSUSjFo8avGoxUPfYkZalFyD2sejFg9/i1mqWN+PLB+PWkw3wEK5EdbLFuORPRoVS6zFmAbh0kwJGHlxPGrx8LeYCvmYvMw28oJ61OLhbzEARIANpUjoVZgAAAAASUVORK5CYII=";
+
+const fromBase64 = (text) => Uint8Array.from(atob(text), (letter) => letter.charCodeAt(0));
+
+export const blankJpeg = () => fromBase64(BLANK_BASE64);
+export const toyHouseFrontPng = () => fromBase64(TOY_HOUSE_FRONT_BASE64);
 
 // A JPEG starts with a two-byte marker. Each segment after it is a marker, and then a length that counts itself.
 const endOfSegment = (jpeg, start) => start + 2 + 256 * jpeg[start + 2] + jpeg[start + 3];
