@@ -1,0 +1,80 @@
+// The piece is what hangs together with the picked point once the floor, the ceiling and the walls are taken away.
+import { floodFrom } from "../../geometry/flood.js";
+import { between, facing, joinSamples, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
+import { dot, scale, UP } from "../../geometry/vector3.js";
+import { stage } from "../../utils/jobs.js";
+import { backdropsAmong, ceilingAmong, extentAlong, wallsAmong } from "./surroundings.js";
+
+/** What lies this near to the floor, a wall or the ceiling is taken away with it, as a skirting board must be. */
+export const CLEARANCE_M = 0.035;
+
+const HIGHEST_SKIRTING_M = 0.2;
+const BEYOND_OUTLINE_M = 0.15;
+const BEHIND_WALL_M = 0.1;
+// Loose, to take the rounded seam between two walls as well.
+const WALL_LIKE_COSINE = 0.5;
+const TOUCHING_M = 0.02;
+const LEAST_TOUCHING_SAMPLES = 10;
+
+function onPlane({ normal, centre, right, leftM, rightM }) {
+  const atM = dot(centre, normal);
+  return [
+    between(normal, atM - BEHIND_WALL_M, atM + CLEARANCE_M),
+    between(right, leftM - BEYOND_OUTLINE_M, rightM + BEYOND_OUTLINE_M),
+  ];
+}
+
+const inFrontOf = ({ normal, centre }, leastM, mostM = Infinity) =>
+  between(normal, dot(centre, normal) + leastM, dot(centre, normal) + mostM);
+
+/** The piece without any upright face that could be a wall. Its tops and outer sides still hold it together. */
+function* coreOf(surface, samples, { backdrops, floor, picked, gapM }) {
+  const lowestM = Math.min(HIGHEST_SKIRTING_M, (picked[1] - floor.centre[1]) / 2);
+  let rest = yield* samplesThatAre(surface, samples, inFrontOf(floor, lowestM));
+  for (const backdrop of backdrops) {
+    rest = yield* samplesThatAreNot(surface, rest, ...onPlane(backdrop), facing(backdrop.normal, WALL_LIKE_COSINE));
+  }
+  return yield* floodFrom(surface, rest, picked, gapM);
+}
+
+/** The last bit of a piece's top and sides, where they ran into the clearance of a wall. */
+function* cutOffBy(surface, samples, wall, piece) {
+  const touching = yield* samplesThatAre(surface, piece, inFrontOf(wall, CLEARANCE_M, CLEARANCE_M + TOUCHING_M));
+  if (touching.length < LEAST_TOUCHING_SAMPLES) return new Uint32Array();
+  return yield* samplesThatAre(
+    surface,
+    samples,
+    inFrontOf(wall, 0, CLEARANCE_M),
+    ...onPlane(wall),
+    between(wall.right, ...(yield* extentAlong(surface, touching, wall.right))),
+    between(UP, ...(yield* extentAlong(surface, touching, UP))),
+    facing(scale(wall.normal, -1), -WALL_LIKE_COSINE),
+  );
+}
+
+/** The samples of the piece at `picked`. Parts nearer to each other than `gapM` hang together. */
+export function* isolatePiece(surface, samples, { planes, floor, picked, gapM }) {
+  const clearOfRoom = [floor, ceilingAmong(planes, floor)]
+    .filter(Boolean)
+    .map((plane) => inFrontOf(plane, CLEARANCE_M));
+  const standing = yield* stage(0, 0, samplesThatAre(surface, samples, ...clearOfRoom));
+  const backdrops = yield* stage(0.1, 0.1, backdropsAmong(surface, planes, picked));
+  const core = yield* stage(0.2, 0.3, coreOf(surface, standing, { backdrops, floor, picked, gapM }));
+  const walls = yield* stage(0.5, 0.5, wallsAmong(surface, backdrops, core));
+  return yield* stage(0.6, 0.8, clearOfWalls(surface, standing, { walls, picked, gapM }));
+}
+
+function* clearOfWalls(surface, samples, { walls, picked, gapM }) {
+  let rest = samples;
+  const beforeEachCut = [];
+  for (const wall of walls) {
+    beforeEachCut.push(rest);
+    rest = yield* samplesThatAreNot(surface, rest, ...onPlane(wall));
+  }
+
+  let piece = yield* floodFrom(surface, rest, picked, gapM);
+  for (const [index, wall] of walls.entries()) {
+    piece = joinSamples(piece, yield* cutOffBy(surface, beforeEachCut[index], wall, piece));
+  }
+  return piece;
+}

@@ -1,0 +1,74 @@
+// A gap is a pair of reveals that face each other just behind a wall's face, with no wall between them. A patch that the
+// sensor missed has no reveals, and so is no gap.
+import { cross as pairsOf } from "d3-array";
+import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
+import { areaBetween, coverOf, peaksOf, quantileOf, spreadAlong } from "../../geometry/spread.js";
+import { scale, UP } from "../../geometry/vector3.js";
+
+/** Noise and a rounded edge spread a reveal this far to each side. */
+export const REVEAL_REACH_M = 0.025;
+/** A reveal's normals turn only part of the way near the wall's face, and a shallow one is all near it. */
+export const LIP_COSINE = 0.55;
+/** Coarser than any mesh, so that a stretch which was scanned has a sample in every step. */
+export const COVER_STEP_M = 0.08;
+
+const NARROWEST_M = 0.25;
+const WIDEST_M = 5;
+const LEAST_JAMB_M2 = 0.003;
+const MOST_JAMBS = 8;
+const SHORTEST_JAMB_M = 0.15;
+const LEAST_JAMB_COVER = 0.5;
+const STRAY_SHARE = 0.03;
+const MOST_WALL_SHARE = 0.15;
+const BESIDE_JAMB_M = 0.12;
+const LEAST_WALL_COVER = 0.3;
+
+/** The upright reveals on the left (−1) or right (1) of anything, each `{ atM, bottomM, topM, hasWallBeside }`. */
+function* findJambs(surface, wall, sign) {
+  const samples = yield* samplesThatAre(surface, wall.lip, facing(scale(wall.right, -sign), LIP_COSINE));
+  const peaks = peaksOf(yield* spreadAlong(surface, samples, wall.right), REVEAL_REACH_M, LEAST_JAMB_M2);
+  const jambs = [];
+  for (const { atM } of peaks.sort((a, b) => b.areaM2 - a.areaM2).slice(0, MOST_JAMBS)) {
+    const onJamb = between(wall.right, atM - REVEAL_REACH_M, atM + REVEAL_REACH_M);
+    const heights = yield* spreadAlong(surface, yield* samplesThatAre(surface, samples, onJamb), UP);
+    const [bottomM, topM] = [quantileOf(heights, STRAY_SHARE), quantileOf(heights, 1 - STRAY_SHARE)];
+    if (coverOf(heights, bottomM, topM, COVER_STEP_M) < LEAST_JAMB_COVER) continue;
+
+    const beside = between(scale(wall.right, sign), sign * atM, sign * atM + BESIDE_JAMB_M);
+    const wallHeights = yield* spreadAlong(surface, yield* samplesThatAre(surface, wall.face, beside), UP);
+    const hasWallBeside = coverOf(wallHeights, bottomM, topM, COVER_STEP_M) >= LEAST_WALL_COVER;
+    jambs.push({ atM, bottomM, topM, hasWallBeside });
+  }
+  return jambs;
+}
+
+function* isClearBetween(surface, wall, left, right) {
+  const bottomM = Math.max(left.bottomM, right.bottomM);
+  const topM = Math.min(left.topM, right.topM);
+  if (topM - bottomM < SHORTEST_JAMB_M) return false;
+
+  const level = yield* samplesThatAre(surface, wall.face, between(UP, bottomM, topM));
+  const face = yield* spreadAlong(surface, level, wall.right);
+  const wallM2 = areaBetween(face, left.atM + REVEAL_REACH_M, right.atM - REVEAL_REACH_M);
+  return wallM2 <= MOST_WALL_SHARE * (right.atM - left.atM) * (topM - bottomM);
+}
+
+/** The gaps in a wall, each `{ wall, left, right }`. */
+export function* findGaps(surface, wall) {
+  const lefts = yield* findJambs(surface, wall, -1);
+  const rights = yield* findJambs(surface, wall, 1);
+  const piers = [...lefts, ...rights].filter((jamb) => jamb.hasWallBeside);
+
+  const gaps = [];
+  for (const [left, right] of pairsOf(lefts, rights)) {
+    const widthM = right.atM - left.atM;
+    if (widthM < NARROWEST_M || widthM > WIDEST_M || !(left.hasWallBeside || right.hasWallBeside)) continue;
+    const standsBetween = (pier) =>
+      Math.min(pier.atM - left.atM, right.atM - pier.atM) >= NARROWEST_M &&
+      Math.min(pier.topM, left.topM) - Math.max(pier.bottomM, left.bottomM) >= (left.topM - left.bottomM) / 2;
+    if (!piers.some(standsBetween) && (yield* isClearBetween(surface, wall, left, right))) {
+      gaps.push({ wall, left, right });
+    }
+  }
+  return gaps;
+}

@@ -1,0 +1,70 @@
+// A stair is the longest chain of levels in which each lies beside the last, one rise above it. It is found from the
+// treads alone, so that open risers and turns need no cases of their own.
+import { cross, greatest, median, range } from "d3-array";
+import { normalize } from "../../geometry/vector3.js";
+import { inChunks } from "../../utils/jobs.js";
+import { areNear, cellKeyOf } from "./levels.js";
+
+const LOWEST_RISE_M = 0.06;
+const HIGHEST_RISE_M = 0.3;
+// From above, a nosing hides the back of the tread below it, so the two need not touch in plan.
+const REACH_CELLS = 2;
+const LEAST_CONTACT_CELLS = 5;
+// Shelves lie right over each other. Treads don't.
+const MOST_COVERED_SHARE = 0.8;
+const CELLS_PER_CHUNK = 300;
+
+const STEPS = range(-REACH_CELLS, REACH_CELLS + 1);
+const NEARBY = cross(STEPS, STEPS, (x, z) => ({ x, z, keyStep: cellKeyOf(x, z) }));
+
+const isRise = (heightM) => heightM >= LOWEST_RISE_M && heightM <= HIGHEST_RISE_M;
+
+/** The points of each level that lie near the other, and the rough direction from the lower to the upper. */
+function* contactOf(lower, upper) {
+  const upperCells = [...upper.cells.values()];
+  const below = new Set();
+  const above = new Set();
+  const towards = [0, 0, 0];
+  let coveredCells = 0;
+  yield* inChunks(upperCells.length, CELLS_PER_CHUNK, (start, end) => {
+    for (const cell of upperCells.slice(start, end)) {
+      if (lower.cells.has(cell.key)) coveredCells++;
+      for (const nearby of NEARBY) {
+        const lowerCell = lower.cells.get(cell.key - nearby.keyStep);
+        if (!lowerCell) continue;
+        below.add(lowerCell.point);
+        above.add(cell.point);
+        towards[0] += nearby.x;
+        towards[2] += nearby.z;
+      }
+    }
+  });
+  return { below: [...below], above: [...above], direction: normalize(towards), coveredCells };
+}
+
+function* stepBetween(lower, upper) {
+  if (!isRise(upper.heightM - lower.heightM) || !areNear(lower, upper, REACH_CELLS)) return null;
+  const { below, above, direction, coveredCells } = yield* contactOf(lower, upper);
+  if (Math.min(below.length, above.length) < LEAST_CONTACT_CELLS) return null;
+  if (coveredCells > MOST_COVERED_SHARE * lower.cells.size) return null;
+
+  // Two parts of a ramp differ in their mean heights, but not where they meet.
+  const heightOf = (points) => median(points, (point) => point[1]);
+  return isRise(heightOf(above) - heightOf(below)) ? { lower, upper, below, above, direction } : null;
+}
+
+const byLength = (a, b) => a.length - b.length || (a[0]?.above.length ?? 0) - (b[0]?.above.length ?? 0);
+
+/** The longest climb over levels that are listed from the top. Each step is `{ lower, upper, below, above, direction }`. */
+export function* longestClimb(levels) {
+  const climbsFrom = new Map();
+  for (const lower of levels) {
+    const climbs = [[]];
+    for (const [upper, onwards] of climbsFrom) {
+      const step = yield* stepBetween(lower, upper);
+      if (step) climbs.push([step, ...onwards]);
+    }
+    climbsFrom.set(lower, greatest(climbs, byLength));
+  }
+  return greatest(climbsFrom.values(), byLength) ?? [];
+}

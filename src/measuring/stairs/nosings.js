@@ -1,0 +1,98 @@
+// Fits the front edge of each step of a climb.
+import { extent, median, range } from "d3-array";
+import { angleBetweenDeg } from "../../geometry/angles.js";
+import { boundaryOf } from "../../geometry/boundary.js";
+import { between, samplesThatAre } from "../../geometry/slabs.js";
+import { dot, moveAlong, normalize, scale, UP } from "../../geometry/vector3.js";
+import { rightOf } from "./stepAxes.js";
+
+const STRIPS = 6;
+// Walls, strings and newels stand at a nosing's ends.
+const END_MARGIN_M = 0.05;
+const SEARCH_REACH_M = 0.4;
+// The upper part of a rise holds the nosing's face, even where a mesh rounds its edge.
+const NOSING_SHARE_OF_RISE = 0.6;
+const ABOVE_TREAD_M = 0.15;
+// Nosings that differ by less than this are taken as parallel. Winders turn by 15° or more.
+const PARALLEL_DEG = 7;
+
+const areParallel = (step, other) => angleBetweenDeg(step.direction, other.direction) <= PARALLEL_DEG;
+
+/** The stretch from left to right along which both of a step's levels are there. */
+export function spanOf({ below, above, direction }) {
+  const right = rightOf(direction);
+  const [lower, upper] = [below, above].map((points) => extent(points, (point) => dot(point, right)));
+  return [Math.max(lower[0], upper[0]), Math.min(lower[1], upper[1])];
+}
+
+/** Adds the samples that lie just under the height of the tread, and those just over it. */
+function* withNearSamples(surface, samples, step) {
+  const { heightM } = step.upper;
+  const lowestM = heightM - NOSING_SHARE_OF_RISE * (heightM - step.lower.heightM);
+  const near = yield* samplesThatAre(surface, samples, between(UP, lowestM, heightM + ABOVE_TREAD_M));
+  return {
+    ...step,
+    under: yield* samplesThatAre(surface, near, between(UP, lowestM, heightM)),
+    over: yield* samplesThatAre(surface, near, between(UP, heightM, Infinity)),
+  };
+}
+
+/** Where the nosing lies along the step's direction, between two places along its width. */
+function* frontOf(surface, { upper, under, above, direction }, leftM, rightM) {
+  const contactM = median(above, (point) => dot(point, direction));
+  const inStrip = between(rightOf(direction), leftM, rightM);
+  const nearContact = between(direction, contactM - SEARCH_REACH_M, contactM + SEARCH_REACH_M);
+  const tread = yield* samplesThatAre(surface, upper.members, inStrip, nearContact);
+  const face = yield* samplesThatAre(surface, under, inStrip);
+  const front = yield* boundaryOf(surface, scale(direction, -1), tread, face);
+  return front && -front.atM;
+}
+
+/** Turns a step square to its nosing, by the median slant between strips, which a gap in one does not disturb. */
+function* squareToNosing(surface, step) {
+  const [leftM, rightM] = spanOf(step);
+  const stripM = (rightM - leftM - 2 * END_MARGIN_M) / STRIPS;
+  const fronts = [];
+  const slants = [];
+  for (const strip of range(STRIPS)) {
+    const startM = leftM + END_MARGIN_M + strip * stripM;
+    const frontM = yield* frontOf(surface, step, startM, startM + stripM);
+    if (frontM === null) continue;
+    slants.push(...fronts.map((other) => (frontM - other.frontM) / (startM - other.startM)));
+    fronts.push({ startM, frontM });
+  }
+  return { ...step, direction: normalize(moveAlong(step.direction, rightOf(step.direction), -(median(slants) ?? 0))) };
+}
+
+/** Splits steps into runs whose nosings are parallel. */
+export function straightRunsOf(steps) {
+  const runs = [];
+  for (const step of steps) {
+    if (runs.length > 0 && areParallel(runs.at(-1)[0], step)) runs.at(-1).push(step);
+    else runs.push([step]);
+  }
+  return runs;
+}
+
+function withSharedDirection(run) {
+  const direction = normalize([0, 1, 2].map((axis) => median(run, (step) => step.direction[axis])));
+  return run.map((step) => ({ ...step, direction }));
+}
+
+/** Gives each step its true `direction`, and `frontM`: where its nosing lies along that. */
+export function* fitNosings(surface, samples, climb) {
+  const squared = [];
+  for (const [index, step] of climb.entries()) {
+    // The floor runs round the first step, and under it if it is open, so their contact points nowhere.
+    const { direction } = climb[Math.max(1, index)];
+    const rough = yield* withNearSamples(surface, samples, { ...step, direction });
+    squared.push(yield* squareToNosing(surface, yield* squareToNosing(surface, rough)));
+  }
+
+  const steps = [];
+  for (const step of straightRunsOf(squared).flatMap(withSharedDirection)) {
+    const [leftM, rightM] = spanOf(step);
+    steps.push({ ...step, frontM: yield* frontOf(surface, step, leftM + END_MARGIN_M, rightM - END_MARGIN_M) });
+  }
+  return steps;
+}

@@ -1,0 +1,79 @@
+// Measures each tread behind its nosing: its height, its depth and its two sides.
+import { median } from "d3-array";
+import { boundaryOf, freeEndOf } from "../../geometry/boundary.js";
+import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
+import { medianOf, spreadAlong } from "../../geometry/spread.js";
+import { scale, UP } from "../../geometry/vector3.js";
+import { clamp } from "../../utils/limits.js";
+import { spanOf, straightRunsOf } from "./nosings.js";
+import { rightOf } from "./stepAxes.js";
+
+/** A level that is deeper than this is a floor or a landing, unless every tread is. */
+export const DEEPEST_TREAD_M = 0.5;
+
+// A floor or landing is measured where the foot comes down, since further off it may slope.
+const FOOT_LENGTH_M = 0.3;
+const SIDE_REACH_M = 0.3;
+const LEAST_WALL_M2 = 0.006;
+const WALL_WINDOW_M = [-0.03, 0.08];
+const SAME_SIDE_M = 0.02;
+const NEIGHBOURS = 5;
+
+/** The height of a level within a foot's length of the nosing, and how far it reaches from there in a direction. */
+function* levelAt(surface, step, level, sign) {
+  const away = scale(step.direction, sign);
+  const startM = sign * step.frontM;
+  const inLine = yield* samplesThatAre(surface, level.members, between(rightOf(step.direction), ...spanOf(step)));
+  const trodden = yield* samplesThatAre(surface, inLine, between(away, startM, startM + FOOT_LENGTH_M));
+  return {
+    heightM: trodden.length > 0 ? medianOf(yield* spreadAlong(surface, trodden, UP)) : level.heightM,
+    depthM: freeEndOf(yield* spreadAlong(surface, inLine, away)) - startM,
+  };
+}
+
+/** How far a tread reaches to its left (−1) or right (1): to a wall or string that stands on it, or to its own end. */
+function* sideOf(surface, step, sign) {
+  const outwards = scale(rightOf(step.direction), sign);
+  const [leftM, rightM] = spanOf(step);
+  const behindNosing = between(step.direction, step.frontM, step.frontM + Math.min(step.depthM, FOOT_LENGTH_M));
+  const nearSpan = between(rightOf(step.direction), leftM - SIDE_REACH_M, rightM + SIDE_REACH_M);
+  const tread = yield* samplesThatAre(surface, step.upper.members, behindNosing, nearSpan);
+  const end = yield* boundaryOf(surface, outwards, tread, yield* samplesThatAre(surface, step.under, behindNosing));
+  if (!end) return { atM: sign > 0 ? rightM : -leftM, isFace: false };
+
+  const atTheEnd = between(outwards, ...WALL_WINDOW_M.map((offsetM) => end.atM + offsetM));
+  const wallSamples = yield* samplesThatAre(surface, step.over, behindNosing, atTheEnd, facing(scale(outwards, -1)));
+  const wall = yield* spreadAlong(surface, wallSamples, outwards);
+  const endsAtWall = wall.areaM2 >= LEAST_WALL_M2 && !(end.isFace && end.atM < medianOf(wall));
+  return endsAtWall ? { atM: medianOf(wall), isFace: true } : end;
+}
+
+/**
+ * A step takes a side from its neighbours in two cases: its own stops short at a gap in the scan, or it is a landing
+ * that spreads beyond the flight.
+ */
+function settleSide(run, index, side) {
+  const own = run[index].sides[side];
+  const first = clamp(index - (NEIGHBOURS - 1) / 2, 0, Math.max(0, run.length - NEIGHBOURS));
+  const treads = run.slice(first, first + NEIGHBOURS).filter((step) => step.depthM <= DEEPEST_TREAD_M);
+  const withFaces = treads.filter((step) => step.sides[side].isFace);
+  const usualM = median(withFaces.length > 0 ? withFaces : treads, (step) => step.sides[side].atM) ?? own.atM;
+
+  const stopsShort = !own.isFace && own.atM < usualM;
+  const spreads = run[index].depthM > DEEPEST_TREAD_M && own.atM > usualM + SAME_SIDE_M;
+  return { atM: stopsShort || spreads ? usualM : own.atM, isSeen: !stopsShort || own.atM >= usualM - SAME_SIDE_M };
+}
+
+/** Adds `heightM`, `riseM`, `depthM`, `depthBelowM`, and the left and right `sides`, each `{ atM, isSeen }`. */
+export function* measureTreads(surface, fittedSteps) {
+  const steps = [];
+  for (const fitted of fittedSteps) {
+    const below = yield* levelAt(surface, fitted, fitted.lower, -1);
+    const { heightM, depthM } = yield* levelAt(surface, fitted, fitted.upper, 1);
+    const step = { ...fitted, heightM, depthM, riseM: heightM - below.heightM, depthBelowM: below.depthM };
+    steps.push({ ...step, sides: [yield* sideOf(surface, step, -1), yield* sideOf(surface, step, 1)] });
+  }
+  return straightRunsOf(steps).flatMap((run) =>
+    run.map((step, index) => ({ ...step, sides: [0, 1].map((side) => settleSide(run, index, side)) })),
+  );
+}
