@@ -91,12 +91,12 @@ function stepsUpFrom(room, lower) {
  * Each edge where a ceiling steps up to another: `{ lowerId, upperId, segments, lengthM, stepM }`.
  * The segments lie in plan. Against a slope, `stepM` is the mean along the edge.
  */
-export function soffitEdgesOf(room) {
-  return room.ceilings.flatMap((lower) =>
-    groups(stepsUpFrom(room, lower), ({ upper }) => upper.id).map(([upperId, steps]) => {
-      const lengthM = sum(steps, (step) => step.lengthM);
-      const stepM = sum(steps, (step) => step.stepM * step.lengthM) / lengthM;
-      return { lowerId: lower.id, upperId, segments: steps.map((step) => step.segment), lengthM, stepM };
-    }),
-  );
+export function soffitEdgesOfCeiling(room, lower) {
+  return groups(stepsUpFrom(room, lower), ({ upper }) => upper.id).map(([upperId, steps]) => {
+    const lengthM = sum(steps, (step) => step.lengthM);
+    const stepM = sum(steps, (step) => step.stepM * step.lengthM) / lengthM;
+    return { lowerId: lower.id, upperId, segments: steps.map((step) => step.segment), lengthM, stepM };
+  });
 }
+
+export const soffitEdgesOf = (room) => room.ceilings.flatMap((ceiling) => soffitEdgesOfCeiling(room, ceiling));

@@ -1,0 +1,83 @@
+// The planes of a room's ceilings, and the spots in plan where each was seen.
+import { greatest } from "d3-array";
+import { toRadians } from "../../../geometry/angles.js";
+import { heightAbovePlane } from "../../../geometry/plane.js";
+import { fitPlaneToSamples } from "../../../geometry/planeFit.js";
+import { ringContains } from "../../../geometry/polygon.js";
+import { dot2, length2, scale2, toPlan } from "../../../geometry/vector2.js";
+import { dot } from "../../../geometry/vector3.js";
+import { levelCeilingPlane } from "../ceilings.js";
+import { thinned } from "./thinning.js";
+
+const STEEPEST_NORMAL_Y = -Math.cos(toRadians(70));
+const LEVEL_SINE = Math.sin(toRadians(3));
+// Its rounded edges tilt a narrow soffit by more than 3°, but lift one side by less than this.
+const LEAST_RISE_M = 0.06;
+const LOWEST_LEVEL_CEILING_M = 1.75;
+const LOWEST_SLOPE_MIDDLE_M = 1.1;
+// Anything narrower is the rounded edge of a step, or a cornice.
+const NARROWEST_SLOPE_M = 0.4;
+const LEAST_AREA_M2 = 0.2;
+
+const SAME_PLANE_M = 0.05;
+const SAME_TILT_COSINE = Math.cos(toRadians(4));
+const SPOTS_PER_M2 = 100;
+const MOST_SPOTS = 2500;
+
+const widthOf = (fit) => Math.sqrt(12) * fit.widthRmsM;
+
+/** Level if it nearly is. A slope is made to fall straight towards a wall if it nearly does. */
+function tidyPlane(fit, directions) {
+  const fall = toPlan(fit.normal);
+  const tiltSine = length2(fall);
+  if (tiltSine < LEVEL_SINE || tiltSine * widthOf(fit) < LEAST_RISE_M)
+    return { ...levelCeilingPlane(0), centre: fit.centre };
+  const nearest = greatest(directions, (direction) => dot2(direction, fall));
+  const [x, z] = dot2(nearest, fall) > SAME_TILT_COSINE * tiltSine ? scale2(nearest, tiltSine) : fall;
+  return { normal: [x, fit.normal[1], z], centre: fit.centre };
+}
+
+/** The part of a plane that lies over the room, if that could be a ceiling. */
+function* patchOver({ surface, floorY }, outline, directions, { members, areaM2 }) {
+  const { positions } = surface;
+  const chosen = thinned(members, Math.min(MOST_SPOTS, Math.ceil(SPOTS_PER_M2 * areaM2)));
+  const samples = chosen.filter((sample) => ringContains(outline, positions[3 * sample], positions[3 * sample + 2]));
+  const spotM2 = areaM2 / chosen.length;
+  yield;
+  if (samples.length * spotM2 < LEAST_AREA_M2) return null;
+
+  const fit = yield* fitPlaneToSamples(surface, samples);
+  const plane = tidyPlane(fit, directions);
+  const heightM = plane.centre[1] - floorY;
+  const isCeiling =
+    plane.normal[1] === -1
+      ? heightM > LOWEST_LEVEL_CEILING_M && fit.normal[1] < -0.97
+      : heightM > LOWEST_SLOPE_MIDDLE_M && widthOf(fit) > NARROWEST_SLOPE_M;
+  return isCeiling ? { plane, samples, spotM2, areaM2: samples.length * spotM2 } : null;
+}
+
+function liesIn(plane, other) {
+  return (
+    dot(plane.normal, other.normal) > SAME_TILT_COSINE && Math.abs(heightAbovePlane(other.centre, plane)) < SAME_PLANE_M
+  );
+}
+
+/** Gives `{ planes, spots }`. A spot is `{ x, z, areaM2, plane }`, with the index of its plane. */
+export function* findCeilingPlanes(plan, outline, directions, allPlanes) {
+  const patches = [];
+  for (const plane of allPlanes.filter(({ normal }) => normal[1] < STEEPEST_NORMAL_Y)) {
+    patches.push(yield* patchOver(plan, outline, directions, plane));
+  }
+
+  const { positions } = plan.surface;
+  const planes = [];
+  const spots = [];
+  for (const patch of patches.filter(Boolean).sort((a, b) => b.areaM2 - a.areaM2)) {
+    if (!planes.some((known) => liesIn(known, patch.plane))) planes.push(patch.plane);
+    const plane = planes.findIndex((known) => liesIn(known, patch.plane));
+    for (const sample of patch.samples)
+      spots.push({ x: positions[3 * sample], z: positions[3 * sample + 2], areaM2: patch.spotM2, plane });
+    yield;
+  }
+  return { planes, spots };
+}

@@ -1,0 +1,52 @@
+import { max, min, sum } from "d3-array";
+import { toRadians } from "../../../geometry/angles.js";
+import { ringContains } from "../../../geometry/polygon.js";
+import { Refusal } from "../../../utils/refusal.js";
+import { thinned } from "./thinning.js";
+
+const LEVEL_NORMAL_Y = Math.cos(toRadians(6));
+const MOST_SAMPLES = 800;
+const LEAST_HOLD_M = 0.4;
+const MOST_HOLD_M = 2.4;
+const NEARBY_M = 3;
+const SAME_FLOOR_M = 0.06;
+// A bed may show more than the floor round it does, while the steps of a stair going down show far less.
+const LEAST_SHARE_OF_LARGEST = 0.25;
+
+/** The `{ areaM2, y }` of the part of each level plane between two heights that passes `isWanted(x, z)`. */
+function* levelsBetween([lowY, highY], planes, { positions, weights }, isWanted) {
+  const levels = [];
+  for (const { normal, centre, members, areaM2 } of planes) {
+    if (normal[1] < LEVEL_NORMAL_Y || centre[1] < lowY || centre[1] > highY) continue;
+    let [total, wanted, ySum] = [0, 0, 0];
+    for (const sample of thinned(members, MOST_SAMPLES)) {
+      total += weights[sample];
+      if (!isWanted(positions[3 * sample], positions[3 * sample + 2])) continue;
+      wanted += weights[sample];
+      ySum += weights[sample] * positions[3 * sample + 1];
+    }
+    if (wanted > 0) levels.push({ areaM2: (areaM2 * wanted) / total, y: ySum / wanted });
+    yield;
+  }
+  return levels;
+}
+
+/** The y of the lowest large level surface under the phone. */
+export function* floorBelow([phoneX, phoneY, phoneZ], planes, surface) {
+  const isNearby = (x, z) => Math.hypot(x - phoneX, z - phoneZ) < NEARBY_M;
+  const levels = yield* levelsBetween([phoneY - MOST_HOLD_M, phoneY - LEAST_HOLD_M], planes, surface, isNearby);
+  if (levels.length === 0) throw new Refusal("roomFinding.noFloor");
+  const leastAreaM2 = LEAST_SHARE_OF_LARGEST * max(levels, (level) => level.areaM2);
+  return min(
+    levels.filter((level) => level.areaM2 >= leastAreaM2),
+    (level) => level.y,
+  );
+}
+
+/** The mean y of that floor over the whole room, so that heights do not depend on where the phone was. */
+export function* floorWithin(outline, planes, { surface, floorY }) {
+  const isInside = (x, z) => ringContains(outline, x, z);
+  const levels = yield* levelsBetween([floorY - SAME_FLOOR_M, floorY + SAME_FLOOR_M], planes, surface, isInside);
+  if (levels.length === 0) return floorY;
+  return sum(levels, (level) => level.areaM2 * level.y) / sum(levels, (level) => level.areaM2);
+}

@@ -1,0 +1,87 @@
+import { max, sum } from "d3-array";
+import { fineSurfaceOf } from "../../../geometry/fineSurface.js";
+import { boundsOfScan } from "../../../geometry/mesh.js";
+import { findPlanes } from "../../../geometry/planeFinder.js";
+import { crossesItself, edgesOf, signedAreaOf } from "../../../geometry/polygon.js";
+import { toPlan } from "../../../geometry/vector2.js";
+import { stage } from "../../../utils/jobs.js";
+import { Refusal } from "../../../utils/refusal.js";
+import { outlineOf, wallLengthM } from "../room.js";
+import { findFaces } from "./faces.js";
+import { findCeilings } from "./findCeilings.js";
+import { floorBelow, floorWithin } from "./floor.js";
+import { findFreeSpace } from "./freeSpace.js";
+import { findOpenings } from "./openings.js";
+import { traceOutline } from "./outline.js";
+import { planViewOf } from "./planView.js";
+import { liesOn, lineOf } from "./stretches.js";
+import { fitSides } from "./wallFit.js";
+import { findWallLines } from "./wallLines.js";
+import { wallsOfSides } from "./walls.js";
+
+const LEAST_FLOOR_M2 = 0.5;
+// With less of its outline on scanned walls, a room would be more guess than measurement.
+const LEAST_SEEN_SHARE = 0.55;
+
+function* surveyOf(scan, standpoint) {
+  const surface = yield* stage(0, 0.2, fineSurfaceOf(scan));
+  const planes = yield* stage(0.2, 0.75, findPlanes(surface));
+  if (planes.length === 0) throw new Refusal("roomFinding.nothingScanned");
+  const floorY = yield* stage(0.75, 0.75, floorBelow(standpoint, planes, surface));
+  const bounds = yield* stage(0.75, 0.8, boundsOfScan(scan));
+  const plan = yield* stage(0.8, 0.9, planViewOf(surface, bounds, standpoint, floorY));
+  return { plan, planes, faces: yield* stage(0.9, 1, findFaces(plan, planes)) };
+}
+
+function* sidesAround(standpoint, { plan, faces }) {
+  const space = yield* findFreeSpace(plan, faces, toPlan(standpoint));
+  const lines = yield* findWallLines(plan, faces, space);
+  if (lines.length === 0) throw new Refusal("roomFinding.noWalls");
+  return yield* fitSides(plan, yield* traceOutline(plan, space, lines));
+}
+
+function enclosesRoom(corners) {
+  return signedAreaOf(corners) >= LEAST_FLOOR_M2 && !crossesItself(corners);
+}
+
+function* roomWithin(sides, survey) {
+  const floorY = yield* floorWithin(outlineOf({ walls: sides }), survey.planes, survey.plan);
+  const plan = { ...survey.plan, floorY };
+  const walls = yield* wallsOfSides(plan, sides);
+  const openings = yield* stage(0, 0.7, findOpenings(plan, walls));
+  const seenHeightM = max([
+    ...survey.faces.map((face) => face.topM),
+    ...openings.map(({ sillM, heightM }) => sillM + heightM),
+  ]);
+  const ceilings = yield* stage(0.7, 1, findCeilings(plan, survey.planes, walls, seenHeightM));
+  return { floorY, walls, openings, ceilings };
+}
+
+/** The room, as room.js describes it, in which the phone was at `standpoint`. The scan is a mesh or dense points. */
+export function* measureRoom(scan, standpoint) {
+  const survey = yield* stage(0, 0.7, surveyOf(scan, standpoint));
+  const sides = yield* stage(0.7, 0.8, sidesAround(standpoint, survey));
+  if (!enclosesRoom(outlineOf({ walls: sides }))) throw new Refusal("roomFinding.noOutline");
+  const room = yield* stage(0.8, 1, roomWithin(sides, survey));
+  const seenM = sum(
+    room.walls.filter((wall) => !wall.inferred && !wall.open),
+    wallLengthM,
+  );
+  if (seenM < LEAST_SEEN_SHARE * sum(room.walls, wallLengthM)) throw new Refusal("roomFinding.noOutline");
+  return room;
+}
+
+/** The room whose corners the user has tapped, in order either way round. A side near a scanned wall settles on it. */
+export function* measureRoomWithin(scan, tappedPoints, standpoint) {
+  const corners = tappedPoints.map(toPlan);
+  if (signedAreaOf(corners) < 0) corners.reverse();
+  if (!enclosesRoom(corners)) throw new Refusal("roomFinding.badCorners");
+
+  const survey = yield* stage(0, 0.7, surveyOf(scan, standpoint));
+  const tapped = edgesOf(corners).map(([start, end]) => {
+    const line = lineOf({ start, end });
+    return { start, end, faces: survey.faces.filter((face) => liesOn(line, face)) };
+  });
+  const fitted = yield* stage(0.7, 0.8, fitSides(survey.plan, tapped));
+  return yield* stage(0.8, 1, roomWithin(enclosesRoom(outlineOf({ walls: fitted })) ? fitted : tapped, survey));
+}

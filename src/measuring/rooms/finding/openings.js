@@ -1,0 +1,104 @@
+// Doors and windows are found by their reveals. The sensor's labels only add those that lie flush with the wall.
+import { FACE_CLASS } from "../../../geometry/mesh.js";
+import { wallLengthM } from "../room.js";
+import { WIDEST_DOOR_M } from "./faces.js";
+import { depthOfJambs, depthToFilling, placesAround, revealsOf } from "./reveals.js";
+import { boxesAround, shareOfBox } from "./wallBoxes.js";
+import { isOpen, isSolid, mapWall } from "./wallMap.js";
+import { placesOf } from "./wallView.js";
+
+const LEAST_SIZES = { door: { widthM: 0.5, heightM: 1.5 }, window: { widthM: 0.3, heightM: 0.3 } };
+// Someone who keeps the phone low still shows this much of a doorway.
+const LEAST_SEEN_DOORWAY_M = 0.9;
+const HIGHEST_THRESHOLD_M = 0.2;
+const LOWEST_DOOR_HEAD_M = 1.8;
+const LOWEST_WINDOW_HEAD_M = 1;
+const LEAST_LABELLED_M = 0.5;
+const LEAST_LABELLED_SHARE = 0.7;
+const MOST_PLACES = 6000;
+
+const labelledShare = (map, box, kind) => shareOfBox(map, box, (cell) => map.labels[cell] === FACE_CLASS[kind]);
+
+function openingIn(wall, kind, box) {
+  const offsetM = Math.max(0, box.leftM);
+  const sillM = kind === "door" ? 0 : box.bottomM;
+  const widthM = Math.min(wallLengthM(wall), box.rightM) - offsetM;
+  return { kind, wallId: wall.id, offsetM, widthM, heightM: box.topM - sillM, sillM };
+}
+
+function kindOf(map, box, reveals) {
+  if (box.bottomM < HIGHEST_THRESHOLD_M) return "door";
+  const isFootHidden =
+    reveals.bottomM === null &&
+    shareOfBox(map, { ...box, bottomM: 0, topM: box.bottomM }, (cell) => isSolid(map, cell)) < 0.1;
+  const isDoorSized = box.rightM - box.leftM < WIDEST_DOOR_M && box.topM > LOWEST_DOOR_HEAD_M;
+  return isFootHidden && isDoorSized && labelledShare(map, box, "window") < 0.1 ? "door" : "window";
+}
+
+/** A door needs two of its three reveals and a window three of its four, or one fewer where the labels agree. */
+function isBelievable(map, box, reveals, { kind, widthM, heightM, sillM }) {
+  const edges = kind === "door" ? ["leftM", "rightM", "topM"] : Object.keys(reveals);
+  const unseenCount = edges.filter((edge) => reveals[edge] === null).length;
+  const leastHeightM = kind === "door" && reveals.topM === null ? LEAST_SEEN_DOORWAY_M : LEAST_SIZES[kind].heightM;
+  const isLargeEnough =
+    widthM >= LEAST_SIZES[kind].widthM && heightM >= leastHeightM && sillM + heightM > LOWEST_WINDOW_HEAD_M;
+  return isLargeEnough && unseenCount <= (labelledShare(map, box, kind) > 0.3 ? 2 : 1);
+}
+
+function* recessedOpenings(plan, wall, map) {
+  const roughBoxes = yield* boxesAround(map, (cell) => isOpen(map, cell));
+  if (roughBoxes.length === 0) return [];
+  const allPlaces = yield* placesOf(plan, wall, map.setBack, MOST_PLACES);
+
+  const openings = [];
+  for (const rough of roughBoxes) {
+    const places = placesAround(allPlaces, rough);
+    yield;
+    const reveals = revealsOf(places, rough);
+    yield;
+    const box = Object.fromEntries(Object.keys(rough).map((edge) => [edge, reveals[edge] ?? rough[edge]]));
+    const opening = openingIn(wall, kindOf(map, box, reveals), box);
+    if (!isBelievable(map, box, reveals, opening)) continue;
+    const isDoor = opening.kind === "door";
+    const depthM = depthToFilling(places, box) ?? (isDoor ? depthOfJambs(places, box) : null);
+    const inferred = [reveals.leftM, reveals.rightM, reveals.topM, isDoor ? 0 : reveals.bottomM].includes(null);
+    openings.push({ ...opening, depthM, inferred });
+    yield;
+  }
+  return openings;
+}
+
+function* flushOpenings(wall, map, kind) {
+  const boxes = yield* boxesAround(map, (cell) => map.labels[cell] === FACE_CLASS[kind]);
+  const leastHeightM = Math.max(LEAST_LABELLED_M, LEAST_SIZES[kind].heightM);
+  return boxes
+    .filter((box) => box.rightM - box.leftM >= LEAST_LABELLED_M && box.topM - box.bottomM >= leastHeightM)
+    .filter((box) => labelledShare(map, box, kind) > LEAST_LABELLED_SHARE)
+    .map((box) => ({ ...openingIn(wall, kind, box), depthM: null, inferred: true }));
+}
+
+function overlap(a, b) {
+  const meet = (start, size) => a[start] < b[start] + b[size] && b[start] < a[start] + a[size];
+  return meet("offsetM", "widthM") && meet("sillM", "heightM");
+}
+
+function* openingsOfWall(plan, wall) {
+  const map = yield* mapWall(plan, wall);
+  const found = yield* recessedOpenings(plan, wall, map);
+  if (plan.surface.classes)
+    found.push(...(yield* flushOpenings(wall, map, "door")), ...(yield* flushOpenings(wall, map, "window")));
+  const openings = [];
+  for (const opening of found) {
+    if (!openings.some((known) => overlap(known, opening))) openings.push(opening);
+  }
+  return openings.sort((a, b) => a.offsetM - b.offsetM);
+}
+
+export function* findOpenings(plan, walls) {
+  const openings = [];
+  for (const wall of walls) {
+    if (!wall.open && wallLengthM(wall) > LEAST_SIZES.window.widthM)
+      openings.push(...(yield* openingsOfWall(plan, wall)));
+  }
+  return openings.map((opening, index) => ({ id: `opening-${index + 1}`, ...opening }));
+}

@@ -1,0 +1,120 @@
+// The outline is the cheapest way round the standpoint along the wall lines, turning only where two of them cross.
+// So a corner needs no scanning, and a wall carries on behind whatever hides it.
+import { extent, max, min, pairs } from "d3-array";
+import { toRadians } from "../../../geometry/angles.js";
+import { cellAt } from "../../../geometry/heightGrid.js";
+import { crossingOfLines } from "../../../geometry/lines.js";
+import { dot2 } from "../../../geometry/vector2.js";
+import { cheapestLoop } from "./cheapestLoop.js";
+import { cellsAlong } from "./planView.js";
+import { alongLine, stretchOfLine } from "./stretches.js";
+
+const COST_PER_M = {
+  wall: 0.05,
+  lintel: 0.05,
+  doubtful: 0.45,
+  betweenFaces: 0.5,
+  unseen: 1,
+  guessed: 1.1,
+  // These two are added to the others.
+  noRoomInFront: 0.3,
+  roomBehind: 4,
+};
+const SEEN_CORNER_COST = 0.04;
+const HIDDEN_CORNER_COST = 0.25;
+
+const STEP_M = 0.05;
+const ROUNDED_CORNER_M = 0.1;
+const CORNER_REACH_M = 0.3;
+const GENTLEST_TURN_COSINE = Math.cos(toRadians(4));
+const SHARPEST_TURN_COSINE = Math.cos(toRadians(145));
+
+const spansOf = (line) =>
+  line.faces.map(({ start, end, kind }) => ({ fromM: alongLine(line, start), toM: alongLine(line, end), kind }));
+
+/** Gives `costTo(alongM)`: the cost of following the line from `fromM` to there. */
+function costsAlong(plan, { isFree }, line, [fromM, toM]) {
+  const stretch = stretchOfLine(line, fromM, toM + 2 * STEP_M);
+  const [behind, justInFront, inFront] = [-0.15, 0.12, 0.4].map((inwardM) =>
+    cellsAlong(plan, stretch, inwardM, STEP_M),
+  );
+  const costs = new Float32Array(behind.length).fill(line.spans.length > 0 ? COST_PER_M.unseen : COST_PER_M.guessed);
+  const stepAt = (alongM) => Math.max(0, Math.round((alongM - fromM) / STEP_M));
+  const solid = line.spans.filter((span) => span.kind !== "doubtful");
+  const between = {
+    fromM: min(solid, (span) => span.fromM),
+    toM: max(solid, (span) => span.toM),
+    kind: "betweenFaces",
+  };
+  const dearestFirst = [...line.spans].sort((a, b) => COST_PER_M[b.kind] - COST_PER_M[a.kind]);
+  for (const span of solid.length > 0 ? [between, ...dearestFirst] : dearestFirst) {
+    costs.fill(COST_PER_M[span.kind], stepAt(span.fromM - ROUNDED_CORNER_M), stepAt(span.toM + ROUNDED_CORNER_M));
+  }
+
+  const totals = new Float64Array(costs.length + 1);
+  for (let step = 0; step < costs.length; step++) {
+    if (isFree[behind[step]] && costs[step] > 2 * COST_PER_M.wall) costs[step] += COST_PER_M.roomBehind;
+    if (!isFree[justInFront[step]] && !isFree[inFront[step]]) costs[step] += COST_PER_M.noRoomInFront;
+    totals[step + 1] = totals[step] + costs[step] * STEP_M;
+  }
+  return (alongM) => {
+    const step = Math.floor((alongM - fromM) / STEP_M);
+    return totals[step] + costs[step] * (alongM - fromM - step * STEP_M);
+  };
+}
+
+function isSeenNear(line, alongM) {
+  return line.spans.some(
+    ({ fromM, toM, kind }) => kind !== "doubtful" && alongM > fromM - CORNER_REACH_M && alongM < toM + CORNER_REACH_M,
+  );
+}
+
+/** Each crossing gives a node on either line, linked by the cost of turning the corner. */
+function addCorner(plan, nodes, first, second) {
+  const cosine = dot2(first.direction, second.direction);
+  if (cosine > GENTLEST_TURN_COSINE || cosine < SHARPEST_TURN_COSINE) return;
+  const point = crossingOfLines(first, second);
+  if (cellAt(plan, point[0], point[1]) < 0) return;
+  const onFirst = { index: nodes.length, line: first, point, alongM: alongLine(first, point), links: [] };
+  const onSecond = { index: nodes.length + 1, line: second, point, alongM: alongLine(second, point), links: [] };
+  const isSeen = isSeenNear(first, onFirst.alongM) && isSeenNear(second, onSecond.alongM);
+  const cost = isSeen ? SEEN_CORNER_COST : HIDDEN_CORNER_COST;
+  onFirst.links.push({ to: onSecond.index, cost });
+  onSecond.links.push({ to: onFirst.index, cost });
+  first.nodes.push(onFirst);
+  second.nodes.push(onSecond);
+  nodes.push(onFirst, onSecond);
+}
+
+function linkAlong(plan, space, line) {
+  if (line.nodes.length < 2) return;
+  const costTo = costsAlong(
+    plan,
+    space,
+    line,
+    extent(line.nodes, (node) => node.alongM),
+  );
+  line.nodes.sort((a, b) => a.alongM - b.alongM);
+  pairs(line.nodes, (from, to) => from.links.push({ to: to.index, cost: costTo(to.alongM) - costTo(from.alongM) }));
+}
+
+/** The sides of the outline in order, each `{ start, end, faces }` with the faces of its line. Empty if none closes. */
+export function* traceOutline(plan, space, wallLines) {
+  const lines = wallLines.map((line) => ({ ...line, spans: spansOf(line), nodes: [] }));
+  const nodes = [];
+  for (const [index, line] of lines.entries()) {
+    lines.slice(0, index).forEach((earlier) => addCorner(plan, nodes, earlier, line));
+    yield;
+  }
+  for (const line of lines) {
+    linkAlong(plan, space, line);
+    yield;
+  }
+  const loop = yield* cheapestLoop(nodes, space.centre);
+  const corners = loop.filter((node, index) => node.line !== loop.at(index - 1).line);
+  return corners.map(({ point, line }, index) => ({
+    start: point,
+    end: corners[(index + 1) % corners.length].point,
+    faces: line.faces,
+  }));
+}

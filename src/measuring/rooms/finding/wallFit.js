@@ -1,0 +1,107 @@
+// Settles each side of the outline on its wall's own samples, and finds the corners anew.
+import { greatest, max, median, range } from "d3-array";
+import { toRadians } from "../../../geometry/angles.js";
+import { crossingOfLines } from "../../../geometry/lines.js";
+import { cross2, distance2, dot2, moveAlong2, normalize2, perpendicular2 } from "../../../geometry/vector2.js";
+import { wallLengthM } from "../room.js";
+import { samplesWithin } from "./planView.js";
+import { alongLine, bandAround, inFrontOfLine, lineOf, pointOnLine, quarterTurnsOf } from "./stretches.js";
+import { placesOf } from "./wallView.js";
+
+const BAND_M = 0.15;
+const ROUNDED_CORNER_M = 0.1;
+const MOST_SAMPLES = 1200;
+const LEAST_SAMPLES = 20;
+const FACING_COSINE = 0.8;
+// Whatever stands further off the wall than this has no say: a picture, a door leaf, a radiator.
+const OUTLIER_M = 0.045;
+const REFITS = 3;
+const SAME_TOP_M = 0.2;
+
+// A wall is made square to a longer one only if the scan cannot tell the difference: its ends move by less than this.
+const UNNOTICEABLE_M = 0.015;
+const SHORT_WALL_M = 0.6;
+const SHORT_WALL_SINE = Math.sin(toRadians(12));
+const MOST_CORNER_SHIFT_M = 0.4;
+
+/** The face to start the fit from. A door leaf may be larger than the wall round it, but is not as tall. */
+function guideFaceOf(side) {
+  const line = lineOf(side);
+  const overlapM = (face) =>
+    Math.min(wallLengthM(side), alongLine(line, face.end)) - Math.max(0, alongLine(line, face.start));
+  const standing = side.faces.filter((face) => overlapM(face) > 0 && (face.kind !== "lintel" || !face.isWholePlane));
+  const wide = standing.filter((face) => overlapM(face) > max(standing, overlapM) / 2);
+  const tall = wide.filter((face) => face.topM > max(wide, (other) => other.topM) - SAME_TOP_M);
+  return greatest(tall, (face) => face.areaM2);
+}
+
+/** One round of a straight-line fit of `inFrontM` to `alongM`, with Tukey's weights. */
+function refit(places, fit) {
+  let [total, sumX, sumY, sumXX, sumXY] = [0, 0, 0, 0, 0];
+  for (let index = 0; index < places.length; index++) {
+    const place = places[index];
+    const miss = (place.inFrontM - fit.inFrontM - fit.slope * (place.alongM - fit.alongM)) / OUTLIER_M;
+    if (miss * miss >= 1) continue;
+    const weight = place.areaM2 * (1 - miss * miss) * (1 - miss * miss);
+    total += weight;
+    sumX += weight * place.alongM;
+    sumY += weight * place.inFrontM;
+    sumXX += weight * place.alongM * place.alongM;
+    sumXY += weight * place.alongM * place.inFrontM;
+  }
+  const [alongM, inFrontM] = [sumX / total, sumY / total];
+  const variance = sumXX / total - alongM * alongM + UNNOTICEABLE_M ** 2;
+  const slope = (sumXY / total - alongM * inFrontM) / variance;
+  return total > 0 ? { alongM, inFrontM, slope, seenLengthM: Math.sqrt(12 * variance) } : fit;
+}
+
+function* fitLine(plan, side) {
+  const line = lineOf(side);
+  const lengthM = wallLengthM(side);
+  const guide = guideFaceOf(side);
+  const marginM = Math.min(ROUNDED_CORNER_M, lengthM / 3);
+  const samples = yield* samplesWithin(plan, bandAround(side, BAND_M, BAND_M));
+  const places = (yield* placesOf(plan, side, samples, MOST_SAMPLES)).filter(
+    ({ facesIn, alongM }) => facesIn > FACING_COSINE && alongM > marginM && alongM < lengthM - marginM,
+  );
+  if (places.length < LEAST_SAMPLES) return { ...line, seenLengthM: 0 };
+
+  const guideMiddle = guide && pointOnLine(lineOf(guide), wallLengthM(guide) / 2);
+  const first = guide
+    ? {
+        alongM: alongLine(line, guideMiddle),
+        inFrontM: inFrontOfLine(line, guideMiddle),
+        slope: cross2(line.direction, lineOf(guide).direction),
+      }
+    : { alongM: 0, inFrontM: median(places, (place) => place.inFrontM), slope: 0 };
+  const fit = range(REFITS).reduce((last) => refit(places, last), { ...first, seenLengthM: 0 });
+  const inward = perpendicular2(line.direction);
+  return {
+    point: moveAlong2(pointOnLine(line, fit.alongM), inward, fit.inFrontM),
+    direction: normalize2(moveAlong2(line.direction, inward, fit.slope)),
+    seenLengthM: fit.seenLengthM,
+  };
+}
+
+function squareWhereInDoubt(lines) {
+  const directions = [];
+  for (const line of [...lines].sort((a, b) => b.seenLengthM - a.seenLengthM)) {
+    const doubtSine = line.seenLengthM < SHORT_WALL_M ? SHORT_WALL_SINE : UNNOTICEABLE_M / (line.seenLengthM / 2);
+    const square = directions.find(
+      (known) => dot2(known, line.direction) > 0 && Math.abs(cross2(known, line.direction)) < doubtSine,
+    );
+    if (square) line.direction = square;
+    else directions.push(...quarterTurnsOf(line.direction));
+  }
+}
+
+export function* fitSides(plan, sides) {
+  const lines = [];
+  for (const side of sides) lines.push(yield* fitLine(plan, side));
+  squareWhereInDoubt(lines);
+  const corners = sides.map(({ start }, index) => {
+    const crossing = crossingOfLines(lines.at(index - 1), lines[index]);
+    return crossing && distance2(crossing, start) < MOST_CORNER_SHIFT_M ? crossing : start;
+  });
+  return sides.map((side, index) => ({ ...side, start: corners[index], end: corners[(index + 1) % corners.length] }));
+}

@@ -1,0 +1,56 @@
+// Turns the sides of an outline into a room's walls: seen, inferred or open.
+import { pairs, sum } from "d3-array";
+import { wallLengthM } from "../room.js";
+import { WIDEST_DOOR_M } from "./faces.js";
+import { shareAlong, showsFloor } from "./planView.js";
+import { alongLine, lineOf, pointOnLine, stretchOfLine } from "./stretches.js";
+
+const LEAST_SEEN_SHARE = 0.3;
+const LEAST_STUB_M = 0.25;
+const PAST_WALL_M = 0.35;
+
+/** The parts `[fromM, toM]` of a side along which no wall stands or hangs. */
+function gapsIn(side) {
+  const line = lineOf(side);
+  const lengthM = wallLengthM(side);
+  const spans = side.faces
+    .filter((face) => face.kind !== "doubtful")
+    .map((face) => [Math.min(lengthM, alongLine(line, face.start)), alongLine(line, face.end)]);
+  const gaps = [];
+  let reachedM = 0;
+  for (const [fromM, toM] of [...spans.sort((a, b) => a[0] - b[0]), [lengthM, lengthM]]) {
+    if (fromM > reachedM) gaps.push([reachedM, fromM]);
+    reachedM = Math.max(reachedM, toM);
+  }
+  return gaps;
+}
+
+function wallsOfSide(plan, side) {
+  const line = lineOf(side);
+  const lengthM = wallLengthM(side);
+  const floorRunsOn = (stretch) =>
+    [0.05, PAST_WALL_M].every((behindM) => shareAlong(plan, stretch, -behindM, (cell) => showsFloor(plan, cell)) > 0.5);
+  const gaps = gapsIn(side);
+  const passages = gaps.filter(
+    ([fromM, toM]) => toM - fromM > WIDEST_DOOR_M && floorRunsOn(stretchOfLine(line, fromM, toM)),
+  );
+  const cutsM = passages.flat().filter((alongM) => alongM > LEAST_STUB_M && alongM < lengthM - LEAST_STUB_M);
+  const points = [side.start, ...cutsM.map((alongM) => pointOnLine(line, alongM)), side.end];
+
+  return pairs([0, ...cutsM, lengthM]).map(([fromM, toM], index) => {
+    const stretch = { start: points[index], end: points[index + 1] };
+    const unseenM = sum(gaps, (gap) => Math.max(0, Math.min(toM, gap[1]) - Math.max(fromM, gap[0])));
+    const isUnseen = unseenM > (1 - LEAST_SEEN_SHARE) * (toM - fromM);
+    const open = isUnseen && floorRunsOn(stretch);
+    return { ...stretch, inferred: isUnseen && !open, open };
+  });
+}
+
+export function* wallsOfSides(plan, sides) {
+  const walls = [];
+  for (const side of sides) {
+    walls.push(...wallsOfSide(plan, side));
+    yield;
+  }
+  return walls.map((wall, index) => ({ id: `wall-${index + 1}`, ...wall }));
+}
