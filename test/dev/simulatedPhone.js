@@ -1,5 +1,4 @@
 import { range } from "d3-array";
-import { strToU8 } from "fflate";
 import { SCENES } from "../../dev/scenes/index.js";
 import { createSimulator } from "../../dev/sensor/createSimulator.js";
 import { joinMeshes } from "../../src/geometry/mesh.js";
@@ -7,19 +6,11 @@ import { surfaceOf } from "../../src/geometry/surface.js";
 import { transformPositions } from "../../src/geometry/transform.js";
 import { pointAt } from "../../src/geometry/vector3.js";
 import { finishJob } from "../../src/utils/jobs.js";
+import { createMemoryFiles } from "../support/memoryStorage.js";
 
 const NO_NOISE = { hitM: 0, depthM: 0, meshM: 0 };
 
 export const near = (point, digits = 3) => point.map((value) => expect.closeTo(value, digits));
-
-function createMemoryFiles() {
-  const contents = new Map();
-  return {
-    write: async (path, content) => contents.set(path, typeof content === "string" ? strToU8(content) : content),
-    read: async (path) => contents.get(path),
-    list: async () => [...contents.keys()],
-  };
-}
 
 /** A simulator with a session running, and `heard(name)`, which lists the events of that name so far. */
 export async function startPhone({ mesh = false, ...options } = {}) {
