@@ -1,47 +1,37 @@
 import { canSaveWorldMap } from "../ar/session.js";
 import { repeatWhileTracking } from "../ar/whileTracking.js";
-import { SCRATCH_FOLDER } from "../storage/paths.js";
 import { editCapture, isEmptyRecord, readRecord } from "./records.js";
 
 const MAP_REST_S = 10;
 
-/** Has the sensor write a scratch file. Gives its path, or null if the sensor has nothing to give just now. */
-async function askSensorFor(app, write) {
-  const { files } = app.services;
-  const path = `${SCRATCH_FOLDER}/${app.store.newId()}`;
-  try {
-    await files.makeFolder(SCRATCH_FOLDER);
-    await write(files.uriOf(path));
-    return path;
-  } catch {
-    return null;
-  }
-}
-
-async function adopt(app, change, scratchPath, extension) {
-  const { path } = await change.reserveFile(extension);
-  await app.services.files.move(scratchPath, path);
-  return path;
-}
+// The sensor refuses while it has too little to give. That is no fault, and a later try will do.
+const succeeds = (promise) =>
+  promise.then(
+    () => true,
+    () => false,
+  );
 
 /**
- * Saves the map that lets a capture be found again, with a picture of the view.
- * Gives false while too little is mapped. The map is made outside the edit, since that can take a second or two.
+ * Saves the map that lets a capture be found again, with a picture of the view. Gives false while too little is mapped.
+ * The map is made outside the edit, since that can take a second or two.
  */
 export async function saveWorldMap(app, captureId) {
+  const { ar, store } = app;
   const record = await readRecord(app, captureId);
-  if (!record || isEmptyRecord(record) || !canSaveWorldMap(app.ar.status.getState())) return false;
-  const picture = await askSensorFor(app, app.ar.snapshot);
-  const map = await askSensorFor(app, app.ar.saveWorldMap);
-  if (!map) return false;
+  if (!record || isEmptyRecord(record) || !canSaveWorldMap(ar.status.getState())) return false;
 
-  await editCapture(app, captureId, async (change, { capture }) => {
-    const worldMapPath = await adopt(app, change, map, "worldmap");
-    const viewpointPath = picture ? await adopt(app, change, picture, "jpg") : capture.viewpointPath;
-    const thumbnailPath = capture.thumbnailPath ?? viewpointPath;
-    change.update("captures", captureId, { worldMapPath, viewpointPath, thumbnailPath });
-  });
-  return true;
+  async function saveThrough(map, picture) {
+    const [hasMap, hasPicture] = await Promise.all([ar.saveWorldMap(map.uri), ar.snapshot(picture.uri)].map(succeeds));
+    if (!hasMap) return false;
+    await editCapture(app, captureId, async (change, { capture }) => {
+      const worldMapPath = await change.adoptFile("worldmap", map.path);
+      const viewpointPath = hasPicture ? await change.adoptFile("jpg", picture.path) : capture.viewpointPath;
+      const thumbnailPath = capture.thumbnailPath ?? viewpointPath;
+      change.update("captures", captureId, { worldMapPath, viewpointPath, thumbnailPath });
+    });
+    return true;
+  }
+  return store.withScratchFile((map) => store.withScratchFile((picture) => saveThrough(map, picture)));
 }
 
 /** Saves the map again soon after each new anchor, so that a crash does not lose the place. Returns `stop`. */

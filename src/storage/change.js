@@ -39,15 +39,13 @@ export function createChange({ owner, rows, files, newId }) {
       edits.push({ table, freesFiles: true, cascades: true, apply: () => rows.remove(table, id) });
     },
 
-    /** These two return the new file's path. */
+    /** These three return the new file's path. */
     writeFile: (extension, content) => write(newPath(`.${extension}`), content),
     writeNamedFile: (name, content) => write(newPath(`/${name}`), content),
-
-    /** `{ path, uri }` of a file for the sensor to write. */
-    async reserveFile(extension) {
-      await files.makeFolder(projectFolder(owner.projectId));
+    async adoptFile(extension, scratchPath) {
       const path = newPath(`.${extension}`);
-      return { path, uri: files.uriOf(path) };
+      await files.move(scratchPath, path);
+      return path;
     },
   };
   return { change, edits, newPaths };

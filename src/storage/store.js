@@ -82,11 +82,23 @@ export function createStore({ openDatabase, files, randomBytes }) {
     await discard([projectFolder(projectId)]);
   }
 
+  /** Lends `use({ path, uri })` a place for the sensor to write in. What no change has adopted by its end is deleted. */
+  async function withScratchFile(use) {
+    const path = `${SCRATCH_FOLDER}/${newId()}`;
+    await orRefuse("storage.writeFailed", () => files.makeFolder(SCRATCH_FOLDER));
+    try {
+      return await use({ path, uri: files.uriOf(path) });
+    } finally {
+      await discard([path]);
+    }
+  }
+
   const read = (work) => orRefuse("storage.readFailed", () => enqueue(work));
   const write = (work) => orRefuse("storage.writeFailed", () => enqueue(work));
 
   return {
     newId,
+    withScratchFile,
     open: () => orRefuse("storage.cannotOpen", open),
     isLowOnSpace: () => files.freeBytes() < LOW_STORAGE_BYTES,
 

@@ -20,8 +20,8 @@ export default function CameraScene({ isLive, showMesh = false, shapes, aim, aim
       <CameraView showMesh={showMesh} style={StyleSheet.absoluteFill} />
       {isLive && (
         <>
-          {shapes && <WorldOverlay view={view} shapes={shapes} />}
           {aim && <Reticle view={view} aim={aim} from={aimFrom} />}
+          {shapes && <WorldOverlay view={view} shapes={shapes} />}
           <View pointerEvents="none" className="absolute inset-0">
             {overlay}
           </View>

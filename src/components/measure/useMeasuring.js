@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { itemsOf, nextItemNumber, readingOfDraft } from "../../measuring/tools/items.js";
 import { hasEnoughPoints } from "../../measuring/tools/tools.js";
+import { inBackground } from "../../state/failures.js";
 import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import { finishDraft, placePoint, undoPoint } from "../../state/measure/drafts.js";
 
@@ -31,9 +32,12 @@ export function useMeasuring(captureId, space) {
     canFinish: Boolean(draft) && hasEnoughPoints(draft),
     finish,
     undo: () => undoPoint(app, captureId, space),
-    async place(point) {
-      await placePoint(app, captureId, space, { tool, point });
-      app.services.haptics.tap();
+    // No button waits for this, so that a point which follows quickly is queued, and not taken for a double tap.
+    place(point) {
+      inBackground(
+        app,
+        placePoint(app, captureId, space, { tool, point }).then(() => app.services.haptics.tap()),
+      );
     },
     async chooseTool(name) {
       if (draft) await finish();

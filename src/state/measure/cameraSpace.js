@@ -32,12 +32,9 @@ export function createCameraSpace({ ar }) {
       return runJob(floorBelow(point, surface));
     },
 
-    /** `{ path, width, height, viewProjection }`, or null while the camera does not know where it is. */
-    async takePicture(change) {
-      if (!canMeasure(ar.status.getState())) return null;
-      const { path, uri } = await change.reserveFile("jpg");
-      const { width, height, viewProjection } = await ar.snapshot(uri);
-      return { path, width, height, viewProjection };
+    /** Writes a JPEG of the view and gives its `{ width, height, viewProjection }`, or null if there is none to take. */
+    async takePicture(file) {
+      return canMeasure(ar.status.getState()) ? ar.snapshot(file.uri).catch(() => null) : null;
     },
   };
 }

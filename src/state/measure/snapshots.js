@@ -1,18 +1,23 @@
 import { itemsOf } from "../../measuring/tools/items.js";
 import { pointsInViewById, usefulSnapshots } from "../../measuring/tools/snapshots.js";
-import { editCapture } from "../records.js";
+import { editCapture, readRecord } from "../records.js";
+
+function keepSnapshot(app, captureId, file, snapshot) {
+  return editCapture(app, captureId, async (change, record) => {
+    const useful = usefulSnapshots([...record.snapshots, snapshot], itemsOf(record));
+    const outdone = record.snapshots.filter((earlier) => !useful.includes(earlier));
+    for (const { id } of outdone) change.remove("snapshots", id);
+    const path = await change.adoptFile("jpg", file.path);
+    change.insert("snapshots", { ...snapshot, path });
+    change.update("captures", captureId, { thumbnailPath: path });
+  });
+}
 
 /** Keeps the present view for the report and as the capture's thumbnail, and drops the pictures that it outdoes. */
 export function takeSnapshot(app, captureId, space) {
-  return editCapture(app, captureId, async (change, record) => {
-    const picture = await space.takePicture(change);
-    if (!picture) return;
-    const items = await space.locate(itemsOf(record));
-    const snapshot = { ...picture, pointsById: pointsInViewById(picture, items) };
-    const useful = usefulSnapshots([...record.snapshots, snapshot], items);
-    for (const outdone of record.snapshots.filter((old) => !useful.includes(old)))
-      change.remove("snapshots", outdone.id);
-    change.insert("snapshots", snapshot);
-    change.update("captures", captureId, { thumbnailPath: picture.path });
+  return app.store.withScratchFile(async (file) => {
+    const items = await space.locate(itemsOf(await readRecord(app, captureId)));
+    const view = await space.takePicture(file);
+    if (view) await keepSnapshot(app, captureId, file, { ...view, pointsById: pointsInViewById(view, items) });
   });
 }
