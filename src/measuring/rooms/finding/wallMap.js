@@ -1,7 +1,6 @@
 // A wall's elevation in small cells, row after row from the floor up. It tells a hole in the wall from a hole in the
 // scan: a cell is open only if it lies in the line of a reveal, or of something set back, both sideways and upright.
 import { range } from "d3-array";
-import { FACE_CLASS } from "../../../geometry/mesh.js";
 import { inChunks } from "../../../utils/jobs.js";
 import { directionOfWall, wallLengthM } from "../room.js";
 import { samplesWithin } from "./planView.js";
