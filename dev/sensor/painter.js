@@ -72,9 +72,10 @@ export function createPainter() {
   }
 
   async function takePicture(scene, eye, lens) {
-    const canvas = new OffscreenCanvas(lens.width, lens.height);
+    const canvas = Object.assign(document.createElement("canvas"), { width: lens.width, height: lens.height });
     paint(canvas, { scene, eye, lens });
-    return bytesOf(await canvas.convertToBlob({ type: "image/jpeg", quality: 0.85 }));
+    // toBlob waits for the browser to be idle, which takes seconds beside a running camera.
+    return bytesOf(await fetch(canvas.toDataURL("image/jpeg", 0.85)));
   }
 
   return { paint, takePicture };
