@@ -1,6 +1,6 @@
 // A stair is the longest chain of levels in which each lies beside the last, one rise above it. It is found from the
 // treads alone, so that open risers and turns need no cases of their own.
-import { cross, greatest, median, range } from "d3-array";
+import { cross, greatest, median, range, sum } from "d3-array";
 import { normalize } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 import { areNear, cellKeyOf } from "./levels.js";
@@ -10,6 +10,8 @@ const HIGHEST_RISE_M = 0.3;
 // From above, a nosing hides the back of the tread below it, so the two need not touch in plan.
 const REACH_CELLS = 2;
 const LEAST_CONTACT_CELLS = 5;
+const WIDE_CONTACT_CELLS = 40;
+const LEAST_SHARE_OF_USUAL_CONTACT = 0.45;
 // Shelves lie right over each other. Treads don't.
 const MOST_COVERED_SHARE = 0.8;
 const CELLS_PER_CHUNK = 300;
@@ -53,9 +55,19 @@ function* stepBetween(lower, upper) {
   return isRise(heightOf(above) - heightOf(below)) ? { lower, upper, below, above, direction } : null;
 }
 
-const byLength = (a, b) => a.length - b.length || (a[0]?.above.length ?? 0) - (b[0]?.above.length ?? 0);
+const contactCellsOf = (step) => Math.min(step.below.length, step.above.length, WIDE_CONTACT_CELLS);
 
-/** The longest climb over levels that are listed from the top. Each step is `{ lower, upper, below, above, direction }`. */
+// Squared, so that one step of full width beats a detour over a box that was left on the tread.
+const strengthOf = (climb) => sum(climb, (step) => contactCellsOf(step) ** 2);
+
+/** Leaves out narrow things at either end, such as a box on the top landing. */
+function withoutClutter(climb) {
+  const leastCells = LEAST_SHARE_OF_USUAL_CONTACT * median(climb, contactCellsOf);
+  const areWide = climb.map((step) => contactCellsOf(step) >= leastCells);
+  return climb.slice(areWide.indexOf(true), areWide.lastIndexOf(true) + 1);
+}
+
+/** The longest climb over levels listed from the top. Each step is `{ lower, upper, below, above, direction }`. */
 export function* longestClimb(levels) {
   const climbsFrom = new Map();
   for (const lower of levels) {
@@ -64,7 +76,8 @@ export function* longestClimb(levels) {
       const step = yield* stepBetween(lower, upper);
       if (step) climbs.push([step, ...onwards]);
     }
-    climbsFrom.set(lower, greatest(climbs, byLength));
+    climbsFrom.set(lower, greatest(climbs, strengthOf));
   }
-  return greatest(climbsFrom.values(), byLength) ?? [];
+  const longest = greatest(climbsFrom.values(), (a, b) => a.length - b.length || strengthOf(a) - strengthOf(b));
+  return withoutClutter(longest ?? []);
 }
