@@ -1,1 +1,1 @@
-export const drawings = {};
+export const drawings = { scale: "Масштаб %{name}" };

@@ -1,0 +1,90 @@
+import { pairs, sort } from "d3-array";
+import { edgesOf } from "../../../geometry/polygon.js";
+import { distance2 } from "../../../geometry/vector2.js";
+import { line } from "../drawing.js";
+import { widenBounds } from "./bounds.js";
+import { boundsOfBox, boxOfSegment, createTakenBoxes, RIGHT } from "./boxes.js";
+import { placesOfDimension, segmentsOfDimension } from "./dimensions.js";
+import { placesOfLabel } from "./labelPlaces.js";
+import { partsOfMark, SYMBOL_RADIUS_PT } from "./symbols.js";
+import { textBlockOf, textsIn } from "./textBlock.js";
+
+const CELL_PT = 40;
+
+export function segmentsOf(item) {
+  if (item.type === "line") return pairs(item.points);
+  return item.type === "shape" ? item.rings.flatMap(edgesOf) : [];
+}
+
+function placeMark(item, { metresPerPt, lines }) {
+  const sizeM = 2 * SYMBOL_RADIUS_PT * metresPerPt;
+  const box = { centre: item.point, direction: RIGHT, widthM: sizeM, heightM: sizeM };
+  lines.take(box);
+  return { box, parts: partsOfMark(item, metresPerPt) };
+}
+
+function takeFirstFree(places, { lines, texts }) {
+  for (const place of places) {
+    const leaderBox = place.leader && boxOfSegment(place.leader);
+    if (!texts.isFree(place.box) || !lines.isFree(place.box) || (leaderBox && !texts.isFree(leaderBox))) continue;
+    texts.take(place.box);
+    if (leaderBox) lines.take(leaderBox);
+    return place;
+  }
+  return null;
+}
+
+function placeLabel(item, sheet) {
+  const block = textBlockOf(item, sheet.metresPerPt);
+  const place = takeFirstFree(placesOfLabel(item, block), sheet);
+  if (!place) return null;
+  return { box: place.box, parts: [...(place.leader ? [line(place.leader)] : []), ...textsIn(place.box, block)] };
+}
+
+function placeDimension(item, sheet) {
+  const segments = segmentsOfDimension(item, sheet.metresPerPt);
+  const block = textBlockOf({ lines: [item.text], isSmall: item.isSmall }, sheet.metresPerPt);
+  const place = takeFirstFree(placesOfDimension(segments[0], block), sheet);
+  if (!place) return null;
+  return { box: place.box, parts: [...segments.map((segment) => line(segment)), ...textsIn(place.box, block)] };
+}
+
+/**
+ * A job that places a drawing's annotations at a scale. It gives a layout:
+ * `{ drawing, metresPerPt, annotations: [{ layer, item, box, parts }], givenUpCount, bounds }`.
+ * The parts are geometry and texts, and the bounds hold everything.
+ */
+export function* layOut(drawing, trueBounds, metresPerPt) {
+  const cellM = CELL_PT * metresPerPt;
+  const sheet = { metresPerPt, lines: createTakenBoxes(cellM), texts: createTakenBoxes(cellM) };
+  const keepClear = (segments) => segments.forEach((segment) => sheet.lines.take(boxOfSegment(segment)));
+
+  const annotations = [];
+  const waiting = [];
+  for (const layer of drawing.layers) {
+    for (const item of layer.items) {
+      const isDimension = item.type === "dimension" && distance2(item.start, item.end) > 0;
+      if (layer.keepsLabelsOff) keepClear(segmentsOf(item));
+      if (isDimension) keepClear(segmentsOfDimension(item, metresPerPt));
+      if (isDimension || item.type === "label") waiting.push({ layer, item });
+      if (item.type === "mark") annotations.push({ layer, item, ...placeMark(item, sheet) });
+      yield;
+    }
+  }
+
+  let givenUpCount = 0;
+  for (const { layer, item } of sort(waiting, (entry) => -(entry.item.priority ?? 0))) {
+    const placed = item.type === "label" ? placeLabel(item, sheet) : placeDimension(item, sheet);
+    if (placed) annotations.push({ layer, item, ...placed });
+    else givenUpCount++;
+    yield;
+  }
+
+  const bounds = { min: [...trueBounds.min], max: [...trueBounds.max] };
+  for (const { box, parts } of annotations) {
+    const { min, max } = boundsOfBox(box);
+    widenBounds(bounds, [min, max, ...parts.flatMap((part) => part.points ?? [])]);
+    yield;
+  }
+  return { drawing, metresPerPt, annotations, givenUpCount, bounds };
+}
