@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createFormat } from "../../src/i18n/format.js";
 import { readTyped } from "../../src/utils/typedNumbers.js";
 
