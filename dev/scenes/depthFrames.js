@@ -5,6 +5,7 @@ import { chipOf } from "../sensor/optics.js";
 export async function depthFramesOf(shape, poses, { seed = 1, noiseM = 0.005 } = {}) {
   const phone = createSimulator({ scene: { facets: shape, start: poses[0] }, seed, noise: { depthM: noiseM } });
   await phone.sensor.startSession({});
+  phone.tick();
   const frames = [];
   for (const pose of poses) {
     phone.standAt(pose.at);

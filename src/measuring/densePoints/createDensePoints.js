@@ -15,6 +15,7 @@ const SAMPLES_PER_CHUNK = 2500;
  *
  * - `addFrame(depthFrame)` is a job. Skip the frames that come while one is running.
  * - `readPoints()` is a job that gives `{ positions, normals }`. Gathering can go on during it and after it.
+ * - `size()` gives `{ count, limit }`, in cells.
  * - `isFull()` is true once memory is used up. From then on frames refine what is there, and add no new surface.
  */
 export function createDensePoints({ centre = [0, 0, 0], radiusM = Infinity, mostCells = MOST_CELLS } = {}) {
@@ -35,5 +36,10 @@ export function createDensePoints({ centre = [0, 0, 0], radiusM = Infinity, most
     yield* addQuarter(depthFrame, 1 - left, 1);
   }
 
-  return { addFrame, readPoints: () => pointsOfCells(cells), isFull: () => cells.isFull };
+  return {
+    addFrame,
+    readPoints: () => pointsOfCells(cells),
+    isFull: () => cells.isFull,
+    size: () => ({ count: cells.count, limit: cells.isFull ? cells.count : mostCells }),
+  };
 }

@@ -6,7 +6,7 @@ import { cellAt, NO_CELL, NORMAL, POSITION, SUMS_PER_CELL } from "./cells.js";
 
 const STACK_STEPS = [-1, 1, -2, 2];
 // Keeps the two faces of a thin board apart, and the two sides of an edge.
-const SAME_SIDE_COSINE = 0.75;
+const SAME_SIDE_COSINE = 0.6;
 const CELLS_PER_CHUNK = 1000;
 
 function normalProduct(sums, first, second) {
