@@ -2,7 +2,8 @@
 // A height grid is a frame with `heights`, a Float32Array of the height at each cell's centre or NaN,
 // and `seen`, a Uint8Array that is 1 where the height was scanned and 0 where it is missing or filled in.
 import { inChunks } from "../utils/jobs.js";
-import { subtract2 } from "./vector2.js";
+import { indicesWhere } from "./samples.js";
+import { subtract2, toPlan } from "./vector2.js";
 
 const CELLS_PER_CHUNK = 3000;
 
@@ -14,14 +15,16 @@ export const cellAreaOf = (frame) => frame.cellM ** 2;
 export const xOfColumn = (frame, column) => frame.origin[0] + (column + 0.5) * frame.cellM;
 export const zOfRow = (frame, row) => frame.origin[1] + (row + 0.5) * frame.cellM;
 
-/** A frame over the plan bounds `{ min, max }`, as fine as it can be with about `mostCells` cells. */
-export function frameAround({ min, max }, { finestCellM, mostCells }) {
-  const [widthM, depthM] = subtract2(max, min);
+export const planBoundsOf = ({ min, max }) => ({ min: toPlan(min), max: toPlan(max) });
+
+/** A frame over the plan bounds `{ min, max }` and `beyondM` more, as fine as it can be with about `mostCells` cells. */
+export function frameAround({ min, max }, { finestCellM, mostCells }, beyondM = 0) {
+  const [widthM, depthM] = subtract2(max, min).map((sideM) => sideM + 2 * beyondM);
   const forAreaM = Math.sqrt((widthM * depthM) / mostCells);
   const forMarginM = (2 * MARGIN_CELLS * (widthM + depthM)) / mostCells;
   const cellM = Math.max(finestCellM, forAreaM, forMarginM);
   return {
-    origin: min.map((least) => least - MARGIN_CELLS * cellM),
+    origin: min.map((least) => least - beyondM - MARGIN_CELLS * cellM),
     cellM,
     columns: Math.ceil(widthM / cellM) + 2 * MARGIN_CELLS,
     rows: Math.ceil(depthM / cellM) + 2 * MARGIN_CELLS,
@@ -124,4 +127,11 @@ export function* keepCells(grid, isKept) {
     }
   });
   return kept;
+}
+
+export const seenCellsOf = ({ seen }) => indicesWhere(seen.length, (cell) => seen[cell]);
+
+/** A cell's centre at its height. */
+export function pointOfCell(grid, cell) {
+  return [xOfColumn(grid, cell % grid.columns), grid.heights[cell], zOfRow(grid, Math.floor(cell / grid.columns))];
 }

@@ -33,10 +33,9 @@ function layerKeeper(grid, nearHeightM) {
 }
 
 /** Adds the height of upward faces at each cell centre under them. Returns the face to go on from. */
-function addFaces({ positions, faces }, { origin, cellM, columns, rows }, add, firstFace) {
+function addFaces({ positions, faces }, { origin, cellM, columns, rows }, add, firstFace, faceCount) {
   const firstX = origin[0] + cellM / 2;
   const firstZ = origin[1] + cellM / 2;
-  const faceCount = faces.length / 3;
   const { ceil, floor, max, min } = Math;
   let face = firstFace;
   for (let work = 0; face < faceCount && work < WORK_PER_CHUNK; face++, work++) {
@@ -88,7 +87,8 @@ function addPoints({ positions, normals }, frame, add, start, end) {
 
 /**
  * The height grid of what faces upwards in a scan. Where surfaces lie over each other, such as a branch over a pile
- * or a trailer's load over the road, the one nearest `nearHeightM` counts.
+ * or a trailer's load over the road, the one nearest `nearHeightM` counts. A mesh's last `patchFaceCount` faces
+ * close the holes of removed objects, and count as unseen.
  */
 export function* heightGridOfScan(scan, frame, nearHeightM) {
   const grid = emptyGrid(frame);
@@ -97,10 +97,11 @@ export function* heightGridOfScan(scan, frame, nearHeightM) {
     yield* inChunks(vertexCountOf(scan), POINTS_PER_CHUNK, (start, end) => addPoints(scan, frame, add, start, end));
     return grid;
   }
+  const scannedFaceCount = faceCountOf(scan) - (scan.patchFaceCount ?? 0);
   let face = 0;
-  while (face < faceCountOf(scan)) {
-    face = addFaces(scan, frame, add, face);
-    yield face / faceCountOf(scan);
+  while (face < scannedFaceCount) {
+    face = addFaces(scan, frame, add, face, scannedFaceCount);
+    yield face / scannedFaceCount;
   }
   return grid;
 }

@@ -1,4 +1,6 @@
+import { range } from "d3-array";
 import { cellCountOf } from "./heightGrid.js";
+import { markCells } from "./heightGridMarks.js";
 
 const STEPS_PER_CHUNK = 6000;
 
@@ -52,4 +54,18 @@ export function* findRegions(grid, mostStepM) {
     yield;
   }
   return { regionOf, cellCounts };
+}
+
+/** The regions of the unseen cells. `isEnclosed` tells for each whether it stays clear of the grid's edge. */
+export function* findHoles(grid) {
+  const isUnseen = yield* markCells(grid, (cell) => !grid.seen[cell]);
+  const holes = { ...grid, heights: new Float32Array(cellCountOf(grid)), seen: isUnseen };
+  const { regionOf, cellCounts } = yield* findRegions(holes, 0);
+  const { columns, rows } = grid;
+  const edgeCells = [
+    ...range(columns).flatMap((column) => [column, (rows - 1) * columns + column]),
+    ...range(rows).flatMap((row) => [row * columns, (row + 1) * columns - 1]),
+  ];
+  const open = new Set(edgeCells.map((cell) => regionOf[cell]));
+  return { regionOf, cellCounts, isEnclosed: cellCounts.map((_count, hole) => !open.has(hole)) };
 }

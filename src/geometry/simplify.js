@@ -1,7 +1,9 @@
 import { ramerDouglasPeuckerD } from "clipper2-ts";
 
-/** A line of fewer points, with the same ends, that strays from the given one by at most `toleranceM`. */
+/** Fewer of a line's points, its ends among them, that stray from it by at most `toleranceM`. */
 export function simplifyLine(points, toleranceM) {
-  const path = points.map((point) => ({ x: point[0], y: point[1] }));
-  return ramerDouglasPeuckerD(path, toleranceM).map(({ x, y }) => [x, y]);
+  const path = points.map((point) => ({ x: point[0], y: point[1], point }));
+  const kept = ramerDouglasPeuckerD(path, toleranceM).map(({ point }) => point);
+  // Clipper drops the end of a line that closes on its start.
+  return kept.at(-1) === points.at(-1) ? kept : [...kept, points.at(-1)];
 }

@@ -1,5 +1,5 @@
 import { eachCell, emptyGrid, heightAt } from "../../geometry/heightGrid.js";
-import { meshOfGrid, shapesAbove } from "../../geometry/heightGridShapes.js";
+import { meshOfGrid, ringsAbove } from "../../geometry/heightGridShapes.js";
 import { growRing } from "../../geometry/offset.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { transformPoint } from "../../geometry/transform.js";
@@ -22,7 +22,7 @@ function* topEdgeOf(dig, site, ground) {
   yield* eachCell(site, (cell) => {
     insideTop.heights[cell] = insideTopM(dig, site.offsets[cell], site.heights[cell]);
   });
-  const rings = shapesAbove(insideTop, 0).flat();
+  const rings = ringsAbove(insideTop, 0);
   yield;
   const onGround = ([x, z]) => transformPoint(site.toWorld, [x, heightAt(site, x, z), z]);
   return rings.map((ring) => simplifyLine(ring, TOP_EDGE_TOLERANCE_M).map(onGround)).filter((ring) => ring.length > 2);

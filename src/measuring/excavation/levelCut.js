@@ -1,6 +1,5 @@
-import { sum } from "d3-array";
 import { growRing } from "../../geometry/offset.js";
-import { signedAreaOf } from "../../geometry/polygon.js";
+import { areaOfShape } from "../../geometry/shapes.js";
 
 // A layer is split in two while that changes its volume by more than this share.
 const LAYER_TOLERANCE = 2e-5;
@@ -8,7 +7,7 @@ const MOST_SPLITS = 5;
 
 /** The area of the dig at `riseM` above its bottom. */
 export function areaAtRise({ layout, workingSpaceM, slopeHV }, riseM) {
-  return sum(growRing(layout, workingSpaceM + slopeHV * riseM), signedAreaOf);
+  return areaOfShape(growRing(layout, workingSpaceM + slopeHV * riseM));
 }
 
 function layerBetween(design, lower, upper) {

@@ -1,6 +1,6 @@
 // Tells the ground from what stands on it. Piles, pits, banks and terraces are ground. A wall, a car or a person is
 // cut off from the ground by steep sides, and is tall for its width.
-import { max } from "d3-array";
+import { max, sum } from "d3-array";
 import {
   cellAreaOf,
   eachCell,
@@ -8,14 +8,14 @@ import {
   halveGrid,
   heightAt,
   keepCells,
+  planBoundsOf,
   xOfColumn,
   zOfRow,
 } from "../../geometry/heightGrid.js";
 import { fillHoles } from "../../geometry/heightGridFill.js";
 import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
-import { findRegions } from "../../geometry/heightGridRegions.js";
+import { findHoles, findRegions } from "../../geometry/heightGridRegions.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
-import { toPlan } from "../../geometry/vector2.js";
 import { stage } from "../../utils/jobs.js";
 
 const GRID_SIZE = { finestCellM: 0.05, mostCells: 100_000 };
@@ -26,6 +26,7 @@ const STEEPEST_GROUND = 1.75;
 // Larger than a van seen from above.
 const SURELY_GROUND_M2 = 15;
 
+const SMALL_HOLE_M2 = 1.5;
 const KERB_HEIGHT_M = 0.15;
 const TALLEST_GROUND_PER_WIDTH = 0.25;
 
@@ -44,7 +45,7 @@ function* measureDoubtfulRegions(grid, regionOf, isSure, sureGround) {
   return shapes;
 }
 
-function* withoutStandingThings(grid) {
+export function* withoutStandingThings(grid) {
   const { regionOf, cellCounts } = yield* findRegions(grid, STEEPEST_GROUND * grid.cellM);
   const sureCellCount = Math.min(SURELY_GROUND_M2 / cellAreaOf(grid), max(cellCounts));
   const isSure = cellCounts.map((count) => count >= sureCellCount);
@@ -60,17 +61,35 @@ function* withoutStandingThings(grid) {
   return yield* keepCells(grid, (cell) => isGround[regionOf[cell]]);
 }
 
-/** The height grid of the bare ground in a scan, with holes where it was not seen. Null if the scan shows none. */
-export function* seenGroundOf(scan) {
+/** The height grid of the lowest things that face upwards in a scan. Null if there are none. */
+export function* lowestSurfaceOf(scan) {
   const bounds = yield* stage(0, 0.1, boundsOfScan(scan));
   if (![...bounds.min, ...bounds.max].every(Number.isFinite)) return null;
-  const frame = frameAround({ min: toPlan(bounds.min), max: toPlan(bounds.max) }, GRID_SIZE);
-  const lowest = yield* stage(0.1, 0.8, heightGridOfScan(scan, frame, bounds.min[1]));
-  return lowest.seen.includes(1) ? yield* stage(0.8, 1, withoutStandingThings(lowest)) : null;
+  const frame = frameAround(planBoundsOf(bounds), GRID_SIZE);
+  const lowest = yield* stage(0.1, 1, heightGridOfScan(scan, frame, bounds.min[1]));
+  return lowest.seen.includes(1) ? lowest : null;
+}
+
+/** The height grid of the bare ground in a scan, with holes where it was not seen. Null if the scan shows none. */
+export function* seenGroundOf(scan) {
+  const lowest = yield* stage(0, 0.8, lowestSurfaceOf(scan));
+  return lowest && (yield* stage(0.8, 1, withoutStandingThings(lowest)));
 }
 
 /** The same with its holes filled in, as an excavation needs it. */
 export function* groundOf(scan) {
   const seenGround = yield* stage(0, 0.85, seenGroundOf(scan));
   return seenGround && (yield* stage(0.85, 1, fillHoles(seenGround)));
+}
+
+/** A copy with heights in the small holes that every scan has. Larger ones, of `unbridgedAreaM2` in all, stay empty. */
+export function* bridgeSmallHoles(grid) {
+  const { regionOf, cellCounts, isEnclosed } = yield* findHoles(grid);
+  const isSmall = cellCounts.map((count, hole) => isEnclosed[hole] && count * cellAreaOf(grid) <= SMALL_HOLE_M2);
+  const bridged = yield* fillHoles(grid);
+  yield* eachCell(grid, (cell) => {
+    if (!grid.seen[cell] && !isSmall[regionOf[cell]]) bridged.heights[cell] = NaN;
+  });
+  const unbridgedCells = sum(cellCounts.filter((_count, hole) => isEnclosed[hole] && !isSmall[hole]));
+  return { ...bridged, unbridgedAreaM2: unbridgedCells * cellAreaOf(grid) };
 }

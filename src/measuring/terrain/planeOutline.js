@@ -1,0 +1,115 @@
+// Turns the ragged samples of a plane into a clean outline: a rectangle where they fill one, else a few straight sides.
+import { greatest, pairs, sum } from "d3-array";
+import { cellAreaOf, cellAt, frameAround, planBoundsOf } from "../../geometry/heightGrid.js";
+import { cellsUnder, markCells, widenMarks } from "../../geometry/heightGridMarks.js";
+import { findRegions } from "../../geometry/heightGridRegions.js";
+import { ringsAbove } from "../../geometry/heightGridShapes.js";
+import { crossingOfLines } from "../../geometry/lines.js";
+import { boundsOfScan } from "../../geometry/mesh.js";
+import { fitPlaneToSamples } from "../../geometry/planeFit.js";
+import { areaOf, crossesItself, edgesOf } from "../../geometry/polygon.js";
+import { indicesWhere, itemsAt, partOfSurface } from "../../geometry/samples.js";
+import { simplifyLine } from "../../geometry/simplify.js";
+import { invertRigid, transformPoint, turnAndShift } from "../../geometry/transform.js";
+import { layFlat, transformScan } from "../../geometry/transformScan.js";
+import { direction2, distance2, fromPlan, meanPoint2, rotate2, subtract2 } from "../../geometry/vector2.js";
+
+const GRID_SIZE = { finestCellM: 0.08, mostCells: 20_000 };
+const LEAST_RECTANGLE_SHARE = 0.92;
+
+// A core is what is left when a cell's width is trimmed off all around.
+const LEAST_CORE_SHARE = 0.65;
+const SMALLEST_CORE_M2 = 0.2;
+
+const SIDE_TOLERANCE_CELLS = 1.5;
+const SHORTEST_SIDE_CELLS = 4;
+
+function sideThrough(points) {
+  const half = Math.ceil(points.length / 2);
+  const direction = direction2(meanPoint2(points.slice(0, half)), meanPoint2(points.slice(-half)));
+  const [start, end] = [points[0], points.at(-1)];
+  return { point: meanPoint2(points), direction, start, end, lengthM: distance2(start, end) };
+}
+
+/** The straight stretches of a traced ring, each as a line through the middle of its zigzag. */
+function sidesOf(ring, cellM) {
+  const aCorner = ring.indexOf(greatest(ring, (point) => distance2(point, ring[0])));
+  const line = [...ring.slice(aCorner), ...ring.slice(0, aCorner)];
+  const corners = simplifyLine(line, SIDE_TOLERANCE_CELLS * cellM).map((corner) => line.indexOf(corner));
+  return pairs(corners, (from, to) => sideThrough(line.slice(from, to + 1)));
+}
+
+/** Long sides run on to meet each other, across the short ones that a rounded corner leaves. */
+function cornersOf(sides, cellM) {
+  const reachM = SHORTEST_SIDE_CELLS * cellM;
+  return edgesOf(sides.filter((side) => side.lengthM >= reachM)).flatMap(([before, after]) => {
+    const crossing = crossingOfLines(before, after);
+    const isNear = crossing && distance2(crossing, before.end) < reachM && distance2(crossing, after.start) < reachM;
+    return isNear ? [crossing] : [...new Set([before.end, after.start])];
+  });
+}
+
+/** The heading, up to quarter turns, that the long sides agree on. */
+function headingOf(sides) {
+  const votes = sides.map(({ direction, lengthM }) =>
+    rotate2([lengthM ** 3, 0], 4 * Math.atan2(direction[1], direction[0])),
+  );
+  const [x, y] = meanPoint2(votes);
+  return Math.atan2(y, x) / 4;
+}
+
+/** A plane's samples laid flat, and the cells that they cover. */
+function* coverOf(surface, plane) {
+  const { positions } = yield* partOfSurface(surface, plane.members);
+  const flat = yield* transformScan(layFlat(plane), { positions });
+  const frame = frameAround(planBoundsOf(yield* boundsOfScan(flat)), GRID_SIZE);
+  return { flat, frame, isCovered: yield* cellsUnder(frame, flat.positions) };
+}
+
+/**
+ * A plane picks up thin strips wherever another surface passes through it, and these can join two like ramps into one.
+ * Gives the plane as its broad parts. One that is narrow all over, as a tread is, stays whole.
+ */
+export function* broadPartsOf(surface, plane) {
+  const { flat, frame, isCovered } = yield* coverOf(surface, plane);
+  const isNearEdge = yield* widenMarks(frame, yield* markCells(frame, (cell) => !isCovered[cell]), 1);
+  const isCore = yield* markCells(frame, (cell) => !isNearEdge[cell]);
+  const { regionOf, cellCounts } = yield* findRegions({ ...frame, heights: isCore, seen: isCore }, 0);
+  if (sum(cellCounts) * cellAreaOf(frame) < LEAST_CORE_SHARE * plane.areaM2) return [plane];
+
+  const parts = [];
+  for (const [region, cellCount] of cellCounts.entries()) {
+    if (cellCount * cellAreaOf(frame) < SMALLEST_CORE_M2) continue;
+    const isInPart = yield* widenMarks(frame, yield* markCells(frame, (cell) => regionOf[cell] === region), 1);
+    const isMember = (index) => isInPart[cellAt(frame, flat.positions[3 * index], flat.positions[3 * index + 2])];
+    const members = yield* itemsAt(plane.members, yield* indicesWhere(plane.members.length, isMember));
+    parts.push({ ...(yield* fitPlaneToSamples(surface, members)), members });
+  }
+  return parts;
+}
+
+/**
+ * A plane's `outline` in space, its `areaM2`, and the `sidesM` of the rectangle around it.
+ * An upright plane's rectangle is level, and its sides are then its length and its height.
+ */
+export function* outlineOfPlane(surface, plane, { isUpright }) {
+  const { flat, frame, isCovered } = yield* coverOf(surface, plane);
+  const ring = greatest(ringsAbove({ ...frame, heights: isCovered }, 0.5), areaOf);
+  yield;
+  const sides = sidesOf(ring, frame.cellM);
+
+  const heading = isUpright ? 0 : headingOf(sides);
+  const { min, max } = planBoundsOf(yield* boundsOfScan(yield* transformScan(turnAndShift(heading, [0, 0, 0]), flat)));
+  const rectangle = [min, [max[0], min[1]], max, [min[0], max[1]]].map((corner) => rotate2(corner, heading));
+  const corners = cornersOf(sides, frame.cellM);
+  const isRectangle =
+    areaOf(ring) >= LEAST_RECTANGLE_SHARE * areaOf(rectangle) || corners.length < 3 || crossesItself(corners);
+  const outline = isRectangle ? rectangle : corners;
+
+  const toWorld = invertRigid(layFlat(plane));
+  return {
+    outline: outline.map((corner) => transformPoint(toWorld, fromPlan(corner, 0))),
+    areaM2: areaOf(outline),
+    sidesM: subtract2(max, min),
+  };
+}

@@ -1,0 +1,125 @@
+// A flat lawn is a plane too. What marks a terrace, a step or a ramp as built is an edge with a drop beyond it.
+import { max, median, quantile, sort } from "d3-array";
+import { angleBetweenDeg } from "../../geometry/angles.js";
+import { keepCells } from "../../geometry/heightGrid.js";
+import { cellsInside } from "../../geometry/heightGridMarks.js";
+import { growRing } from "../../geometry/offset.js";
+import { findPlanes } from "../../geometry/planeFinder.js";
+import { uniteShapes } from "../../geometry/shapes.js";
+import { surfaceOf } from "../../geometry/surface.js";
+import { fromPlan, toPlan } from "../../geometry/vector2.js";
+import { UP } from "../../geometry/vector3.js";
+import { stage } from "../../utils/jobs.js";
+import { Refusal } from "../../utils/refusal.js";
+import { contoursOfGround } from "./contours.js";
+import { lowestSurfaceOf, withoutStandingThings } from "./ground.js";
+import { edgesAround } from "./planeEdges.js";
+import { broadPartsOf, outlineOfPlane } from "./planeOutline.js";
+
+// Fine enough for a tread between its rounded edges.
+const PLANE_SEARCH = { cellM: 0.1, toleranceM: 0.025, leastAreaM2: 0.1 };
+
+const KINDS = ["wall", "terrace", "step", "ramp"];
+const WALL = { mostLeanDeg: 15, leastHeightM: 0.25, leastLengthM: 0.5 };
+const TERRACE = { mostSlopeDeg: 4 };
+const STEP = { mostSlopeDeg: 8, mostWidthM: 0.6, mostRiseM: 0.3, mostFlushShare: 0.4 };
+const RAMP = { mostSlopeDeg: 20, mostWidthM: 2.5 };
+const ROUGHEST_PAVING_M = 0.011;
+
+const LEAST_DROPPING_SHARE = 0.15;
+const SAME_DROP_M = 0.04;
+
+// Contours keep this far from what is built, whose rounded foot would crowd them.
+const CLEARANCE_M = 0.15;
+
+const slopeDegOf = (plane) => angleBetweenDeg(plane.normal, UP);
+const placeOf = (plane) => ({ centre: plane.centre, normal: plane.normal, slopeDeg: slopeDegOf(plane) });
+
+// A step drops one rise at its front, and more at its open ends.
+function riseOfStep(dropsM) {
+  const frontM = quantile(dropsM, 0.25);
+  return median(dropsM.filter((dropM) => dropM < frontM + SAME_DROP_M));
+}
+
+function* asWall(surface, plane) {
+  const { outline, areaM2, sidesM } = yield* outlineOfPlane(surface, plane, { isUpright: true });
+  const [lengthM, heightM] = sidesM;
+  if (lengthM < WALL.leastLengthM || heightM < WALL.leastHeightM) return null;
+  return { kind: "wall", ...placeOf(plane), outline, areaM2, lengthM, widthM: null, heightM };
+}
+
+function asStep(shape, plane, lowest) {
+  // A tread is too narrow to show its own fall between its rounded edges, so it is taken as level.
+  const { dropsM, droppingShare, flushShare } = edgesAround(shape.outline, { ...plane, normal: UP }, lowest);
+  if (droppingShare < LEAST_DROPPING_SHARE || flushShare > STEP.mostFlushShare) return null;
+  const heightM = riseOfStep(dropsM);
+  if (shape.slopeDeg > STEP.mostSlopeDeg || heightM > STEP.mostRiseM) return null;
+  const outline = shape.outline.map((corner) => fromPlan(toPlan(corner), plane.centre[1]));
+  return { kind: "step", ...shape, outline, normal: UP, slopeDeg: null, heightM };
+}
+
+function* asPaving(surface, plane, lowest) {
+  const { outline, areaM2, sidesM } = yield* outlineOfPlane(surface, plane, { isUpright: false });
+  const [widthM, lengthM] = sort(sidesM);
+  const shape = { ...placeOf(plane), outline, areaM2, lengthM, widthM };
+  if (widthM <= STEP.mostWidthM) return asStep(shape, plane, lowest);
+  const { dropsM, droppingShare } = edgesAround(outline, plane, lowest);
+  if (droppingShare < LEAST_DROPPING_SHARE || plane.rmsM > ROUGHEST_PAVING_M) return null;
+  const heightM = median(dropsM);
+  if (slopeDegOf(plane) <= TERRACE.mostSlopeDeg) return { kind: "terrace", ...shape, heightM };
+  return widthM <= RAMP.mostWidthM ? { kind: "ramp", ...shape, heightM } : null;
+}
+
+/** What one plane turns out to be: nothing built, one thing, or several. */
+function* builtIn(surface, plane, lowest) {
+  if (Math.abs(slopeDegOf(plane) - 90) <= WALL.mostLeanDeg) return [yield* asWall(surface, plane)].filter(Boolean);
+  if (slopeDegOf(plane) > RAMP.mostSlopeDeg) return [];
+  const built = [];
+  for (const part of yield* broadPartsOf(surface, plane)) built.push(yield* asPaving(surface, part, lowest));
+  return built.filter(Boolean);
+}
+
+function* builtPlanesOf(scan, lowest) {
+  const surface = yield* stage(0, 0.15, surfaceOf(scan));
+  const planes = [];
+  for (const plane of yield* stage(0.15, 0.8, findPlanes(surface, PLANE_SEARCH))) {
+    planes.push(...(yield* stage(0.9, 0.9, builtIn(surface, plane, lowest))));
+  }
+  return sort(
+    planes,
+    (plane) => KINDS.indexOf(plane.kind),
+    (plane) => plane.centre[1],
+  );
+}
+
+function* groundBetween(planes, lowest) {
+  const ground = yield* withoutStandingThings(lowest);
+  const paved = planes.filter((plane) => plane.kind !== "wall").map((plane) => plane.outline.map(toPlan));
+  const isPaved = yield* cellsInside(
+    ground,
+    uniteShapes(
+      paved.flatMap((ring) => growRing(ring, CLEARANCE_M)),
+      [],
+    ),
+  );
+  const unpaved = yield* keepCells(ground, (cell) => !isPaved[cell]);
+  return unpaved.seen.includes(1) ? unpaved : ground;
+}
+
+/**
+ * What is built on a site, and the ground between: `{ planes, contours }`, with `contours` as `contoursOf` gives them.
+ * A plane is `{ kind, outline, centre, normal, slopeDeg, areaM2, lengthM, widthM, heightM, levelM }`:
+ * - `kind` is "wall", "terrace", "step" or "ramp". They come in that order, and each kind from the lowest up.
+ * - `outline` is a ring of points in space. `widthM` is a step's depth, and null for a wall. A step's `slopeDeg` is null.
+ * - `heightM` is a wall's own height. For the others it is how far they stand over the ground or step beside them.
+ * - `levelM` is over the contours' datum: a wall's top, or the middle of anything else.
+ */
+export function* measureSite(scan, unitSystem) {
+  const lowest = yield* stage(0, 0.2, lowestSurfaceOf(scan));
+  if (!lowest) throw new Refusal("terrain.noGround");
+  const planes = yield* stage(0.2, 0.75, builtPlanesOf(scan, lowest));
+  const ground = yield* stage(0.75, 0.8, groundBetween(planes, lowest));
+  const contours = yield* stage(0.8, 1, contoursOfGround(ground, unitSystem));
+  const topOf = ({ kind, outline, centre }) => (kind === "wall" ? max(outline, (corner) => corner[1]) : centre[1]);
+  return { planes: planes.map((plane) => ({ ...plane, levelM: topOf(plane) - contours.datumM })), contours };
+}

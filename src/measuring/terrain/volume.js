@@ -1,0 +1,79 @@
+import { max, mean } from "d3-array";
+import { toDegrees } from "../../geometry/angles.js";
+import { cellAreaOf, eachCell, emptyGrid, frameAround, xOfColumn, zOfRow } from "../../geometry/heightGrid.js";
+import { fillHoles } from "../../geometry/heightGridFill.js";
+import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
+import { cellsInside } from "../../geometry/heightGridMarks.js";
+import { areaOf, boundsOf2, crossesItself } from "../../geometry/polygon.js";
+import { toPlan } from "../../geometry/vector2.js";
+import { stage } from "../../utils/jobs.js";
+import { Refusal } from "../../utils/refusal.js";
+import { amount } from "../../utils/units.js";
+import { baseHeightAt, fitBase, STRIP_OFFSETS_M } from "./volumeBase.js";
+
+const GRID_SIZE = { finestCellM: 0.02, mostCells: 50_000 };
+const SMALLEST_OUTLINE_M2 = 0.01;
+const LEAST_SCANNED_SHARE = 0.5;
+
+/** Heights over the base. They are 0 outside the outline, so an unseen side is filled in down to the outline. */
+function* heightsOverBase(grid, isInside, base) {
+  const overBase = emptyGrid(grid);
+  yield* eachCell(grid, (cell, column, row) => {
+    overBase.seen[cell] = isInside[cell] ? grid.seen[cell] : 1;
+    overBase.heights[cell] = isInside[cell]
+      ? grid.heights[cell] - baseHeightAt(base, xOfColumn(grid, column), zOfRow(grid, row))
+      : 0;
+  });
+  return yield* fillHoles(overBase);
+}
+
+/** `tilt` is added to each height: it is how far the fitted base lies over the one that was asked for. */
+function* tallyCells(overBase, isInside, tilt) {
+  const tally = { aboveM: 0, belowM: 0, cells: 0, seenCells: 0 };
+  yield* eachCell(overBase, (cell, column, row) => {
+    if (!isInside[cell]) return;
+    const heightM = overBase.heights[cell] + baseHeightAt(tilt, xOfColumn(overBase, column), zOfRow(overBase, row));
+    if (heightM > 0) tally.aboveM += heightM;
+    else tally.belowM -= heightM;
+    tally.cells++;
+    tally.seenCells += overBase.seen[cell];
+  });
+  return tally;
+}
+
+/**
+ * The volume inside `boundary`, a list of points tapped on the scan. `baseKind` is "fitted", for the plane of the
+ * ground along the outline, or "level", for a level plane at that ground's mean height. Gives
+ * `{ aboveM3, belowM3, netM3, planAreaM2, scannedShare, baseSlopeDeg, baseOutline }`.
+ * `scannedShare` runs from 0 to 1, and `baseOutline` is the boundary moved onto the base.
+ */
+export function* measureVolume(scan, boundary, baseKind = "fitted") {
+  const ring = boundary.map(toPlan);
+  const planAreaM2 = areaOf(ring);
+  if (crossesItself(ring)) throw new Refusal("terrain.outlineCrossesItself");
+  if (planAreaM2 < SMALLEST_OUTLINE_M2) throw new Refusal("terrain.outlineHasNoArea");
+
+  const frame = frameAround(boundsOf2(ring), GRID_SIZE, max(STRIP_OFFSETS_M));
+  const tappedHeightM = mean(boundary, (point) => point[1]);
+  const grid = yield* stage(0, 0.7, heightGridOfScan(scan, frame, tappedHeightM));
+  const fitted = yield* fitBase(boundary, grid);
+  const base = baseKind === "level" ? { ...fitted, riseX: 0, riseZ: 0 } : fitted;
+  const tilt = { ...fitted, heightM: 0, riseX: fitted.riseX - base.riseX, riseZ: fitted.riseZ - base.riseZ };
+  const isInside = yield* stage(0.7, 0.75, cellsInside(grid, [ring]));
+  const overFitted = yield* stage(0.75, 0.95, heightsOverBase(grid, isInside, fitted));
+  const { aboveM, belowM, cells, seenCells } = yield* stage(0.95, 1, tallyCells(overFitted, isInside, tilt));
+
+  const scannedShare = cells > 0 ? seenCells / cells : 0;
+  if (scannedShare < LEAST_SCANNED_SHARE) {
+    throw new Refusal("terrain.tooLittleScanned", { share: amount("percent", 100 * scannedShare) });
+  }
+  return {
+    aboveM3: aboveM * cellAreaOf(grid),
+    belowM3: belowM * cellAreaOf(grid),
+    netM3: (aboveM - belowM) * cellAreaOf(grid),
+    planAreaM2,
+    scannedShare,
+    baseSlopeDeg: toDegrees(Math.atan(Math.hypot(base.riseX, base.riseZ))),
+    baseOutline: ring.map(([x, z]) => [x, baseHeightAt(base, x, z), z]),
+  };
+}
