@@ -1,5 +1,6 @@
 import { createEvents } from "../utils/events.js";
 import { runJob } from "../utils/jobs.js";
+import { exportMesh } from "./exportMesh.js";
 import { createMeshGatherer } from "./meshGatherer.js";
 import { startMeshScan } from "./scanning.js";
 import { createSession } from "./session.js";
@@ -28,5 +29,6 @@ export function createDepthAr(sensor) {
     saveWorldMap: (uri) => sensor.saveWorldMap(uri),
     startMeshScan: (mode, options) => startMeshScan(sensor, session, mode, options),
     readWholeMesh,
+    exportMesh,
   };
 }

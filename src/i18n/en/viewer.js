@@ -1,1 +1,7 @@
-export const viewer = {};
+export const viewer = {
+  model: "3D model",
+  top: "View from above",
+  reset: "Reset the view",
+  zoomIn: "Zoom in",
+  zoomOut: "Zoom out",
+};

@@ -1,1 +1,7 @@
-export const viewer = {};
+export const viewer = {
+  model: "3D-модель",
+  top: "Вид сверху",
+  reset: "Исходный вид",
+  zoomIn: "Приблизить",
+  zoomOut: "Отдалить",
+};

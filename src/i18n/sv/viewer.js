@@ -1,1 +1,7 @@
-export const viewer = {};
+export const viewer = {
+  model: "3D-modell",
+  top: "Visa ovanifrån",
+  reset: "Återställ vyn",
+  zoomIn: "Zooma in",
+  zoomOut: "Zooma ut",
+};

@@ -1,0 +1,78 @@
+import { Plane, Scene, Texture, Vector3, WebGLRenderer } from "three";
+import { shallow } from "zustand/shallow";
+import { pause } from "../../utils/jobs.js";
+import { createQueue } from "../../utils/queue.js";
+import { colours } from "../../utils/theme.js";
+import { freeObject, liftIfLines, objectOfLayer } from "./layerObjects.js";
+import { showPicture } from "./scanMaterial.js";
+
+function createRenderer(context) {
+  // expo-gl has no canvas, and this is all that three asks of one.
+  const canvas = {
+    width: context.drawingBufferWidth,
+    height: context.drawingBufferHeight,
+    addEventListener() {},
+    removeEventListener() {},
+  };
+  const renderer = new WebGLRenderer({ canvas, context });
+  renderer.setClearColor(colours.ink.DEFAULT);
+  // To sort, three would first go through every vertex without a pause.
+  renderer.sortObjects = false;
+  return renderer;
+}
+
+function planesAround({ min, max }) {
+  return [0, 1, 2].flatMap((axis) => [
+    new Plane(new Vector3().setComponent(axis, 1), -min[axis]),
+    new Plane(new Vector3().setComponent(axis, -1), max[axis]),
+  ]);
+}
+
+/** Draws layers (see layerObjects.js) with three, in one expo-gl context that is `heightPt` high. */
+export function createPainter(context, { heightPt, loadTexture }) {
+  const renderer = createRenderer(context);
+  const scene = new Scene();
+  const heightPx = context.drawingBufferHeight;
+  const inTurn = createQueue();
+  let shown = [];
+
+  // expo-gl decodes a picture on the JavaScript thread, so they go one at a time with a pause between.
+  async function loadPicture({ layer, object }) {
+    const image = object.parent && (await loadTexture(layer.picturePath));
+    if (!object.parent) return;
+    const texture = new Texture(image);
+    texture.needsUpdate = true;
+    renderer.initTexture(texture);
+    showPicture(object.material, texture);
+    await pause(0);
+  }
+
+  /** Gives null if these layers are shown already, and else a promise for each picture that is on its way. */
+  function show(layers) {
+    const kept = shown.filter((entry) => layers.some((layer) => shallow(layer, entry.layer)));
+    const gone = shown.filter((entry) => !kept.includes(entry));
+    const added = layers
+      .filter((layer) => !kept.some((entry) => shallow(layer, entry.layer)))
+      .map((layer) => ({ layer, object: objectOfLayer(layer, { heightPx, pixelsPerPoint: heightPx / heightPt }) }));
+    if (gone.length + added.length === 0) return null;
+
+    for (const { object } of gone) freeObject(object);
+    for (const { object } of added) scene.add(object);
+    shown = [...kept, ...added];
+    return added.filter(({ layer }) => layer.picturePath).map((entry) => inTurn(() => loadPicture(entry)));
+  }
+
+  function draw(camera, clipBox) {
+    for (const { object } of shown) liftIfLines(object, camera.position);
+    renderer.clippingPlanes = clipBox ? planesAround(clipBox) : [];
+    renderer.render(scene, camera);
+    context.endFrameEXP();
+  }
+
+  function free() {
+    show([]);
+    renderer.dispose();
+  }
+
+  return { context, show, draw, free };
+}

@@ -1,0 +1,17 @@
+// A part of a model is a mesh with a look: `{ positions, faces }` and either a `colour`, such as "#C8C8C8", or a
+// `picture`, `{ bytes, extension }`, with `uvs`: for each vertex its place in the picture, from the bottom left.
+
+// Numbers are written to this many steps in a metre, or across a picture.
+const STEPS = 10_000;
+
+export const nameOfPart = (index) => `part${index + 1}`;
+export const nameOfPicture = ({ picture }, index) => `${nameOfPart(index)}.${picture.extension}`;
+
+export const rounded = (value) => Math.round(value * STEPS) / STEPS;
+
+/** The parts' pictures, as a zip takes them. */
+export function pictureFiles(parts) {
+  return parts.flatMap((part, index) =>
+    part.picture ? [{ name: nameOfPicture(part, index), pieces: [part.picture.bytes] }] : [],
+  );
+}
