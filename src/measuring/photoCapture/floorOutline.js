@@ -1,0 +1,26 @@
+import { mean } from "d3-array";
+import { shapesAbove } from "../../geometry/heightGridShapes.js";
+import { areaOf } from "../../geometry/polygon.js";
+import { simplifyLine } from "../../geometry/simplify.js";
+import { fromPlan } from "../../geometry/vector2.js";
+import { cellsAround } from "./freeFloor.js";
+
+const LEAST_AREA_M2 = 0.1;
+
+/** Closed lines round the free floor, to draw over the camera. A hole's line runs the other way round. */
+export function* outlinesOfFloor(floor) {
+  function onFloor(corner) {
+    const cells = cellsAround(floor, fromPlan(corner, 0), floor.cellM);
+    return fromPlan(
+      corner,
+      mean(cells, (cell) => floor.heights[cell]),
+    );
+  }
+
+  const outlines = [];
+  for (const ring of shapesAbove({ ...floor, heights: floor.seen }, 0.5).flat()) {
+    yield;
+    if (areaOf(ring) >= LEAST_AREA_M2) outlines.push(simplifyLine([...ring, ring[0]], floor.cellM).map(onFloor));
+  }
+  return outlines;
+}

@@ -1,0 +1,47 @@
+import { extent, range } from "d3-array";
+import { facetsOf } from "../../geometry/facets.js";
+import { fineSurfaceOf } from "../../geometry/fineSurface.js";
+import { boundsOfScan } from "../../geometry/mesh.js";
+import { moveAlong, pointAt } from "../../geometry/vector3.js";
+import { stage } from "../../utils/jobs.js";
+import { Refusal } from "../../utils/refusal.js";
+import { thinned } from "../rooms/finding/thinning.js";
+import { outlinesOfFloor } from "./floorOutline.js";
+import { findFreeFloor } from "./freeFloor.js";
+import { obstaclesOf } from "./sightLines.js";
+
+// What lies further than this from the user's walk is a stray vertex or a reflection.
+const SENSOR_REACH_M = 8;
+const TARGET_SPACING_M = 0.3;
+const MOST_TARGETS = 1200;
+// A line of sight ends this far in front of its target, clear of the target's own block.
+const STAND_OFF_M = 0.18;
+
+function* boundsWithinReach(scan, standpoints) {
+  const { min, max } = yield* boundsOfScan(scan);
+  const walked = [0, 1, 2].map((axis) => extent(standpoints, (point) => point[axis]));
+  return {
+    min: min.map((least, axis) => Math.max(least, walked[axis][0] - SENSOR_REACH_M)),
+    max: max.map((most, axis) => Math.min(most, walked[axis][1] + SENSOR_REACH_M)),
+  };
+}
+
+/** Spots all over the scan that the photos should cover. */
+function* targetsOn(surface) {
+  const { count, positions, normals, weights } = yield* facetsOf(surface, TARGET_SPACING_M);
+  return thinned(range(count), MOST_TARGETS).map((facet) => {
+    const [point, normal] = [pointAt(positions, facet), pointAt(normals, facet)];
+    return { point, normal, front: moveAlong(point, normal, STAND_OFF_M), areaM2: weights[facet] };
+  });
+}
+
+/** What photo capture needs to know of a scan: `{ floor, outlines, obstacles, targets }`. */
+export function* surveyForPhotos(scan, standpoints) {
+  const surface = yield* stage(0, 0.3, fineSurfaceOf(scan));
+  const bounds = yield* stage(0.3, 0.35, boundsWithinReach(scan, standpoints));
+  const floor = yield* stage(0.35, 0.6, findFreeFloor(surface, bounds, standpoints));
+  const outlines = yield* outlinesOfFloor(floor);
+  if (outlines.length === 0) throw new Refusal("photos.noFreeFloor");
+  const obstacles = yield* stage(0.6, 0.7, obstaclesOf(surface, bounds, floor));
+  return { floor, outlines, obstacles, targets: yield* stage(0.7, 1, targetsOn(surface)) };
+}
