@@ -13,9 +13,9 @@ export const gl = {
     return { localUri, width, height };
   },
 
-  /** The picture that the last `endFrameEXP()` put on screen. */
-  async snapshot(context) {
-    const { uri, width, height } = await GLView.takeSnapshotAsync(context, { format: "jpeg", compress: 0.9 });
+  /** A `rect` of the picture that the last `endFrameEXP()` put on screen, in pixels from its bottom left. */
+  async snapshot(context, rect) {
+    const { uri, width, height } = await GLView.takeSnapshotAsync(context, { rect, format: "jpeg", compress: 0.9 });
     return { bytes: await takeCachedFile(uri), width, height };
   },
 };
