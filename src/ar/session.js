@@ -3,16 +3,26 @@ import { createStore } from "zustand/vanilla";
 // ARKit goes on looking for a saved place for ever.
 const RELOCALISING_LIMIT_S = 30;
 
+// ARKit may nudge its anchors by less than this on every frame, which is not worth a render.
+const SMALLEST_ANCHOR_MOVE = 0.0005;
+
 const NOT_TRACKING = { state: "unavailable", reason: "initializing", mapping: "notAvailable", thermal: "nominal" };
 
 // `phase` is "off", "relocalising", "live", or "lost" when the capture's saved frame was not found again.
-const OFF = { phase: "off", tracking: NOT_TRACKING, anchors: {} };
+// A provisional session is live in a frame that is not yet the capture's, so its map must not replace the saved one.
+const OFF = { phase: "off", isProvisional: false, tracking: NOT_TRACKING, anchors: {} };
 
 export const canMeasure = ({ phase, tracking }) => phase === "live" && tracking.state === "normal";
 export const canSaveWorldMap = (status) =>
-  canMeasure(status) && ["mapped", "extending"].includes(status.tracking.mapping);
+  canMeasure(status) && !status.isProvisional && ["mapped", "extending"].includes(status.tracking.mapping);
 
 const byId = (anchors) => Object.fromEntries(anchors.map(({ id, transform }) => [id, transform]));
+
+function haveMoved(anchors, known) {
+  const differs = (transform, other) =>
+    transform.some((value, at) => Math.abs(value - other[at]) > SMALLEST_ANCHOR_MOVE);
+  return anchors.some(({ id, transform }) => !known[id] || differs(transform, known[id]));
+}
 
 /** The one AR session: its status, its frames and its anchors. */
 export function createSession(sensor, events) {
@@ -29,13 +39,14 @@ export function createSession(sensor, events) {
     events.emit("trackingState", tracking);
   });
   sensor.addListener("onAnchorsMoved", ({ anchors }) => {
+    if (!haveMoved(anchors, status.getState().anchors)) return;
     status.setState({ anchors: byId(anchors) });
     events.emit("anchorsMoved");
   });
 
-  async function start(phase, options) {
+  async function start(firstStatus, options) {
     latestFrame = null;
-    status.setState({ ...OFF, phase });
+    status.setState({ ...OFF, ...firstStatus });
     await sensor.startSession(options);
   }
 
@@ -68,7 +79,7 @@ export function createSession(sensor, events) {
 
   /** Starts in the frame of a saved world map. The status says how that ends. With no map it is lost at once. */
   async function relocalize(worldMapUri, options) {
-    await start(worldMapUri ? "relocalising" : "lost", options);
+    await start({ phase: worldMapUri ? "relocalising" : "lost" }, options);
     if (!worldMapUri) return;
     watchRelocalising();
     await sensor.loadWorldMap(worldMapUri).catch(() => status.setState({ phase: "lost" }));
@@ -88,7 +99,9 @@ export function createSession(sensor, events) {
 
   return {
     status,
-    startSession: (options) => start("live", options),
+    startSession: (options) => start({ phase: "live" }, options),
+    startProvisionalSession: (options) => start({ phase: "live", isProvisional: true }, options),
+    confirmSession: () => status.setState({ isProvisional: false }),
     stopSession,
     relocalize,
     latestFrame: () => latestFrame,
