@@ -3,7 +3,7 @@ import { inChunks, stage } from "../utils/jobs.js";
 import { toRadians } from "./angles.js";
 import { NEARBY_CELLS, NO_FACET } from "./facets.js";
 import { addToMoments, emptyMoments, steadyPlaneOf } from "./planeFit.js";
-import { pointAt } from "./vector3.js";
+import { length, pointAt } from "./vector3.js";
 
 export const NO_REGION = -1;
 
@@ -11,6 +11,11 @@ export const NO_REGION = -1;
 const SMOOTHNESS_RANKS = [0.995, 0.98, 0.95, 0];
 // A facet that barely reaches into its cell looks smooth only because it has few samples.
 const LEAST_SEED_SHARE_OF_CELL = 0.5;
+// A plane begun on the rounded side of a shallow step would straddle it. So a first round tries every few seeds, and
+// takes only those with neighbours all round that face the same way.
+const CALM_SEED_STRIDE = 6;
+const LEAST_CALM_NEIGHBOURS = 8;
+const CALM_SHARE_OF_ANGLE = 0.25;
 const FIRST_REFIT_FACETS = 6;
 const GROWTH_BETWEEN_REFITS = 1.6;
 const FACETS_PER_STEP = 400;
@@ -55,17 +60,28 @@ function takeNeighbours({ facets, regionOf, queue, toleranceM, leastCosine }, re
   }
 }
 
-/** Grows a region as far as it goes. Its facets are then the first `size` in the search's queue. */
-function* growRegion(search, seed, id) {
-  const { facets, regionOf, queue, cellM } = search;
-  const centre = pointAt(facets.positions, seed);
-  const region = { id, size: 1, areaM2: 0, plane: { normal: pointAt(facets.normals, seed), centre } };
+/** A region of a seed and its neighbours. A region's facets are the first `size` in the search's queue. */
+function startRegion(search, seed, id) {
+  const { facets, regionOf, queue } = search;
+  const plane = { normal: pointAt(facets.normals, seed), centre: pointAt(facets.positions, seed) };
+  const region = { id, size: 1, areaM2: 0, plane };
   regionOf[seed] = id;
   queue[0] = seed;
   takeNeighbours(search, region, 0, 1);
-  if (region.size === 1) return region;
+  return region;
+}
 
-  const moments = emptyMoments(centre);
+function isCalm({ facets: { normals }, queue, calmCosine }, { size }) {
+  const facing = [0, 0, 0];
+  for (let index = 0; index < size; index++) {
+    for (let axis = 0; axis < 3; axis++) facing[axis] += normals[3 * queue[index] + axis];
+  }
+  return size > LEAST_CALM_NEIGHBOURS && length(facing) > calmCosine * size;
+}
+
+function* growRegion(search, region) {
+  const { cellM } = search;
+  const moments = emptyMoments(region.plane.centre);
   let visited = 1;
   let fitted = 0;
   while (visited < region.size) {
@@ -80,7 +96,6 @@ function* growRegion(search, seed, id) {
   }
   region.plane = steadyPlaneOf(yield* addFacets(moments, search, fitted, region.size), cellM / 2);
   region.areaM2 = moments.weight;
-  return region;
 }
 
 function* addFacets(moments, { facets, queue }, from, to) {
@@ -91,18 +106,31 @@ function* addFacets(moments, { facets, queue }, from, to) {
   return moments;
 }
 
-function closeRegion({ queue, regionOf, hasBeenTried }, region, isKept) {
-  for (let index = 0; index < region.size; index++) {
-    hasBeenTried[queue[index]] = 1;
-    if (!isKept) regionOf[queue[index]] = NO_REGION;
-  }
+function markRegion({ queue }, { size }, marks, value) {
+  for (let index = 0; index < size; index++) marks[queue[index]] = value;
 }
 
-function nextUntried(seeds, from, hasBeenTried) {
-  const end = Math.min(seeds.length - 1, from + FACETS_PER_CHUNK);
+function nextUntried({ hasBeenTried }, seeds, from, stride) {
+  const end = Math.min(seeds.length - stride, from + FACETS_PER_CHUNK);
   let index = from;
-  while (index < end && hasBeenTried[seeds[index]]) index++;
+  while (index < end && hasBeenTried[seeds[index]]) index += stride;
   return index;
+}
+
+function* growFromSeeds(search, seeds, stride, isGoodStart) {
+  const { planes, regionOf, hasBeenTried, leastAreaM2 } = search;
+  for (let index = 0; index < seeds.length; index += stride) {
+    index = nextUntried(search, seeds, index, stride);
+    yield index / seeds.length;
+    if (hasBeenTried[seeds[index]]) continue;
+    const region = startRegion(search, seeds[index], planes.length);
+    if (isGoodStart(region)) {
+      yield* growRegion(search, region);
+      markRegion(search, region, hasBeenTried, 1);
+    }
+    if (region.areaM2 > leastAreaM2) planes.push(region.plane);
+    else markRegion(search, region, regionOf, NO_REGION);
+  }
 }
 
 /** Gives the rough `planes` of the regions, and `regionOf`: each facet's index among them, or `NO_REGION`. */
@@ -112,20 +140,23 @@ export function* growRegions(facets, { cellM, toleranceM, angleDeg, leastAreaM2 
     cellM,
     toleranceM,
     leastCosine: Math.cos(toRadians(angleDeg)),
+    calmCosine: Math.cos(toRadians(CALM_SHARE_OF_ANGLE * angleDeg)),
+    leastAreaM2,
+    planes: [],
     regionOf: new Int32Array(facets.count).fill(NO_REGION),
     hasBeenTried: new Uint8Array(facets.count),
     queue: new Int32Array(facets.count),
   };
   const seeds = yield* stage(0, 0, seedsBestFirst(facets, cellM));
-  const planes = [];
-  for (let index = 0; index < seeds.length; index++) {
-    index = nextUntried(seeds, index, search.hasBeenTried);
-    yield index / seeds.length;
-    if (search.hasBeenTried[seeds[index]]) continue;
-    const region = yield* growRegion(search, seeds[index], planes.length);
-    const isKept = region.size > 1 && region.areaM2 >= leastAreaM2;
-    closeRegion(search, region, isKept);
-    if (isKept) planes.push(region.plane);
-  }
-  return { planes, regionOf: search.regionOf };
+  yield* stage(
+    0,
+    0.7,
+    growFromSeeds(search, seeds, CALM_SEED_STRIDE, (region) => isCalm(search, region)),
+  );
+  yield* stage(
+    0.7,
+    1,
+    growFromSeeds(search, seeds, 1, (region) => region.size > 1),
+  );
+  return { planes: search.planes, regionOf: search.regionOf };
 }

@@ -1,14 +1,5 @@
 // A shape is a list of rings that may hold several pieces: outer rings have a positive signed area, holes a negative.
-import {
-  differenceD,
-  EndType,
-  FillRule,
-  inflatePathsD,
-  intersectD,
-  JoinType,
-  simplifyPathsD,
-  unionD,
-} from "clipper2-ts";
+import { differenceD, FillRule, intersectD, simplifyPathsD, unionD } from "clipper2-ts";
 import { sum } from "d3-array";
 import { areaOf, perimeterOf, signedAreaOf } from "./polygon.js";
 
@@ -30,9 +21,3 @@ export const overlapOfShapes = combineBy(intersectD);
 export const subtractShape = combineBy(differenceD);
 export const uniteShapes = combineBy(unionD);
 export const areaOfShape = (shape) => sum(shape, signedAreaOf);
-
-/** One shape from rings that lie edge to edge, with no hairline left between them. */
-export function weldRings(rings) {
-  const grow = (paths, growthM) => inflatePathsD(paths, growthM, JoinType.Miter, EndType.Polygon, Infinity, DECIMALS);
-  return fromPaths(grow(grow(toPaths(rings), HAIRLINE_M), -HAIRLINE_M));
-}

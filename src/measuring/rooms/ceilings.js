@@ -2,10 +2,14 @@
 import { extent, groups, pairs, sum } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { crossingOfLines, segmentsMeet } from "../../geometry/lines.js";
+import { growRing } from "../../geometry/offset.js";
 import { edgesOf, ringContains } from "../../geometry/polygon.js";
 import { areaOfShape, overlapOfShapes, subtractShape } from "../../geometry/shapes.js";
 import { direction2, distance2, fromPlan, midpoint2, moveAlong2, perpendicular2 } from "../../geometry/vector2.js";
 import { outlineOf } from "./room.js";
+
+/** Rings that lie edge to edge are grown by this much, so that rounding leaves no hairline between them. */
+export const SEAM_M = 0.00005;
 
 const DOWN = [0, -1, 0];
 // How far to the side of an edge to look for the ceiling that lies there.
@@ -32,7 +36,7 @@ export function ceilingAbove({ ceilings }, [x, z]) {
 export function shapeOfCeiling(room, ceiling) {
   const index = room.ceilings.findIndex(({ id }) => id === ceiling.id);
   const floor = [outlineOf(room)];
-  const laterRings = room.ceilings.slice(index + 1).map(({ ring }) => ring);
+  const laterRings = room.ceilings.slice(index + 1).flatMap(({ ring }) => growRing(ring, SEAM_M));
   return subtractShape(index === 0 ? floor : overlapOfShapes(floor, [ceiling.ring]), laterRings);
 }
 

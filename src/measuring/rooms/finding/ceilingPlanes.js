@@ -7,6 +7,7 @@ import { ringContains } from "../../../geometry/polygon.js";
 import { dot2, length2, scale2, toPlan } from "../../../geometry/vector2.js";
 import { dot } from "../../../geometry/vector3.js";
 import { levelCeilingPlane } from "../ceilings.js";
+import { isOnStorey } from "./planView.js";
 import { thinned } from "./thinning.js";
 
 const STEEPEST_NORMAL_Y = -Math.cos(toRadians(70));
@@ -65,7 +66,9 @@ function liesIn(plane, other) {
 /** Gives `{ planes, spots }`. A spot is `{ x, z, areaM2, plane }`, with the index of its plane. */
 export function* findCeilingPlanes(plan, outline, directions, allPlanes) {
   const patches = [];
-  for (const plane of allPlanes.filter(({ normal }) => normal[1] < STEEPEST_NORMAL_Y)) {
+  for (const plane of allPlanes.filter(
+    ({ normal, centre }) => normal[1] < STEEPEST_NORMAL_Y && isOnStorey(plan, centre),
+  )) {
     patches.push(yield* patchOver(plan, outline, directions, plane));
   }
 

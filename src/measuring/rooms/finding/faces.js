@@ -10,9 +10,9 @@ import { toRadians } from "../../../geometry/angles.js";
 import { distanceToSegment } from "../../../geometry/lines.js";
 import { distance2, dot2, midpoint2, normalize2, toPlan } from "../../../geometry/vector2.js";
 import { inChunks } from "../../../utils/jobs.js";
-import { directionOfWall } from "../room.js";
-import { shareAlong } from "./planView.js";
-import { quarterTurnsOf, stretchOfLine } from "./stretches.js";
+import { directionOfWall, wallLengthM } from "../room.js";
+import { isOnStorey, shareAlong } from "./planView.js";
+import { liesOn, lineOf, quarterTurnsOf, stretchOfLine } from "./stretches.js";
 
 const UPRIGHT_NORMAL_Y = Math.sin(toRadians(12));
 const COLUMN_M = 0.1;
@@ -28,10 +28,11 @@ const ROUNDED_EDGE_M = 0.12;
 const SEEN_SHARE = 0.4;
 
 // A curtain's normals swing from side to side but not up and down. This is the difference of their variances.
-const FOLDED_VARIANCE = 0.06;
+const FOLDED_VARIANCE = 0.045;
 
 // A narrow face is mostly rounded corner, so its own direction is not to be trusted.
 const NARROW_M = 0.45;
+const MOST_GUIDES = 200;
 const SLIVER_M = 0.25;
 const NEARLY_SQUARE_COSINE = Math.cos(toRadians(25));
 
@@ -100,10 +101,10 @@ function kindOfHanging(plan, face, isPartOfWall) {
   return isBeam || isSideOfSoffit(plan, face) ? null : "lintel";
 }
 
-function kindOfStanding(plan, face, isFolded) {
+function kindOfStanding(plan, face) {
   const meetsCeiling = isOverheadAt(plan, face, 0.15, face.topM - ROUNDED_EDGE_M, face.topM + 3 * ROUNDED_EDGE_M);
   const isTall = face.topM > LEAST_WALL_TOP_M && face.topM - face.bottomM > LEAST_WALL_SPAN_M;
-  return (isTall || meetsCeiling) && !isFolded ? "wall" : "doubtful";
+  return (isTall || meetsCeiling) && !face.isFolded ? "wall" : "doubtful";
 }
 
 function* facesOfPlane(plan, { normal, centre, members }) {
@@ -122,41 +123,57 @@ function* facesOfPlane(plan, { normal, centre, members }) {
       areaM2: sum(columns, (column) => column.areaM2),
       isWholePlane: runs.length === 1,
     };
+    face.isFolded = profile.swing > FOLDED_VARIANCE && !isNarrow(face);
     if (hasCeilingAbove(plan, face)) return [];
-    const kind = hangs
-      ? kindOfHanging(plan, face, runs.length > 1)
-      : kindOfStanding(plan, face, profile.swing > FOLDED_VARIANCE);
+    const kind = hangs ? kindOfHanging(plan, face, runs.length > 1) : kindOfStanding(plan, face);
     return kind ? [{ ...face, kind }] : [];
   });
 }
 
 const isNarrow = (face) => face.isWholePlane && distance2(face.start, face.end) < NARROW_M;
 
-/** Turns a narrow face square to the large face that bears most on it. A sliver that is far from square is dropped. */
-function squareNarrowFace(face, wideFaces) {
+/** The face turned square to the large face that bears most on it, and the cosine of that turn. */
+function squared(face, flatFaces) {
   const middle = midpoint2(face.start, face.end);
-  const lengthM = distance2(face.start, face.end);
-  const guide = greatest(
-    wideFaces,
-    (wide) => wide.areaM2 / (NARROW_M + distanceToSegment(middle, [wide.start, wide.end])) ** 2,
-  );
-  const turns = quarterTurnsOf(directionOfWall(guide ?? face));
-  const direction = turns.find((turn) => dot2(turn, directionOfWall(face)) > NEARLY_SQUARE_COSINE);
-  if (direction) return [{ ...face, ...stretchOfLine({ point: middle, direction }, -lengthM / 2, lengthM / 2) }];
-  return lengthM < SLIVER_M ? [] : [face];
+  const halfM = wallLengthM(face) / 2;
+  const bearingOf = ({ areaM2, start, end }) => areaM2 / (NARROW_M + distanceToSegment(middle, [start, end])) ** 2;
+  const turns = quarterTurnsOf(directionOfWall(greatest(flatFaces, bearingOf) ?? face));
+  const direction = greatest(turns, (turn) => dot2(turn, directionOfWall(face)));
+  return {
+    face: { ...face, ...stretchOfLine({ point: middle, direction }, -halfM, halfM) },
+    cosine: dot2(direction, directionOfWall(face)),
+  };
+}
+
+/** A face as it looks in the light of its neighbours, or null if it is only a rounded corner. */
+function inContext(face, { flat, folded }) {
+  const isWithin = (reachM) => (other) =>
+    [face.start, face.end].some((end) => distanceToSegment(end, [other.start, other.end]) < reachM);
+  if (face.isFolded) return squared(face, flat).face;
+  if (isNarrow(face)) {
+    const turned = squared(face, flat);
+    const kind = folded.some(isWithin(SLIVER_M)) ? "doubtful" : face.kind;
+    if (turned.cosine > NEARLY_SQUARE_COSINE) return { ...turned.face, kind };
+    return wallLengthM(face) < SLIVER_M || kind === "doubtful" ? null : face;
+  }
+  const carriesOn = (other) => other.kind === "wall" && liesOn(lineOf(other), face) && isWithin(WIDEST_DOOR_M)(other);
+  return face.kind === "doubtful" && flat.some(carriesOn) ? { ...face, kind: "wall" } : face;
 }
 
 export function* findFaces(plan, planes) {
   const found = [];
   for (const plane of planes) {
     const isUpright = Math.abs(plane.normal[1]) < UPRIGHT_NORMAL_Y;
-    if (isUpright && plane.centre[1] > plan.floorY) found.push(...(yield* facesOfPlane(plan, plane)));
+    if (isUpright && isOnStorey(plan, plane.centre)) found.push(...(yield* facesOfPlane(plan, plane)));
   }
-  const wideFaces = found.filter((face) => !isNarrow(face));
-  const faces = [...wideFaces];
-  for (const face of found.filter(isNarrow)) {
-    faces.push(...squareNarrowFace(face, wideFaces));
+  const context = {
+    flat: found.filter((face) => !isNarrow(face) && !face.isFolded).slice(0, MOST_GUIDES),
+    folded: found.filter((face) => face.isFolded).slice(0, MOST_GUIDES),
+  };
+  const faces = [];
+  for (const face of found) {
+    faces.push(inContext(face, context));
     yield;
   }
-  return faces;
+  return faces.filter(Boolean);
 }

@@ -1,11 +1,12 @@
 // Shares the room out among its ceilings, by cutting it along straight lines until each piece lies under one plane.
-import { greatestIndex, groups, leastIndex, sum } from "d3-array";
+import { greatestIndex, groups, leastIndex, min, sum } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
+import { growRing } from "../../../geometry/offset.js";
 import { areaOf, perimeterOf, signedAreaOf } from "../../../geometry/polygon.js";
 import { samplesWhere } from "../../../geometry/samples.js";
-import { areaOfShape, overlapOfShapes, weldRings } from "../../../geometry/shapes.js";
+import { areaOfShape, overlapOfShapes } from "../../../geometry/shapes.js";
 import { cross2, moveAlong2, perpendicular2 } from "../../../geometry/vector2.js";
-import { levelCeilingPlane, levelOfPlaneAt, shapeOfCeiling, soffitEdgesOfCeiling } from "../ceilings.js";
+import { levelCeilingPlane, levelOfPlaneAt, SEAM_M, shapeOfCeiling, soffitEdgesOfCeiling } from "../ceilings.js";
 import { directionOfWall, outlineOf, wallLengthM } from "../room.js";
 import { areasByPlane, bestCut, partSpots } from "./ceilingCuts.js";
 import { findCeilingPlanes } from "./ceilingPlanes.js";
@@ -24,10 +25,13 @@ import { placesOf } from "./wallView.js";
 
 const PARALLEL_SINE = Math.sin(toRadians(1.5));
 const MOST_DIRECTIONS = 6;
+// Less than this may be the underside of a cupboard or a lamp.
+const LEAST_SEEN_SHARE = 0.1;
 const MOST_CUTS_DEEP = 8;
 const BESIDE_CUT_M = 0.3;
 const MOST_PLACES = 2500;
-const LEAST_RISER_M2 = 0.02;
+const LEAST_RISER_M = 0.008;
+const ROUNDED_EDGE_M = 0.04;
 const IN_LINE_WITH_WALL_M = 0.05;
 // A lowered ceiling is a soffit while its area is under this many times its perimeter: a strip about 1.2 m wide.
 const WIDEST_SOFFIT_M = 0.45;
@@ -62,7 +66,7 @@ function planesBeside(cut, spots, planes) {
   return [planes[greatestIndex(leads)], planes[leastIndex(leads)]];
 }
 
-/** Moves a cut onto the upright side of the step, where that was scanned. */
+/** Moves a cut onto the upright side of the step. */
 function* settleOnStep({ plan, planes }, shape, spots, cut) {
   const stretch = stretchAcross(shape, cut);
   const middle = pointOnLine(lineOf(stretch), wallLengthM(stretch) / 2);
@@ -79,7 +83,13 @@ function* settleOnStep({ plan, planes }, shape, spots, cut) {
   const marks = (yield* placesOf(plan, stretch, samples, MOST_PLACES))
     .filter((place) => way * place.facesIn > 0.3)
     .map((place) => ({ atM: place.inFrontM, turn: way * place.facesIn, areaM2: place.areaM2 }));
-  return sum(marks, (mark) => mark.areaM2) > LEAST_RISER_M2 ? shifted(cut, steepestPart(marks)) : cut;
+  if (sum(marks, (mark) => mark.areaM2) > LEAST_RISER_M * wallLengthM(stretch))
+    return shifted(cut, steepestPart(marks));
+
+  // Seen from its low side, a step hides a strip of the higher ceiling. It lies where the lower one ends.
+  const lowSpots = partSpots(spots, cut)[way > 0 ? 1 : 0];
+  const gapM = min(lowSpots, (spot) => Math.abs(inFrontOfLine(cut, [spot.x, spot.z])));
+  return shifted(cut, -way * Math.max(0, gapM - ROUNDED_EDGE_M));
 }
 
 /** A step that carries on the line of a wall is put exactly on it, so that no sliver is left along that wall. */
@@ -106,10 +116,11 @@ function* cutIntoPieces(scene, shape, spots, depth) {
   return pieces;
 }
 
-function* joinPieces(pieces, planes) {
+function* joinPieces(pieces, planes, outline) {
   const ceilings = [];
   for (const [plane, own] of groups(pieces, (piece) => piece.plane)) {
-    const outerRings = weldRings(own.flatMap((piece) => piece.shape)).filter((ring) => signedAreaOf(ring) > 0);
+    const grown = own.flatMap((piece) => piece.shape).flatMap((ring) => growRing(ring, SEAM_M));
+    const outerRings = overlapOfShapes([outline], grown).filter((ring) => signedAreaOf(ring) > 0);
     ceilings.push(...outerRings.map((ring) => ({ ring, plane: planes[plane], inferred: false })));
     yield;
   }
@@ -136,11 +147,11 @@ export function* findCeilings(plan, allPlanes, walls, seenHeightM) {
   const outline = outlineOf({ walls });
   const directions = directionsOf(walls);
   const { planes, spots } = yield* findCeilingPlanes(plan, outline, directions.flatMap(quarterTurnsOf), allPlanes);
-  if (planes.length === 0) {
+  if (sum(spots, (spot) => spot.areaM2) < LEAST_SEEN_SHARE * areaOf(outline)) {
     return yield* nameCeilings(walls, [
       { ring: outline, plane: levelCeilingPlane(plan.floorY + seenHeightM), inferred: true },
     ]);
   }
   const pieces = yield* cutIntoPieces({ plan, planes, walls, directions }, [outline], spots, 0);
-  return yield* nameCeilings(walls, yield* joinPieces(pieces, planes));
+  return yield* nameCeilings(walls, yield* joinPieces(pieces, planes, outline));
 }

@@ -9,6 +9,8 @@ const MOST_SAMPLES = 800;
 const LEAST_HOLD_M = 0.4;
 const MOST_HOLD_M = 2.4;
 const NEARBY_M = 3;
+const LOWEST_STOREY_M = 2.3;
+const LEAST_STOREY_M2 = 3;
 const SAME_FLOOR_M = 0.06;
 // A bed may show more than the floor round it does, while the steps of a stair going down show far less.
 const LEAST_SHARE_OF_LARGEST = 0.25;
@@ -40,6 +42,18 @@ export function* floorBelow([phoneX, phoneY, phoneZ], planes, surface) {
   return min(
     levels.filter((level) => level.areaM2 >= leastAreaM2),
     (level) => level.y,
+  );
+}
+
+/** The y of the floor of the storey above the phone, or Infinity if the scan shows none. */
+export function* floorAbove([phoneX, , phoneZ], planes, surface, floorY) {
+  const isAbove = (x, z) => Math.hypot(x - phoneX, z - phoneZ) < NEARBY_M;
+  const levels = yield* levelsBetween([floorY + LOWEST_STOREY_M, Infinity], planes, surface, isAbove);
+  return (
+    min(
+      levels.filter((level) => level.areaM2 > LEAST_STOREY_M2),
+      (level) => level.y,
+    ) ?? Infinity
   );
 }
 

@@ -1,11 +1,12 @@
 // The cells in plan that surely belong to the room: those that can be reached from the standpoint, over scanned floor
 // or under scanned ceiling, without passing a wall or a doorway.
 import { least, median, range } from "d3-array";
-import { cellAt, cellCountOf } from "../../../geometry/heightGrid.js";
+import { cellAt, cellCountOf, xOfColumn, zOfRow } from "../../../geometry/heightGrid.js";
 import { distance2, moveAlong2, rotate2 } from "../../../geometry/vector2.js";
 import { WIDEST_DOOR_M } from "./faces.js";
 import { cellsAlong, PLAN_CELL_M, shareAlong, showsFloor } from "./planView.js";
 import { lineOf, stretchOfLine } from "./stretches.js";
+import { thinned } from "./thinning.js";
 
 // Faces stop short of their rounded corners.
 const OVERSHOOT_M = 0.12;
@@ -16,6 +17,7 @@ const PAST_WALL_M = 0.6;
 const SIGHT_LINES = 360;
 const SIGHT_M = 6;
 const ARM_REACH_M = 1;
+const MOST_POINTS = 1000;
 const CELLS_PER_STEP = 4000;
 
 function block(plan, barriers, stretch) {
@@ -45,11 +47,10 @@ function doorwayBeyond(plan, barriers, face, way) {
   const widthM = clearM + steps * FINE_STEP_M;
   const gap = beyond(0, widthM + PLAN_CELL_M);
   const blockedShare = (stretch, inwardM) => shareAlong(plan, stretch, inwardM, (cell) => barriers[cell]);
-  const halves = [beyond(-OVERSHOOT_M, widthM / 2), beyond(widthM / 2, widthM + 2 * OVERSHOOT_M)];
-  // A wing or a bay has walls that lead away from both sides of the gap. Another room is wider than the way into it.
+  // A wing or a bay has a wall that leads away from the gap's edge. Another room is wider than the way into it.
   const widensBehind =
-    shareAlong(plan, gap, -PAST_WALL_M, (cell) => showsFloor(plan, cell)) > 0.5 &&
-    halves.some((half) => blockedShare(half, -PAST_WALL_M) === 0);
+    shareAlong(plan, beyond(-0.4, -0.15), -PAST_WALL_M, (cell) => showsFloor(plan, cell)) > 0.5 &&
+    blockedShare(beyond(-0.4, widthM / 2), -PAST_WALL_M) === 0;
   const isInWall =
     distance2(face.start, face.end) > widthM || blockedShare(beyond(widthM, widthM + 0.45), -0.03) > 0.85;
   if (widensBehind && isInWall && face.kind === "wall") return gap;
@@ -122,16 +123,12 @@ function clearSpotNear(plan, barriers, standpoint) {
   return least(spots, rankOf);
 }
 
-/** Gives `{ isFree, cells, centre }`: a flag for each cell, the list of those that are set, and a point inside. */
+/** Gives `{ isFree, centre, points }`: a flag for each cell, a point that is surely inside, and points all over. */
 export function* findFreeSpace(plan, faces, standpoint) {
   const barriers = yield* barriersOf(plan, faces);
-  const space = {
-    isFree: new Uint8Array(cellCountOf(plan)),
-    cells: [],
-    centre: clearSpotNear(plan, barriers, standpoint),
-    barriers,
-  };
-  for (const cells of yield* cellsInSight(plan, barriers, space.centre)) {
+  const centre = clearSpotNear(plan, barriers, standpoint);
+  const space = { isFree: new Uint8Array(cellCountOf(plan)), cells: [] };
+  for (const cells of yield* cellsInSight(plan, barriers, centre)) {
     for (const cell of cells) {
       if (space.isFree[cell] === 0) space.cells.push(cell);
       space.isFree[cell] = 1;
@@ -144,5 +141,9 @@ export function* findFreeSpace(plan, faces, standpoint) {
     visited = end;
     yield;
   }
-  return space;
+  const points = thinned(space.cells, MOST_POINTS).map((cell) => [
+    xOfColumn(plan, cell % plan.columns),
+    zOfRow(plan, Math.floor(cell / plan.columns)),
+  ]);
+  return { isFree: space.isFree, centre, points, barriers };
 }

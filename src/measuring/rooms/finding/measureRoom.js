@@ -9,12 +9,13 @@ import { Refusal } from "../../../utils/refusal.js";
 import { outlineOf, wallLengthM } from "../room.js";
 import { findFaces } from "./faces.js";
 import { findCeilings } from "./findCeilings.js";
-import { floorBelow, floorWithin } from "./floor.js";
+import { floorAbove, floorBelow, floorWithin } from "./floor.js";
 import { findFreeSpace } from "./freeSpace.js";
 import { findOpenings } from "./openings.js";
 import { traceOutline } from "./outline.js";
 import { planViewOf } from "./planView.js";
 import { liesOn, lineOf } from "./stretches.js";
+import { tidyOutline } from "./tidyOutline.js";
 import { fitSides } from "./wallFit.js";
 import { findWallLines } from "./wallLines.js";
 import { wallsOfSides } from "./walls.js";
@@ -28,8 +29,9 @@ function* surveyOf(scan, standpoint) {
   const planes = yield* stage(0.2, 0.75, findPlanes(surface));
   if (planes.length === 0) throw new Refusal("roomFinding.nothingScanned");
   const floorY = yield* stage(0.75, 0.75, floorBelow(standpoint, planes, surface));
+  const nextFloorY = yield* stage(0.75, 0.75, floorAbove(standpoint, planes, surface, floorY));
   const bounds = yield* stage(0.75, 0.8, boundsOfScan(scan));
-  const plan = yield* stage(0.8, 0.9, planViewOf(surface, bounds, standpoint, floorY));
+  const plan = yield* stage(0.8, 0.9, planViewOf(surface, bounds, standpoint, { floorY, nextFloorY }));
   return { plan, planes, faces: yield* stage(0.9, 1, findFaces(plan, planes)) };
 }
 
@@ -37,7 +39,9 @@ function* sidesAround(standpoint, { plan, faces }) {
   const space = yield* findFreeSpace(plan, faces, toPlan(standpoint));
   const lines = yield* findWallLines(plan, faces, space);
   if (lines.length === 0) throw new Refusal("roomFinding.noWalls");
-  return yield* fitSides(plan, yield* traceOutline(plan, space, lines));
+  const traced = yield* traceOutline(plan, space, lines);
+  const fitted = yield* fitSides(plan, yield* tidyOutline(traced));
+  return yield* tidyOutline(fitted);
 }
 
 function enclosesRoom(corners) {

@@ -3,7 +3,7 @@ import { FACE_CLASS } from "../../../geometry/mesh.js";
 import { wallLengthM } from "../room.js";
 import { WIDEST_DOOR_M } from "./faces.js";
 import { depthOfJambs, depthToFilling, placesAround, revealsOf } from "./reveals.js";
-import { boxesAround, shareOfBox } from "./wallBoxes.js";
+import { boxesAround, shareOfBox, widenToWall } from "./wallBoxes.js";
 import { isOpen, isSolid, mapWall } from "./wallMap.js";
 import { placesOf } from "./wallView.js";
 
@@ -45,6 +45,24 @@ function isBelievable(map, box, reveals, { kind, widthM, heightM, sillM }) {
   return isLargeEnough && unseenCount <= (labelledShare(map, box, kind) > 0.3 ? 2 : 1);
 }
 
+/** A missed patch on a reveal cuts a rough box short, so an edge with no reveal looks on as far as the wall. */
+function* settleOnReveals(map, allPlaces, rough) {
+  function* lookAt(box) {
+    yield;
+    const places = placesAround(allPlaces, box);
+    yield;
+    return { box, places, reveals: revealsOf(places, box) };
+  }
+  let best = yield* lookAt(rough);
+  for (const edge of Object.keys(rough)) {
+    if (best.reveals[edge] !== null) continue;
+    const wider = yield* lookAt(widenToWall(map, best.box, edge));
+    if (wider.reveals[edge] !== null) best = wider;
+  }
+  const edges = Object.entries(best.box).map(([edge, roughM]) => [edge, best.reveals[edge] ?? roughM]);
+  return { ...best, box: Object.fromEntries(edges) };
+}
+
 function* recessedOpenings(plan, wall, map) {
   const roughBoxes = yield* boxesAround(map, (cell) => isOpen(map, cell));
   if (roughBoxes.length === 0) return [];
@@ -52,11 +70,7 @@ function* recessedOpenings(plan, wall, map) {
 
   const openings = [];
   for (const rough of roughBoxes) {
-    const places = placesAround(allPlaces, rough);
-    yield;
-    const reveals = revealsOf(places, rough);
-    yield;
-    const box = Object.fromEntries(Object.keys(rough).map((edge) => [edge, reveals[edge] ?? rough[edge]]));
+    const { box, reveals, places } = yield* settleOnReveals(map, allPlaces, rough);
     const opening = openingIn(wall, kindOf(map, box, reveals), box);
     if (!isBelievable(map, box, reveals, opening)) continue;
     const isDoor = opening.kind === "door";

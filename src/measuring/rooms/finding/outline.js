@@ -2,9 +2,8 @@
 // So a corner needs no scanning, and a wall carries on behind whatever hides it.
 import { extent, max, min, pairs } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
-import { cellAt } from "../../../geometry/heightGrid.js";
 import { crossingOfLines } from "../../../geometry/lines.js";
-import { dot2 } from "../../../geometry/vector2.js";
+import { distance2, dot2 } from "../../../geometry/vector2.js";
 import { cheapestLoop } from "./cheapestLoop.js";
 import { cellsAlong } from "./planView.js";
 import { alongLine, stretchOfLine } from "./stretches.js";
@@ -13,7 +12,7 @@ const COST_PER_M = {
   wall: 0.05,
   lintel: 0.05,
   doubtful: 0.45,
-  betweenFaces: 0.5,
+  betweenFaces: 0.7,
   unseen: 1,
   guessed: 1.1,
   // These two are added to the others.
@@ -22,10 +21,13 @@ const COST_PER_M = {
 };
 const SEEN_CORNER_COST = 0.04;
 const HIDDEN_CORNER_COST = 0.25;
+const OBLIQUE_CORNER_COST = 0.2;
 
 const STEP_M = 0.05;
 const ROUNDED_CORNER_M = 0.1;
 const CORNER_REACH_M = 0.3;
+const FARTHEST_HIDDEN_CORNER_M = 1;
+const NEARLY_SQUARE_COSINE = Math.cos(toRadians(80));
 const GENTLEST_TURN_COSINE = Math.cos(toRadians(4));
 const SHARPEST_TURN_COSINE = Math.cos(toRadians(145));
 
@@ -53,8 +55,11 @@ function costsAlong(plan, { isFree }, line, [fromM, toM]) {
 
   const totals = new Float64Array(costs.length + 1);
   for (let step = 0; step < costs.length; step++) {
-    if (isFree[behind[step]] && costs[step] > 2 * COST_PER_M.wall) costs[step] += COST_PER_M.roomBehind;
-    if (!isFree[justInFront[step]] && !isFree[inFront[step]]) costs[step] += COST_PER_M.noRoomInFront;
+    const isOnWall = costs[step] < 2 * COST_PER_M.wall;
+    // Furniture may hide the floor at a wall's foot. Where the wall is unseen too, the line is probably inside a wall.
+    const facesRoom = isFree[justInFront[step]] || (isOnWall && isFree[inFront[step]]);
+    if (!facesRoom) costs[step] += COST_PER_M.noRoomInFront;
+    if (!isOnWall && isFree[behind[step]]) costs[step] += COST_PER_M.roomBehind;
     totals[step + 1] = totals[step] + costs[step] * STEP_M;
   }
   return (alongM) => {
@@ -70,15 +75,16 @@ function isSeenNear(line, alongM) {
 }
 
 /** Each crossing gives a node on either line, linked by the cost of turning the corner. */
-function addCorner(plan, nodes, first, second) {
+function addCorner({ centre, reachM }, nodes, first, second) {
   const cosine = dot2(first.direction, second.direction);
   if (cosine > GENTLEST_TURN_COSINE || cosine < SHARPEST_TURN_COSINE) return;
   const point = crossingOfLines(first, second);
-  if (cellAt(plan, point[0], point[1]) < 0) return;
+  if (distance2(point, centre) > reachM) return;
   const onFirst = { index: nodes.length, line: first, point, alongM: alongLine(first, point), links: [] };
   const onSecond = { index: nodes.length + 1, line: second, point, alongM: alongLine(second, point), links: [] };
   const isSeen = isSeenNear(first, onFirst.alongM) && isSeenNear(second, onSecond.alongM);
-  const cost = isSeen ? SEEN_CORNER_COST : HIDDEN_CORNER_COST;
+  const isOblique = Math.abs(cosine) > NEARLY_SQUARE_COSINE;
+  const cost = (isSeen ? SEEN_CORNER_COST : HIDDEN_CORNER_COST) + (isOblique ? OBLIQUE_CORNER_COST : 0);
   onFirst.links.push({ to: onSecond.index, cost });
   onSecond.links.push({ to: onFirst.index, cost });
   first.nodes.push(onFirst);
@@ -101,16 +107,18 @@ function linkAlong(plan, space, line) {
 /** The sides of the outline in order, each `{ start, end, faces }` with the faces of its line. Empty if none closes. */
 export function* traceOutline(plan, space, wallLines) {
   const lines = wallLines.map((line) => ({ ...line, spans: spansOf(line), nodes: [] }));
+  const { centre } = space;
+  const reachM = Math.SQRT2 * max(space.points, (point) => distance2(point, centre)) + FARTHEST_HIDDEN_CORNER_M;
   const nodes = [];
   for (const [index, line] of lines.entries()) {
-    lines.slice(0, index).forEach((earlier) => addCorner(plan, nodes, earlier, line));
+    lines.slice(0, index).forEach((earlier) => addCorner({ centre, reachM }, nodes, earlier, line));
     yield;
   }
   for (const line of lines) {
     linkAlong(plan, space, line);
     yield;
   }
-  const loop = yield* cheapestLoop(nodes, space.centre);
+  const loop = yield* cheapestLoop(nodes, centre);
   const corners = loop.filter((node, index) => node.line !== loop.at(index - 1).line);
   return corners.map(({ point, line }, index) => ({
     start: point,

@@ -22,18 +22,20 @@ const FACES_UP = 0.8;
 const FACES_DOWN = -0.4;
 // Lower down, what faces down is the underside of a table.
 const LEAST_OVERHEAD_M = 0.8;
+const CELLS_PER_STEP = 16;
 const SAMPLES_PER_CHUNK = 10_000;
 
 function addSamples(plan, start, end) {
   const { surface, floorY, columns, rows, overheadM, underfootM, firstSample, nextSample } = plan;
   const { positions, normals, weights } = surface;
+  const storeyM = plan.nextFloorY - FLOOR_BAND_M - floorY;
   const [originX, originZ] = plan.origin;
   for (let sample = start; sample < end; sample++) {
     const at = 3 * sample;
     const heightM = positions[at + 1] - floorY;
     const column = (positions[at] - originX) / PLAN_CELL_M;
     const row = (positions[at + 2] - originZ) / PLAN_CELL_M;
-    if (weights[sample] === 0 || heightM < -FLOOR_BAND_M) continue;
+    if (weights[sample] === 0 || heightM < -FLOOR_BAND_M || heightM > storeyM) continue;
     if (column < 0 || column >= columns || row < 0 || row >= rows) continue;
     const cell = (row | 0) * columns + (column | 0);
     nextSample[sample] = firstSample[cell];
@@ -47,7 +49,7 @@ function addSamples(plan, start, end) {
   }
 }
 
-export function* planViewOf(surface, bounds, standpoint, floorY) {
+export function* planViewOf(surface, bounds, standpoint, { floorY, nextFloorY }) {
   const [min, max] = [bounds.min.map((least) => least - MARGIN_M), bounds.max.map((most) => most + MARGIN_M)].map(
     (corner) =>
       toPlan(corner.map((value, axis) => clamp(value, standpoint[axis] - REACH_M, standpoint[axis] + REACH_M))),
@@ -58,6 +60,7 @@ export function* planViewOf(surface, bounds, standpoint, floorY) {
     ...frame,
     surface,
     floorY,
+    nextFloorY,
     overheadM: new Float32Array(cellCount),
     underfootM: new Float32Array(cellCount).fill(Infinity),
     firstSample: new Int32Array(cellCount).fill(NO_SAMPLE),
@@ -67,6 +70,7 @@ export function* planViewOf(surface, bounds, standpoint, floorY) {
   return plan;
 }
 
+export const isOnStorey = (plan, [, y]) => y > plan.floorY && y < plan.nextFloorY;
 export const showsFloor = (plan, cell) => plan.underfootM[cell] < FLOOR_BAND_M;
 
 /** The cells along a stretch `{ start, end }`, `inwardM` to the side where a wall has its room. */
@@ -97,7 +101,7 @@ function columnsCovered(plan, ring, row) {
   return [Math.max(0, Math.round(least)), Math.min(plan.columns, Math.round(most))];
 }
 
-function takeRow({ columns, firstSample, nextSample }, row, [first, last], samples) {
+function takeRow({ columns, firstSample, nextSample }, row, first, last, samples) {
   for (let cell = row * columns + first; cell < row * columns + last; cell++) {
     for (let sample = firstSample[cell]; sample !== NO_SAMPLE; sample = nextSample[sample]) samples.push(sample);
   }
@@ -108,9 +112,15 @@ export function* samplesWithin(plan, ring) {
   const { min, max } = boundsOf2(ring);
   const rowAt = (z) => clamp(Math.round((z - plan.origin[1]) / PLAN_CELL_M), 0, plan.rows);
   const samples = [];
+  let nextPause = 0;
   for (const row of range(rowAt(min[1]), rowAt(max[1]))) {
-    takeRow(plan, row, columnsCovered(plan, ring, row), samples);
-    yield;
+    const [first, last] = columnsCovered(plan, ring, row);
+    for (let column = first; column < last; column += CELLS_PER_STEP) {
+      takeRow(plan, row, column, Math.min(last, column + CELLS_PER_STEP), samples);
+      if (samples.length < nextPause) continue;
+      nextPause = samples.length + SAMPLES_PER_CHUNK;
+      yield;
+    }
   }
   return samples;
 }

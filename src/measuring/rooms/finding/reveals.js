@@ -1,5 +1,5 @@
 // Finds the edges and the depth of an opening from the places round its rough box.
-import { median, quantile, sum } from "d3-array";
+import { median, sum } from "d3-array";
 import { WAVINESS_M } from "./wallMap.js";
 
 const SEARCH_M = 0.17;
@@ -73,16 +73,19 @@ export function depthToFilling(places, box) {
     : null;
 }
 
-/** How far back the jambs of an open doorway reach. An open leaf lengthens one of them, so the shorter counts. */
+/**
+ * The wall's thickness in an open doorway: twice the depth of a jamb's middle, since its far edge is rounded off.
+ * An open leaf lengthens one jamb, so the shorter counts.
+ */
 export function depthOfJambs(places, { leftM, rightM }) {
-  const depthsM = [
+  const middlesM = [
     [leftM, 1],
     [rightM, -1],
   ].map(([jambM, way]) => {
     const jamb = places.filter(
-      (place) => way * place.facesRight > 0.5 && Math.abs(place.alongM - jambM) < ROUNDED_EDGE_M,
+      (place) => way * place.facesRight > FACING_COSINE && Math.abs(place.alongM - jambM) < ROUNDED_EDGE_M,
     );
-    return quantile(jamb, 0.95, (place) => -place.inFrontM);
+    return median(jamb, (place) => -place.inFrontM);
   });
-  return depthsM.includes(undefined) ? null : Math.min(...depthsM);
+  return middlesM.includes(undefined) ? null : 2 * Math.min(...middlesM);
 }

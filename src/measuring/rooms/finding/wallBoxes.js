@@ -1,6 +1,6 @@
 // A box is a rectangle on a wall: `{ leftM, rightM, bottomM, topM }`.
 import { extent, max, range, sum } from "d3-array";
-import { WALL_CELL_M } from "./wallMap.js";
+import { isSolid, WALL_CELL_M } from "./wallMap.js";
 
 const LEAST_CELLS = 9;
 // A row or column with less than this share of the fullest one is a ragged edge.
@@ -54,4 +54,17 @@ export function shareOfBox({ columns }, { leftM, rightM, bottomM, topM }, isCoun
   const [boxRows, boxColumns] = [between(bottomM, topM), between(leftM, rightM)];
   const counts = boxRows.map((row) => boxColumns.filter((column) => isCounted(row * columns + column)).length);
   return sum(counts) / Math.max(1, boxRows.length * boxColumns.length);
+}
+
+/** A box with one edge moved outwards until it meets wall. The edge stays if there is none. */
+export function widenToWall(map, box, edge) {
+  const [opposite, stepM, limitM] = {
+    leftM: ["rightM", -WALL_CELL_M, 0],
+    rightM: ["leftM", WALL_CELL_M, map.columns * WALL_CELL_M],
+    bottomM: ["topM", -WALL_CELL_M, 0],
+    topM: ["bottomM", WALL_CELL_M, map.rows * WALL_CELL_M],
+  }[edge];
+  const meetsWall = (atM) =>
+    shareOfBox(map, { ...box, [opposite]: atM, [edge]: atM + stepM }, (cell) => isSolid(map, cell)) > LEAST_FILL;
+  return { ...box, [edge]: range(box[edge], limitM - stepM / 2, stepM).find(meetsWall) ?? box[edge] };
 }

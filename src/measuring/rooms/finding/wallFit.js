@@ -1,22 +1,23 @@
 // Settles each side of the outline on its wall's own samples, and finds the corners anew.
-import { greatest, max, median, range } from "d3-array";
+import { greatest, group, mean, median, range, sum } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
 import { crossingOfLines } from "../../../geometry/lines.js";
 import { cross2, distance2, dot2, moveAlong2, normalize2, perpendicular2 } from "../../../geometry/vector2.js";
 import { wallLengthM } from "../room.js";
 import { samplesWithin } from "./planView.js";
-import { alongLine, bandAround, inFrontOfLine, lineOf, pointOnLine, quarterTurnsOf } from "./stretches.js";
+import { bandAround, lineOf, pointOnLine, quarterTurnsOf } from "./stretches.js";
 import { placesOf } from "./wallView.js";
 
-const BAND_M = 0.15;
+const BAND_M = 0.17;
 const ROUNDED_CORNER_M = 0.1;
 const MOST_SAMPLES = 1200;
 const LEAST_SAMPLES = 20;
 const FACING_COSINE = 0.8;
 // Whatever stands further off the wall than this has no say: a picture, a door leaf, a radiator.
 const OUTLIER_M = 0.045;
-const REFITS = 3;
-const SAME_TOP_M = 0.2;
+const REFITS = 5;
+const SLICE_M = 0.02;
+const REACH_STEP_M = 0.15;
 
 // A wall is made square to a longer one only if the scan cannot tell the difference: its ends move by less than this.
 const UNNOTICEABLE_M = 0.015;
@@ -24,15 +25,19 @@ const SHORT_WALL_M = 0.6;
 const SHORT_WALL_SINE = Math.sin(toRadians(12));
 const MOST_CORNER_SHIFT_M = 0.4;
 
-/** The face to start the fit from. A door leaf may be larger than the wall round it, but is not as tall. */
-function guideFaceOf(side) {
-  const line = lineOf(side);
-  const overlapM = (face) =>
-    Math.min(wallLengthM(side), alongLine(line, face.end)) - Math.max(0, alongLine(line, face.start));
-  const standing = side.faces.filter((face) => overlapM(face) > 0 && (face.kind !== "lintel" || !face.isWholePlane));
-  const wide = standing.filter((face) => overlapM(face) > max(standing, overlapM) / 2);
-  const tall = wide.filter((face) => face.topM > max(wide, (other) => other.topM) - SAME_TOP_M);
-  return greatest(tall, (face) => face.areaM2);
+/**
+ * First fits: one to each layer of places at this slope. A door leaf or a bookcase may be larger than what shows of
+ * the wall round it, so a layer's `worth` grows most with how far it spreads along and up the wall.
+ */
+function layersAt(slope, places) {
+  const offsetOf = (place) => place.inFrontM - slope * place.alongM;
+  const reachOf = (layer, axis) => new Set(layer.map((place) => Math.floor(place[axis] / REACH_STEP_M))).size;
+  const slices = group(places, (place) => Math.round(offsetOf(place) / SLICE_M));
+  return [...slices].map(([index, slice]) => {
+    const layer = slice.concat(slices.get(index + 1) ?? []);
+    const worth = reachOf(layer, "alongM") * reachOf(layer, "heightM") * Math.sqrt(sum(layer, (place) => place.areaM2));
+    return { alongM: 0, inFrontM: mean(layer, offsetOf), slope, seenLengthM: 0, worth };
+  });
 }
 
 /** One round of a straight-line fit of `inFrontM` to `alongM`, with Tukey's weights. */
@@ -58,7 +63,6 @@ function refit(places, fit) {
 function* fitLine(plan, side) {
   const line = lineOf(side);
   const lengthM = wallLengthM(side);
-  const guide = guideFaceOf(side);
   const marginM = Math.min(ROUNDED_CORNER_M, lengthM / 3);
   const samples = yield* samplesWithin(plan, bandAround(side, BAND_M, BAND_M));
   const places = (yield* placesOf(plan, side, samples, MOST_SAMPLES)).filter(
@@ -66,15 +70,17 @@ function* fitLine(plan, side) {
   );
   if (places.length < LEAST_SAMPLES) return { ...line, seenLengthM: 0 };
 
-  const guideMiddle = guide && pointOnLine(lineOf(guide), wallLengthM(guide) / 2);
-  const first = guide
-    ? {
-        alongM: alongLine(line, guideMiddle),
-        inFrontM: inFrontOfLine(line, guideMiddle),
-        slope: cross2(line.direction, lineOf(guide).direction),
-      }
-    : { alongM: 0, inFrontM: median(places, (place) => place.inFrontM), slope: 0 };
-  const fit = range(REFITS).reduce((last) => refit(places, last), { ...first, seenLengthM: 0 });
+  // The side's own direction may straddle two layers. The normals never do, but they are noisier.
+  const slopeOfNormals = -median(places, (place) => place.facesRight / place.facesIn);
+  const layers = [];
+  for (const slope of [0, slopeOfNormals]) {
+    layers.push(...layersAt(slope, places));
+    yield;
+  }
+  const fit = range(REFITS).reduce(
+    (last) => refit(places, last),
+    greatest(layers, (layer) => layer.worth),
+  );
   const inward = perpendicular2(line.direction);
   return {
     point: moveAlong2(pointOnLine(line, fit.alongM), inward, fit.inFrontM),

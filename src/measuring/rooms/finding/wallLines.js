@@ -1,7 +1,6 @@
 // The lines along which a room's outline may run: `{ point, direction, faces }`.
 // A line with no faces is a guess, there to close the outline where no wall was scanned.
 import { cross, greatest, quantile, sum } from "d3-array";
-import { xOfColumn, zOfRow } from "../../../geometry/heightGrid.js";
 import { distanceToSegment } from "../../../geometry/lines.js";
 import { distance2, dot2, midpoint2, perpendicular2, scale2 } from "../../../geometry/vector2.js";
 import { directionOfWall, inwardOf, wallLengthM } from "../room.js";
@@ -16,7 +15,6 @@ import {
   SAME_LINE_M,
   stretchOfLine,
 } from "./stretches.js";
-import { thinned } from "./thinning.js";
 
 // The search takes time with the square of the number of lines.
 const MOST_SEEN_LINES = 60;
@@ -77,11 +75,7 @@ function* linesAcrossLooseEnds(walls, faces) {
 }
 
 /** The four sides of the box round the free space, square to the main wall. */
-function linesAroundSpace(plan, space, mainDirection) {
-  const points = thinned(space.cells, 1500).map((cell) => [
-    xOfColumn(plan, cell % plan.columns),
-    zOfRow(plan, Math.floor(cell / plan.columns)),
-  ]);
+function linesAroundSpace({ points }, mainDirection) {
   return quarterTurnsOf(mainDirection).map((direction) => {
     const inward = perpendicular2(direction);
     const offsetM = quantile(points, 0.002, (point) => dot2(point, inward)) - PLAN_CELL_M / 2;
@@ -101,15 +95,12 @@ export function* findWallLines(plan, allFaces, space) {
   if (walls.length === 0) return [];
 
   const returns = [];
-  for (const first of walls) {
-    returns.push(...walls.flatMap((second) => returnBetween(first, second)));
+  const wallParts = faces.filter((face) => walls.includes(face) || (face.kind !== "doubtful" && !face.isWholePlane));
+  for (const first of wallParts) {
+    returns.push(...wallParts.flatMap((second) => returnBetween(first, second)));
     yield;
   }
   const seenLines = yield* linesThrough([...faces, ...returns]);
   const mainLine = greatest(seenLines, (line) => sum(line.faces, worthOf));
-  return [
-    ...seenLines,
-    ...(yield* linesAcrossLooseEnds(walls, faces)),
-    ...linesAroundSpace(plan, space, mainLine.direction),
-  ];
+  return [...seenLines, ...(yield* linesAcrossLooseEnds(walls, faces)), ...linesAroundSpace(space, mainLine.direction)];
 }
