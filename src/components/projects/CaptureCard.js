@@ -7,6 +7,7 @@ import { colours, shadows } from "../../utils/theme.js";
 import AppText from "../AppText.js";
 import ExportModal from "../exporting/ExportModal.js";
 import Icon from "../Icon.js";
+import { MATERIALS_LOOK } from "../materials/materialLooks.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import MenuModal from "../modals/MenuModal.js";
 import NameModal from "../modals/NameModal.js";
@@ -44,6 +45,7 @@ function useCaptureMenu(record) {
       name: t("captures.results"),
       onPress: () => navigation.navigate("Results", { captureId }),
     },
+    { ...MATERIALS_LOOK, name: t("materials.title"), onPress: () => navigation.navigate("Materials", { captureId }) },
   ];
   const choices = [
     ...(hasResults(record) ? forResults : []),

@@ -1,7 +1,9 @@
+import { estimatesSection } from "../../exports/materials/materialSections.js";
 import { itemSections, shapesInSnapshot, snapshotFigure } from "../../exports/measurements/itemSections.js";
 import { itemsOf } from "../../measuring/tools/items.js";
 import { usefulSnapshots } from "../../measuring/tools/snapshots.js";
 import { kindOf } from "../captureKinds/index.js";
+import { estimatesOf } from "../materials/estimates.js";
 
 // More than this, and the PDF is too large to send.
 const MOST_PICTURES = 24;
@@ -27,9 +29,11 @@ async function pictureSections(app, record, format) {
 
 /** A capture's part of a report or CSV. */
 export async function captureSections(app, record, format, { withPictures }) {
+  const estimates = estimatesOf(record, format);
   return [
     ...((await kindOf(record.capture).sections?.(app, record, format)) ?? []),
     ...(withPictures ? await pictureSections(app, record, format) : []),
     ...itemSections(record, format),
+    ...(estimates.length > 0 ? [estimatesSection(estimates, format)] : []),
   ];
 }
