@@ -3,7 +3,6 @@
 import { quantile } from "d3-array";
 import {
   cellAt,
-  cellCountOf,
   emptyGrid,
   frameAround,
   keepCells,
