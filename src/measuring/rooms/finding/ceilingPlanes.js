@@ -1,12 +1,14 @@
 // The planes of a room's ceilings, and the spots in plan where each was seen.
 import { greatest } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
+import { cellAt, frameAround } from "../../../geometry/heightGrid.js";
 import { heightAbovePlane } from "../../../geometry/plane.js";
 import { fitPlaneToSamples } from "../../../geometry/planeFit.js";
-import { ringContains } from "../../../geometry/polygon.js";
+import { boundsOf2, ringContains } from "../../../geometry/polygon.js";
 import { dot2, length2, scale2, toPlan } from "../../../geometry/vector2.js";
 import { dot } from "../../../geometry/vector3.js";
-import { levelCeilingPlane } from "../ceilings.js";
+import { inChunks } from "../../../utils/jobs.js";
+import { levelCeilingPlane, levelOfPlaneAt } from "../ceilings.js";
 import { isOnStorey } from "./planView.js";
 import { thinned } from "./thinning.js";
 
@@ -20,8 +22,13 @@ const LOWEST_SLOPE_MIDDLE_M = 1.1;
 const NARROWEST_SLOPE_M = 0.4;
 const LEAST_AREA_M2 = 0.2;
 
-const SAME_PLANE_M = 0.05;
-const SAME_TILT_COSINE = Math.cos(toRadians(4));
+const SAME_PLANE = { offM: 0.05, tiltCosine: Math.cos(toRadians(4)) };
+// A small patch that strays a little further is a light fitting, or a lump in the mesh.
+const LUMP = { offM: 0.1, tiltCosine: Math.cos(toRadians(12)) };
+const LARGEST_LUMP_M2 = 1.5;
+
+const SAME_PLACE_M = 0.2;
+const SPOTS_PER_CHUNK = 1500;
 const SPOTS_PER_M2 = 100;
 const MOST_SPOTS = 2500;
 
@@ -34,7 +41,7 @@ function tidyPlane(fit, directions) {
   if (tiltSine < LEVEL_SINE || tiltSine * widthOf(fit) < LEAST_RISE_M)
     return { ...levelCeilingPlane(0), centre: fit.centre };
   const nearest = greatest(directions, (direction) => dot2(direction, fall));
-  const [x, z] = dot2(nearest, fall) > SAME_TILT_COSINE * tiltSine ? scale2(nearest, tiltSine) : fall;
+  const [x, z] = dot2(nearest, fall) > SAME_PLANE.tiltCosine * tiltSine ? scale2(nearest, tiltSine) : fall;
   return { normal: [x, fit.normal[1], z], centre: fit.centre };
 }
 
@@ -57,10 +64,36 @@ function* patchOver({ surface, floorY }, outline, directions, { members, areaM2 
   return isCeiling ? { plane, samples, spotM2, areaM2: samples.length * spotM2 } : null;
 }
 
-function liesIn(plane, other) {
+function belongsTo(plane, patch) {
+  const { offM, tiltCosine } = patch.areaM2 < LARGEST_LUMP_M2 ? LUMP : SAME_PLANE;
   return (
-    dot(plane.normal, other.normal) > SAME_TILT_COSINE && Math.abs(heightAbovePlane(other.centre, plane)) < SAME_PLANE_M
+    dot(plane.normal, patch.plane.normal) > tiltCosine && Math.abs(heightAbovePlane(patch.plane.centre, plane)) < offM
   );
+}
+
+/** A mesh may keep the ceiling above a soffit. Of two planes over one place, the room has the lower. */
+function* withoutHidden(spots, planes, outline) {
+  const frame = frameAround(boundsOf2(outline), { finestCellM: SAME_PLACE_M, mostCells: Infinity });
+  const cellOf = (spot) => cellAt(frame, spot.x, spot.z);
+  const planesOver = new Map();
+  yield* inChunks(spots.length, SPOTS_PER_CHUNK, (start, end) => {
+    for (const spot of spots.slice(start, end)) {
+      const cell = cellOf(spot);
+      const known = planesOver.get(cell) ?? [];
+      if (!known.includes(spot.plane)) planesOver.set(cell, [...known, spot.plane]);
+    }
+  });
+
+  const levelOf = (plane, { x, z }) => levelOfPlaneAt(planes[plane], [x, z]);
+  const isLowest = (spot) =>
+    planesOver
+      .get(cellOf(spot))
+      .every((other) => other === spot.plane || levelOf(other, spot) > levelOf(spot.plane, spot));
+  const shown = [];
+  yield* inChunks(spots.length, SPOTS_PER_CHUNK, (start, end) =>
+    shown.push(...spots.slice(start, end).filter(isLowest)),
+  );
+  return shown;
 }
 
 /** Gives `{ planes, spots }`. A spot is `{ x, z, areaM2, plane }`, with the index of its plane. */
@@ -76,11 +109,11 @@ export function* findCeilingPlanes(plan, outline, directions, allPlanes) {
   const planes = [];
   const spots = [];
   for (const patch of patches.filter(Boolean).sort((a, b) => b.areaM2 - a.areaM2)) {
-    if (!planes.some((known) => liesIn(known, patch.plane))) planes.push(patch.plane);
-    const plane = planes.findIndex((known) => liesIn(known, patch.plane));
+    if (!planes.some((known) => belongsTo(known, patch))) planes.push(patch.plane);
+    const plane = planes.findIndex((known) => belongsTo(known, patch));
     for (const sample of patch.samples)
       spots.push({ x: positions[3 * sample], z: positions[3 * sample + 2], areaM2: patch.spotM2, plane });
     yield;
   }
-  return { planes, spots };
+  return { planes, spots: planes.length > 1 ? yield* withoutHidden(spots, planes, outline) : spots };
 }

@@ -6,6 +6,7 @@ import { areaOf, perimeterOf, signedAreaOf } from "../../../geometry/polygon.js"
 import { samplesWhere } from "../../../geometry/samples.js";
 import { areaOfShape, overlapOfShapes } from "../../../geometry/shapes.js";
 import { cross2, moveAlong2, perpendicular2 } from "../../../geometry/vector2.js";
+import { Refusal } from "../../../utils/refusal.js";
 import { levelCeilingPlane, levelOfPlaneAt, SEAM_M, shapeOfCeiling, soffitEdgesOfCeiling } from "../ceilings.js";
 import { directionOfWall, outlineOf, wallLengthM } from "../room.js";
 import { areasByPlane, bestCut, partSpots } from "./ceilingCuts.js";
@@ -148,6 +149,7 @@ export function* findCeilings(plan, allPlanes, walls, seenHeightM) {
   const directions = directionsOf(walls);
   const { planes, spots } = yield* findCeilingPlanes(plan, outline, directions.flatMap(quarterTurnsOf), allPlanes);
   if (sum(spots, (spot) => spot.areaM2) < LEAST_SEEN_SHARE * areaOf(outline)) {
+    if (seenHeightM === undefined) throw new Refusal("roomFinding.noHeight");
     return yield* nameCeilings(walls, [
       { ring: outline, plane: levelCeilingPlane(plan.floorY + seenHeightM), inferred: true },
     ]);

@@ -3,7 +3,7 @@ import { fineSurfaceOf } from "../../../geometry/fineSurface.js";
 import { boundsOfScan } from "../../../geometry/mesh.js";
 import { findPlanes } from "../../../geometry/planeFinder.js";
 import { crossesItself, edgesOf, signedAreaOf } from "../../../geometry/polygon.js";
-import { toPlan } from "../../../geometry/vector2.js";
+import { distance2, toPlan } from "../../../geometry/vector2.js";
 import { stage } from "../../../utils/jobs.js";
 import { Refusal } from "../../../utils/refusal.js";
 import { outlineOf, wallLengthM } from "../room.js";
@@ -21,6 +21,7 @@ import { findWallLines } from "./wallLines.js";
 import { wallsOfSides } from "./walls.js";
 
 const LEAST_FLOOR_M2 = 0.5;
+const SAME_CORNER_M = 0.05;
 // With less of its outline on scanned walls, a room would be more guess than measurement.
 const LEAST_SEEN_SHARE = 0.55;
 
@@ -77,7 +78,9 @@ export function* measureRoom(scan, standpoint) {
 
 /** The room whose corners the user has tapped, in order either way round. A side near a scanned wall settles on it. */
 export function* measureRoomWithin(scan, tappedPoints, standpoint) {
-  const corners = tappedPoints.map(toPlan);
+  const corners = edgesOf(tappedPoints.map(toPlan))
+    .filter((edge) => distance2(...edge) > SAME_CORNER_M)
+    .map(([corner]) => corner);
   if (signedAreaOf(corners) < 0) corners.reverse();
   if (!enclosesRoom(corners)) throw new Refusal("roomFinding.badCorners");
 
