@@ -1,5 +1,6 @@
 import { createEvents } from "../utils/events.js";
 import { runJob } from "../utils/jobs.js";
+import { buildPhotoModel } from "./buildPhotoModel.js";
 import { exportMesh } from "./exportMesh.js";
 import { createMeshGatherer } from "./meshGatherer.js";
 import { startMeshScan } from "./scanning.js";
@@ -26,9 +27,11 @@ export function createDepthAr(sensor) {
     isDepthSupported: () => sensor.isDepthSupported(),
     hitTest: (x, y) => sensor.hitTest(x, y),
     snapshot: (uri) => sensor.snapshot(uri),
+    capturePhoto: (uri, smallUri) => sensor.capturePhoto(uri, smallUri),
     saveWorldMap: (uri) => sensor.saveWorldMap(uri),
     startMeshScan: (mode, options) => startMeshScan(sensor, session, mode, options),
     readWholeMesh,
+    buildPhotoModel: (frames, options) => buildPhotoModel(session, frames, options),
     exportMesh,
   };
 }

@@ -17,7 +17,11 @@ export default function Shutter({ isAimed, onPress }) {
     >
       {(isBusy) => (
         <View className="flex-1 items-center justify-center rounded-full" style={{ backgroundColor: tone.deep }}>
-          {isBusy ? <ActivityIndicator color={colours.white} /> : <Icon name="camera" size={28} colour={colours.white} />}
+          {isBusy ? (
+            <ActivityIndicator color={colours.white} />
+          ) : (
+            <Icon name="camera" size={28} colour={colours.white} />
+          )}
         </View>
       )}
     </Touchable>

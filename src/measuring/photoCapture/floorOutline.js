@@ -1,5 +1,5 @@
 import { mean } from "d3-array";
-import { shapesAbove } from "../../geometry/heightGridShapes.js";
+import { ringsAbove } from "../../geometry/heightGridShapes.js";
 import { areaOf } from "../../geometry/polygon.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { fromPlan } from "../../geometry/vector2.js";
@@ -18,7 +18,7 @@ export function* outlinesOfFloor(floor) {
   }
 
   const outlines = [];
-  for (const ring of shapesAbove({ ...floor, heights: floor.seen }, 0.5).flat()) {
+  for (const ring of ringsAbove({ ...floor, heights: floor.seen }, 0.5)) {
     yield;
     if (areaOf(ring) >= LEAST_AREA_M2) outlines.push(simplifyLine([...ring, ring[0]], floor.cellM).map(onFloor));
   }

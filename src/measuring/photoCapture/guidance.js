@@ -1,7 +1,7 @@
 import { least } from "d3-array";
 import { angleBetweenDeg, toDegrees } from "../../geometry/angles.js";
 import { forwardOf, positionOf } from "../../geometry/transform.js";
-import { cross2, distance2, dot2, subtract2, toPlan } from "../../geometry/vector2.js";
+import { cross2, distance2, dot2, length2, subtract2, toPlan } from "../../geometry/vector2.js";
 import { isInPicture, projectionOf } from "../photoModel/photo.js";
 import { freeFloorAt } from "./freeFloor.js";
 import { hasGoodView } from "./suggestShots.js";
@@ -47,17 +47,10 @@ function turnRightDeg(camera, towards) {
   return toDegrees(Math.atan2(cross2(facing, towards), dot2(facing, towards)));
 }
 
-/**
- * What to do for the first shot at the nearest point: `{ step, arrowDeg }`, with the arrow clockwise from straight up.
- * The step is "walk" (with `distanceM`), "left", "right", "up", "down" or "shoot".
- */
-export function nextStep(shots, camera) {
-  const position = positionOf(camera);
-  const shot = least(shots, ({ point }) => distanceInPlan(point, position));
-  if (!isAtPoint(camera, shot.point)) {
-    const arrowDeg = turnRightDeg(camera, subtract2(toPlan(shot.point), toPlan(position)));
-    return { step: "walk", arrowDeg, distanceM: distanceInPlan(shot.point, position) };
-  }
+function stepTowards(shot, camera) {
+  const way = subtract2(toPlan(shot.point), toPlan(positionOf(camera)));
+  if (!isAtPoint(camera, shot.point))
+    return { step: "walk", arrowDeg: turnRightDeg(camera, way), distanceM: length2(way) };
   if (aimErrorDeg(camera, shot) <= AIMED_WITHIN_DEG) return { step: "shoot", arrowDeg: 0 };
 
   const rightDeg = turnRightDeg(camera, toPlan(shot.direction));
@@ -65,4 +58,15 @@ export function nextStep(shots, camera) {
   const arrowDeg = toDegrees(Math.atan2(rightDeg, upDeg));
   if (Math.abs(rightDeg) > Math.abs(upDeg)) return { step: rightDeg > 0 ? "right" : "left", arrowDeg };
   return { step: upDeg > 0 ? "up" : "down", arrowDeg };
+}
+
+/**
+ * The `shot` that takes least walking and turning, and what to do for it: `{ shot, step, arrowDeg }`, with the arrow
+ * clockwise from straight up. The step is "walk" (with `distanceM`), "left", "right", "up", "down" or "shoot".
+ */
+export function nextStep(shots, camera) {
+  const { point } = least(shots, (shot) => distanceInPlan(shot.point, positionOf(camera)));
+  const shotsThere = shots.filter((shot) => shot.point === point);
+  const shot = least(shotsThere, (candidate) => aimErrorDeg(camera, candidate));
+  return { shot, ...stepTowards(shot, camera) };
 }

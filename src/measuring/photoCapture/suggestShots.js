@@ -1,6 +1,6 @@
 // A shot is `{ point, direction, targets }`: a capture point on the floor, the way to look from above it, and the spots
 // of the scan that it is there to cover.
-import { cross as pairsOf, greatest, range, sort, sum } from "d3-array";
+import { cross as pairsOf, greatest, range, sum } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { eachCell } from "../../geometry/heightGrid.js";
 import { fromAxes } from "../../geometry/transform.js";
@@ -27,7 +27,6 @@ const TARGETS_PER_CHUNK = 300;
 
 const HEADINGS = range(0, 360, 20).map(toRadians);
 const TILTS = [0, 25, 50, -25, -50].map(toRadians);
-// In the order in which they are asked for: round to the right.
 const DIRECTIONS = pairsOf(HEADINGS, TILTS, (heading, tilt) => [
   Math.cos(heading) * Math.cos(tilt),
   Math.sin(tilt),
@@ -143,5 +142,5 @@ export function* suggestShots(survey, ownPoints) {
     }
   }
   const picked = yield* stage(0.7, 1, pickToCover(frames, targets, SHOTS));
-  return sort(shotsOf(picked, targets), (shot) => DIRECTIONS.indexOf(shot.direction));
+  return shotsOf(picked, targets);
 }
