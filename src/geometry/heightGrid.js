@@ -100,11 +100,12 @@ export function* halveGrid(grid) {
 
 /** Averages each seen cell with its two neighbours `stride` cells away, where both were seen. */
 function* blurAlong(grid, stride) {
-  const { heights, seen } = grid;
+  const { columns, heights, seen } = grid;
   const blurred = heights.slice();
   yield* inChunks(heights.length, 4 * CELLS_PER_CHUNK, (start, end) => {
     for (let cell = start; cell < end; cell++) {
-      if (!seen[cell] || !seen[cell - stride] || !seen[cell + stride]) continue;
+      const endsRow = (cell + 1) % columns < 2;
+      if (endsRow || !seen[cell] || !seen[cell - stride] || !seen[cell + stride]) continue;
       blurred[cell] = (heights[cell - stride] + heights[cell] + heights[cell + stride]) / 3;
     }
   });

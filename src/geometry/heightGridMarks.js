@@ -1,8 +1,8 @@
 // Marks are a Uint8Array with a 0 or a 1 for each cell of a frame.
-import { ascending } from "d3-array";
+import { ascending, range } from "d3-array";
 import { inChunks } from "../utils/jobs.js";
 import { clamp } from "../utils/limits.js";
-import { cellAt, cellCountOf, zOfRow } from "./heightGrid.js";
+import { cellAt, cellCountOf, eachCell, zOfRow } from "./heightGrid.js";
 import { edgesOf } from "./polygon.js";
 
 const STEPS_PER_CHUNK = 6000;
@@ -61,4 +61,21 @@ export function* cellsUnder(frame, positions, mostHeightM = Infinity) {
     }
   });
   return isUnder;
+}
+
+/** A 1 for each cell that has marked cells on both sides of it, along its row or along its column. */
+export function* cellsBetween(frame, marks) {
+  const spansOf = (count) => range(count).map(() => ({ first: Infinity, last: -1 }));
+  const [inRow, inColumn] = [spansOf(frame.rows), spansOf(frame.columns)];
+  yield* eachCell(frame, (cell, column, row) => {
+    if (!marks[cell]) return;
+    inRow[row] = { first: Math.min(inRow[row].first, cell), last: cell };
+    inColumn[column] = { first: Math.min(inColumn[column].first, cell), last: cell };
+  });
+  const isIn = ({ first, last }, cell) => cell >= first && cell <= last;
+  const { columns } = frame;
+  return yield* markCells(
+    frame,
+    (cell) => isIn(inRow[Math.floor(cell / columns)], cell) || isIn(inColumn[cell % columns], cell),
+  );
 }

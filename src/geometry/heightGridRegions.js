@@ -56,11 +56,12 @@ export function* findRegions(grid, mostStepM) {
   return { regionOf, cellCounts };
 }
 
+export const regionsOfMarks = (frame, marks) => findRegions({ ...frame, heights: marks, seen: marks }, 0);
+
 /** The regions of the unseen cells. `isEnclosed` tells for each whether it stays clear of the grid's edge. */
 export function* findHoles(grid) {
   const isUnseen = yield* markCells(grid, (cell) => !grid.seen[cell]);
-  const holes = { ...grid, heights: new Float32Array(cellCountOf(grid)), seen: isUnseen };
-  const { regionOf, cellCounts } = yield* findRegions(holes, 0);
+  const { regionOf, cellCounts } = yield* regionsOfMarks(grid, isUnseen);
   const { columns, rows } = grid;
   const edgeCells = [
     ...range(columns).flatMap((column) => [column, (rows - 1) * columns + column]),

@@ -9,7 +9,7 @@ import { direction2, distance2, rotate2 } from "../../geometry/vector2.js";
 import { clamp } from "../../utils/limits.js";
 
 const FINEST_CELL_M = 0.01;
-const CELLS_FOR_MEAN_LEVEL = 5000;
+const CELLS_FOR_MEAN_LEVEL = 3000;
 const CELL_CORNER_PAIRS_PER_CHUNK = 6000;
 
 const POINTS_AROUND_TOP = 200;

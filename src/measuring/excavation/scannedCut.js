@@ -1,7 +1,7 @@
 import { cellAreaOf, eachCell } from "../../geometry/heightGrid.js";
 import { groundAround, insideTopM, placeDig, shareInside } from "./dig.js";
 
-const MOST_CELLS = 20_000;
+const MOST_CELLS = 14_000;
 
 /** The area of the dig's section from the bottom's edge out to `outsideM`, under ground that is `depthM` higher. */
 function sectionAreaM2(outsideM, depthM, slopeHV) {

@@ -84,6 +84,7 @@ function* gridForTracing(seenGround) {
 export function* contoursOfGround(seenGround, unitSystem) {
   const grid = yield* stage(0, 0.4, gridForTracing(seenGround));
   const [datumM, highestM] = extent(grid.heights);
+  if (datumM === undefined) throw new Refusal("terrain.noGround");
   const reliefM = highestM - datumM;
   const intervals = ROUND_INTERVALS_M[unitSystem];
   const intervalM = intervals.find((candidateM) => reliefM / candidateM <= MOST_LEVELS) ?? intervals.at(-1);

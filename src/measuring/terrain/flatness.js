@@ -44,8 +44,8 @@ const POINTS_FOR_FIT = 1500;
 const STEEPEST_UNEVENNESS = 0.12;
 const CLEARANCE_CELLS = 2;
 
-// The worst of thousands of gaps on a truly flat surface comes to about this many times the noise.
-const GAP_FROM_NOISE = 2;
+// The worst of thousands of gaps on a truly flat surface comes to at most this many times the noise.
+const GAP_FROM_NOISE = 2.5;
 const FINEST_GAP_M = 0.002;
 
 function* gridOfFlatScan(flatScan) {

@@ -1,6 +1,6 @@
 // Tells the ground from what stands on it. Piles, pits, banks and terraces are ground. A wall, a car or a person is
 // cut off from the ground by steep sides, and is tall for its width.
-import { max, sum } from "d3-array";
+import { max, quantile, range, sum } from "d3-array";
 import {
   cellAreaOf,
   eachCell,
@@ -15,10 +15,13 @@ import {
 import { fillHoles } from "../../geometry/heightGridFill.js";
 import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
 import { findHoles, findRegions } from "../../geometry/heightGridRegions.js";
-import { boundsOfScan } from "../../geometry/mesh.js";
+import { boundsOfScan, vertexCountOf } from "../../geometry/mesh.js";
 import { stage } from "../../utils/jobs.js";
 
 const GRID_SIZE = { finestCellM: 0.05, mostCells: 100_000 };
+
+const PROBE_COUNT = 1000;
+const STRAY_SHARE = 0.01;
 
 // Rise over run of 60°, which is steeper than soil lies.
 const STEEPEST_GROUND = 1.75;
@@ -61,9 +64,22 @@ export function* withoutStandingThings(grid) {
   return yield* keepCells(grid, (cell) => isGround[regionOf[cell]]);
 }
 
+/** A speck far off would make the cells huge, so the box reaches at most its own width past the bulk of the scan. */
+function* boundsWithoutStrays(scan) {
+  const bounds = yield* boundsOfScan(scan);
+  const probes = range(0, vertexCountOf(scan), Math.max(1, vertexCountOf(scan) / PROBE_COUNT)).map(Math.floor);
+  for (const axis of [0, 2]) {
+    const valuesM = probes.map((vertex) => scan.positions[3 * vertex + axis]);
+    const [fromM, toM] = [STRAY_SHARE, 1 - STRAY_SHARE].map((share) => quantile(valuesM, share));
+    bounds.min[axis] = Math.max(bounds.min[axis], fromM - (toM - fromM));
+    bounds.max[axis] = Math.min(bounds.max[axis], toM + (toM - fromM));
+  }
+  return bounds;
+}
+
 /** The height grid of the lowest things that face upwards in a scan. Null if there are none. */
 export function* lowestSurfaceOf(scan) {
-  const bounds = yield* stage(0, 0.1, boundsOfScan(scan));
+  const bounds = yield* stage(0, 0.1, boundsWithoutStrays(scan));
   if (![...bounds.min, ...bounds.max].every(Number.isFinite)) return null;
   const frame = frameAround(planBoundsOf(bounds), GRID_SIZE);
   const lowest = yield* stage(0.1, 1, heightGridOfScan(scan, frame, bounds.min[1]));

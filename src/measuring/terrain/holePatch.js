@@ -1,11 +1,12 @@
 // Closes the hole that an object leaves in each backdrop that it touches. The backdrop is laid flat as a height grid,
 // and the hole is filled like any other, so the patch follows the surface around it.
+import { cross, extent, transpose, zip } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
-import { cellAt, eachCell, frameAround, planBoundsOf, pointOfCell } from "../../geometry/heightGrid.js";
+import { cellAt, eachCell, frameAround, planBoundsOf, pointOfCell, smoothGrid } from "../../geometry/heightGrid.js";
 import { fillHoles } from "../../geometry/heightGridFill.js";
 import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
-import { cellsUnder, markCells, widenMarks } from "../../geometry/heightGridMarks.js";
-import { findHoles } from "../../geometry/heightGridRegions.js";
+import { cellsBetween, cellsUnder, markCells, widenMarks } from "../../geometry/heightGridMarks.js";
+import { regionsOfMarks } from "../../geometry/heightGridRegions.js";
 import { meshOfGrid } from "../../geometry/heightGridShapes.js";
 import { keepFaces } from "../../geometry/keepFaces.js";
 import { boundsOfScan, faceCountOf, vertexCountOf } from "../../geometry/mesh.js";
@@ -33,7 +34,7 @@ const OVERLAP_CELLS = 2;
 // A face that leans more than about 25° is the foot of something else, and would bend the patch.
 const LEAST_FACING_COSINE = 0.9;
 
-const FLOOR_WITHIN_DEG = 45;
+const FLOOR = { mostSlopeDeg: 30, leastAreaM2: 0.5 };
 const POINTS_PER_CHUNK = 1000;
 
 /** Splits the samples on a backdrop into the object's `skirt`, and those that show the surface `around` it. */
@@ -49,24 +50,36 @@ function* skirtAndSurround({ surface, marks }, { bit, normal }, frame, isSkirt, 
   };
 }
 
-/** The cells to patch: the unseen ones behind the object, and any closed shadow that they run on into. */
+/**
+ * Gives a test of whether a backdrop goes on as far as a point. It goes on up to the `walls` that it meets. A floor
+ * goes on under an object even at the scan's edge, but a low wall does not go on behind a tall one.
+ */
+function extentTestOf({ normal, areaM2, box }, walls, clearanceM) {
+  const isFloor = angleBetweenDeg(normal, UP) <= FLOOR.mostSlopeDeg && areaM2 >= FLOOR.leastAreaM2;
+  const corners = cross(...zip(box.min, box.max));
+  const reached = [...corners, ...cross(corners, walls, projectOntoPlane)];
+  const [min, max] = transpose(transpose(reached).map((values) => extent(values)));
+  return (point) =>
+    walls.every((wall) => heightAbovePlane(point, wall) > clearanceM) &&
+    (isFloor || isNearBox({ min, max }, ...point, ON_PLANE_M));
+}
+
+/** The cells to patch: the unseen ones behind the object, and the shadow that they run on into. */
 function* cellsToPatch(grid, isBehindObject, isOnBackdrop) {
-  const closed = { ...grid, seen: grid.seen.slice() };
+  const isClosed = grid.seen.slice();
   function closeIfOffBackdrop(cell) {
-    if (!grid.seen[cell] && !isOnBackdrop(pointOfCell(grid, cell))) closed.seen[cell] = 1;
+    if (!grid.seen[cell] && !isOnBackdrop(pointOfCell(grid, cell))) isClosed[cell] = 1;
   }
   yield* eachCell(grid, closeIfOffBackdrop, POINTS_PER_CHUNK);
 
-  const { regionOf, isEnclosed } = yield* findHoles(closed);
-  const shadows = new Set();
+  const isSurrounded = yield* cellsBetween(grid, isClosed);
+  const isHole = yield* markCells(grid, (cell) => !isClosed[cell] && (isBehindObject[cell] || isSurrounded[cell]));
+  const { regionOf } = yield* regionsOfMarks(grid, isHole);
+  const ownHoles = new Set();
   yield* eachCell(grid, (cell) => {
-    if (isBehindObject[cell] && isEnclosed[regionOf[cell]]) shadows.add(regionOf[cell]);
+    if (isBehindObject[cell] && isHole[cell]) ownHoles.add(regionOf[cell]);
   });
-  const isHole = yield* markCells(
-    grid,
-    (cell) => !closed.seen[cell] && (isBehindObject[cell] || shadows.has(regionOf[cell])),
-  );
-  return yield* widenMarks(grid, isHole, OVERLAP_CELLS);
+  return yield* widenMarks(grid, yield* markCells(grid, (cell) => ownHoles.has(regionOf[cell])), OVERLAP_CELLS);
 }
 
 function* meshOfCells(grid, isChosen) {
@@ -104,16 +117,12 @@ export function* patchBackdrop(scene, object, backdrop, touched) {
 
   const { skirt, around } = yield* skirtAndSurround(scene, backdrop, frame, isSkirt, flatScene.positions);
   const surround = yield* keepFaces(scene.mesh, yield* itemsAt(scene.samples, around));
-  const grid = yield* fillHoles(yield* heightGridOfScan(yield* transformScan(toFlat, surround), frame, 0));
+  const seen = yield* heightGridOfScan(yield* transformScan(toFlat, surround), frame, 0);
+  const grid = yield* fillHoles(yield* smoothGrid(seen));
 
-  // A floor goes on under an object even at the scan's edge, but a low wall does not go on behind a tall one.
   const walls = touched.filter((other) => formCorner(backdrop, other));
-  const isFloor = angleBetweenDeg(backdrop.normal, UP) < FLOOR_WITHIN_DEG;
-  function isOnBackdrop(flatPoint) {
-    const point = transformPoint(toWorld, flatPoint);
-    const isInFront = walls.every((wall) => heightAbovePlane(point, wall) > frame.cellM);
-    return !Number.isNaN(point[1]) && isInFront && (isFloor || isNearBox(backdrop.box, ...point, ON_PLANE_M));
-  }
+  const isWithinExtent = extentTestOf(backdrop, walls, frame.cellM);
+  const isOnBackdrop = (flatPoint) => !Number.isNaN(flatPoint[1]) && isWithinExtent(transformPoint(toWorld, flatPoint));
   const isPatched = yield* cellsToPatch(grid, isBehindObject, isOnBackdrop);
   const patch = yield* transformScan(toWorld, yield* meshOfCells(grid, isPatched));
   yield* stopAt(walls, patch);

@@ -1,5 +1,4 @@
 import { mean, pairs } from "d3-array";
-import { heightAt } from "../../geometry/heightGrid.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
 import { pointsAlongRing } from "../../geometry/pointsAlong.js";
 import { edgesOf, signedAreaOf } from "../../geometry/polygon.js";
@@ -16,25 +15,25 @@ const LEAST_DROP_M = 0.07;
 const SUDDEN_FALL_M = 0.05;
 
 /** For places all around an outline: how far the surface lies under the plane at each stop on the way out. */
-function fallsAround(outline, plane, surface) {
-  const ring = outline.map(toPlan);
+function fallsAround(plane, heightAt) {
+  const ring = plane.outline.map(toPlan);
   const outwardSign = -Math.sign(signedAreaOf(ring));
   return edgesOf(pointsAlongRing(ring, PROBE_COUNT)).map((piece) => {
     const outwards = scale2(perpendicular2(direction2(...piece)), outwardSign);
     const stops = STOPS_OUTSIDE_M.map((outsideM) => moveAlong2(midpoint2(...piece), outwards, outsideM));
-    return stops.map(([x, z]) => -heightAbovePlane([x, heightAt(surface, x, z), z], plane));
+    return stops.map(([x, z]) => -heightAbovePlane([x, heightAt(x, z), z], plane));
   });
 }
 
 // The foot of a drop often lies in its shadow, so an unseen stop is not gentle either.
-const isGentle = (fallsM) => pairs(fallsM).every(([innerM, outerM]) => outerM - innerM < SUDDEN_FALL_M);
+const isGentle = (fallsM) => pairs([0, ...fallsM]).every(([innerM, outerM]) => outerM - innerM < SUDDEN_FALL_M);
 
 /**
- * What the height grid `surface` shows just beyond a plane's outline: the depth of each sudden drop in `dropsM`,
+ * What `heightAt(x, z)` shows just beyond a plane's outline: the depth of each sudden drop in `dropsM`,
  * the `droppingShare` of the outline that has one, and the `flushShare` that runs on level with the plane.
  */
-export function edgesAround(outline, plane, surface) {
-  const probes = fallsAround(outline, plane, surface);
+export function edgesAround(plane, heightAt) {
+  const probes = fallsAround(plane, heightAt);
   const drops = probes.filter((fallsM) => fallsM.at(-1) >= LEAST_DROP_M && !isGentle(fallsM));
   return {
     dropsM: drops.map((fallsM) => fallsM.at(-1)),

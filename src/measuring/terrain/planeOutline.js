@@ -1,25 +1,19 @@
 // Turns the ragged samples of a plane into a clean outline: a rectangle where they fill one, else a few straight sides.
 import { greatest, pairs, sum } from "d3-array";
-import { cellAreaOf, cellAt, frameAround, planBoundsOf } from "../../geometry/heightGrid.js";
-import { cellsUnder, markCells, widenMarks } from "../../geometry/heightGridMarks.js";
-import { findRegions } from "../../geometry/heightGridRegions.js";
+import { frameAround, planBoundsOf } from "../../geometry/heightGrid.js";
+import { cellsUnder } from "../../geometry/heightGridMarks.js";
 import { ringsAbove } from "../../geometry/heightGridShapes.js";
 import { crossingOfLines } from "../../geometry/lines.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
-import { fitPlaneToSamples } from "../../geometry/planeFit.js";
 import { areaOf, crossesItself, edgesOf } from "../../geometry/polygon.js";
-import { indicesWhere, itemsAt, partOfSurface } from "../../geometry/samples.js";
+import { partOfSurface } from "../../geometry/samples.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { invertRigid, transformPoint, turnAndShift } from "../../geometry/transform.js";
 import { layFlat, transformScan } from "../../geometry/transformScan.js";
-import { direction2, distance2, fromPlan, meanPoint2, rotate2, subtract2 } from "../../geometry/vector2.js";
+import { direction2, distance2, fromPlan, meanPoint2, rotate2 } from "../../geometry/vector2.js";
 
 const GRID_SIZE = { finestCellM: 0.08, mostCells: 20_000 };
 const LEAST_RECTANGLE_SHARE = 0.92;
-
-// A core is what is left when a cell's width is trimmed off all around.
-const LEAST_CORE_SHARE = 0.65;
-const SMALLEST_CORE_M2 = 0.2;
 
 const SIDE_TOLERANCE_CELLS = 1.5;
 const SHORTEST_SIDE_CELLS = 4;
@@ -58,34 +52,21 @@ function headingOf(sides) {
   return Math.atan2(y, x) / 4;
 }
 
-/** A plane's samples laid flat, and the cells that they cover. */
-function* coverOf(surface, plane) {
-  const { positions } = yield* partOfSurface(surface, plane.members);
-  const flat = yield* transformScan(layFlat(plane), { positions });
-  const frame = frameAround(planBoundsOf(yield* boundsOfScan(flat)), GRID_SIZE);
-  return { flat, frame, isCovered: yield* cellsUnder(frame, flat.positions) };
+/** Each sample stands for the surface half a spacing around it, so the rectangle reaches that far past the outermost. */
+function* rectangleAround(flat, heading, spacingM) {
+  const squared = yield* transformScan(turnAndShift(heading, [0, 0, 0]), flat);
+  const bounds = planBoundsOf(yield* boundsOfScan(squared));
+  const min = bounds.min.map((leastM) => leastM - spacingM / 2);
+  const max = bounds.max.map((mostM) => mostM + spacingM / 2);
+  return [min, [max[0], min[1]], max, [min[0], max[1]]].map((corner) => rotate2(corner, heading));
 }
 
-/**
- * A plane picks up thin strips wherever another surface passes through it, and these can join two like ramps into one.
- * Gives the plane as its broad parts. One that is narrow all over, as a tread is, stays whole.
- */
-export function* broadPartsOf(surface, plane) {
-  const { flat, frame, isCovered } = yield* coverOf(surface, plane);
-  const isNearEdge = yield* widenMarks(frame, yield* markCells(frame, (cell) => !isCovered[cell]), 1);
-  const isCore = yield* markCells(frame, (cell) => !isNearEdge[cell]);
-  const { regionOf, cellCounts } = yield* findRegions({ ...frame, heights: isCore, seen: isCore }, 0);
-  if (sum(cellCounts) * cellAreaOf(frame) < LEAST_CORE_SHARE * plane.areaM2) return [plane];
-
-  const parts = [];
-  for (const [region, cellCount] of cellCounts.entries()) {
-    if (cellCount * cellAreaOf(frame) < SMALLEST_CORE_M2) continue;
-    const isInPart = yield* widenMarks(frame, yield* markCells(frame, (cell) => regionOf[cell] === region), 1);
-    const isMember = (index) => isInPart[cellAt(frame, flat.positions[3 * index], flat.positions[3 * index + 2])];
-    const members = yield* itemsAt(plane.members, yield* indicesWhere(plane.members.length, isMember));
-    parts.push({ ...(yield* fitPlaneToSamples(surface, members)), members });
-  }
-  return parts;
+/** The ring around the cells that the samples cover. */
+function* traceAround(flat) {
+  const frame = frameAround(planBoundsOf(yield* boundsOfScan(flat)), GRID_SIZE);
+  const rings = ringsAbove({ ...frame, heights: yield* cellsUnder(frame, flat.positions) }, 0.5);
+  yield;
+  return { ring: greatest(rings, areaOf), cellM: frame.cellM };
 }
 
 /**
@@ -93,15 +74,14 @@ export function* broadPartsOf(surface, plane) {
  * An upright plane's rectangle is level, and its sides are then its length and its height.
  */
 export function* outlineOfPlane(surface, plane, { isUpright }) {
-  const { flat, frame, isCovered } = yield* coverOf(surface, plane);
-  const ring = greatest(ringsAbove({ ...frame, heights: isCovered }, 0.5), areaOf);
-  yield;
-  const sides = sidesOf(ring, frame.cellM);
+  const { positions } = yield* partOfSurface(surface, plane.members);
+  const flat = yield* transformScan(layFlat(plane), { positions });
+  const { ring, cellM } = yield* traceAround(flat);
+  const sides = sidesOf(ring, cellM);
 
-  const heading = isUpright ? 0 : headingOf(sides);
-  const { min, max } = planBoundsOf(yield* boundsOfScan(yield* transformScan(turnAndShift(heading, [0, 0, 0]), flat)));
-  const rectangle = [min, [max[0], min[1]], max, [min[0], max[1]]].map((corner) => rotate2(corner, heading));
-  const corners = cornersOf(sides, frame.cellM);
+  const spacingM = Math.sqrt(plane.areaM2 / plane.members.length);
+  const rectangle = yield* rectangleAround(flat, isUpright ? 0 : headingOf(sides), spacingM);
+  const corners = cornersOf(sides, cellM);
   const isRectangle =
     areaOf(ring) >= LEAST_RECTANGLE_SHARE * areaOf(rectangle) || corners.length < 3 || crossesItself(corners);
   const outline = isRectangle ? rectangle : corners;
@@ -110,6 +90,6 @@ export function* outlineOfPlane(surface, plane, { isUpright }) {
   return {
     outline: outline.map((corner) => transformPoint(toWorld, fromPlan(corner, 0))),
     areaM2: areaOf(outline),
-    sidesM: subtract2(max, min),
+    sidesM: pairs(rectangle.slice(0, 3), distance2),
   };
 }

@@ -1,4 +1,5 @@
 import { bisectLeft, mean, sum } from "d3-array";
+import { angleBetweenDeg } from "../../geometry/angles.js";
 import { floodFrom } from "../../geometry/flood.js";
 import { keepFaces } from "../../geometry/keepFaces.js";
 import { faceCountOf, isMesh, joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
@@ -23,9 +24,10 @@ const LEAST_GAP_M = 0.03;
 // A plane that sticks out of the object's box by less than this is a part of it, as a shelf or a seat is.
 const STICKING_OUT_M = 0.1;
 
-// Behind the face of an object lies the rest of it. Behind a wall or a floor lies next to nothing.
+// Behind the face of an object lies the rest of it, or a wall or floor. Behind those lies next to nothing.
 const LARGE_FACE_M2 = 1;
-const LEAST_SHARE_BEHIND = 0.05;
+const LEAST_SHARE_BEHIND = 0.15;
+const PARALLEL_WITHIN_DEG = 20;
 
 const PROBE_COUNT = 1000;
 const FACES_PER_CHUNK = 15_000;
@@ -47,9 +49,12 @@ function* floodObject({ surface, marks }, candidates, tap) {
   return yield* floodObject({ surface, marks }, backdrops, tap);
 }
 
-function isBareSurface(tapped, probes) {
+function isBareSurface(tapped, probes, backdrops) {
   if (!tapped || tapped.areaM2 < LARGE_FACE_M2) return false;
-  return mean(probes, (probe) => heightAbovePlane(probe, tapped) < -ON_PLANE_M) < LEAST_SHARE_BEHIND;
+  const standsOut = backdrops.some(
+    ({ normal, areaM2 }) => areaM2 >= LARGE_FACE_M2 && angleBetweenDeg(normal, tapped.normal) < PARALLEL_WITHIN_DEG,
+  );
+  return !standsOut && mean(probes, (probe) => heightAbovePlane(probe, tapped) < -ON_PLANE_M) < LEAST_SHARE_BEHIND;
 }
 
 /** Marks the faces of the scene's samples in `removed`, and their corners. */
@@ -79,7 +84,7 @@ export function* selectObject(mesh, tap) {
   const scene = { mesh, surface: near.surface, samples: near.samples, marks };
   const { members, backdrops, isTooLarge } = yield* stage(0.6, 0.6, floodObject(scene, candidates, tap));
   const probes = thinOut(members, PROBE_COUNT).map((sample) => pointAt(scene.surface.positions, sample));
-  const isObject = members.length > 0 && backdrops.length > 0 && !isBareSurface(near.tapped, probes);
+  const isObject = members.length > 0 && backdrops.length > 0 && !isBareSurface(near.tapped, probes, backdrops);
   if (!isObject) throw new Refusal("terrain.noObject");
   if (isTooLarge) throw new Refusal("terrain.objectTooLarge", { reach: amount("length", OBJECT_REACH_M) });
 

@@ -1,10 +1,11 @@
 // A flat lawn is a plane too. What marks a terrace, a step or a ramp as built is an edge with a drop beyond it.
 import { max, median, quantile, sort } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
-import { keepCells } from "../../geometry/heightGrid.js";
+import { heightAt, keepCells } from "../../geometry/heightGrid.js";
 import { cellsInside } from "../../geometry/heightGridMarks.js";
 import { growRing } from "../../geometry/offset.js";
 import { findPlanes } from "../../geometry/planeFinder.js";
+import { ringContains } from "../../geometry/polygon.js";
 import { uniteShapes } from "../../geometry/shapes.js";
 import { surfaceOf } from "../../geometry/surface.js";
 import { fromPlan, toPlan } from "../../geometry/vector2.js";
@@ -14,13 +15,13 @@ import { Refusal } from "../../utils/refusal.js";
 import { contoursOfGround } from "./contours.js";
 import { lowestSurfaceOf, withoutStandingThings } from "./ground.js";
 import { edgesAround } from "./planeEdges.js";
-import { broadPartsOf, outlineOfPlane } from "./planeOutline.js";
+import { outlineOfPlane } from "./planeOutline.js";
 
 // Fine enough for a tread between its rounded edges.
 const PLANE_SEARCH = { cellM: 0.1, toleranceM: 0.025, leastAreaM2: 0.1 };
 
 const KINDS = ["wall", "terrace", "step", "ramp"];
-const WALL = { mostLeanDeg: 15, leastHeightM: 0.25, leastLengthM: 0.5 };
+const WALL = { mostLeanDeg: 15, leastHeightM: 0.35, leastLengthM: 0.8 };
 const TERRACE = { mostSlopeDeg: 4 };
 const STEP = { mostSlopeDeg: 8, mostWidthM: 0.6, mostRiseM: 0.3, mostFlushShare: 0.4 };
 const RAMP = { mostSlopeDeg: 20, mostWidthM: 2.5 };
@@ -48,45 +49,58 @@ function* asWall(surface, plane) {
   return { kind: "wall", ...placeOf(plane), outline, areaM2, lengthM, widthM: null, heightM };
 }
 
-function asStep(shape, plane, lowest) {
-  // A tread is too narrow to show its own fall between its rounded edges, so it is taken as level.
-  const { dropsM, droppingShare, flushShare } = edgesAround(shape.outline, { ...plane, normal: UP }, lowest);
-  if (droppingShare < LEAST_DROPPING_SHARE || flushShare > STEP.mostFlushShare) return null;
-  const heightM = riseOfStep(dropsM);
-  if (shape.slopeDeg > STEP.mostSlopeDeg || heightM > STEP.mostRiseM) return null;
-  const outline = shape.outline.map((corner) => fromPlan(toPlan(corner), plane.centre[1]));
-  return { kind: "step", ...shape, outline, normal: UP, slopeDeg: null, heightM };
-}
-
-function* asPaving(surface, plane, lowest) {
+/** A slab is a plane that one could walk on, outlined and measured. It may yet turn out to be ground. */
+function* asSlab(surface, plane) {
   const { outline, areaM2, sidesM } = yield* outlineOfPlane(surface, plane, { isUpright: false });
   const [widthM, lengthM] = sort(sidesM);
-  const shape = { ...placeOf(plane), outline, areaM2, lengthM, widthM };
-  if (widthM <= STEP.mostWidthM) return asStep(shape, plane, lowest);
-  const { dropsM, droppingShare } = edgesAround(outline, plane, lowest);
-  if (droppingShare < LEAST_DROPPING_SHARE || plane.rmsM > ROUGHEST_PAVING_M) return null;
-  const heightM = median(dropsM);
-  if (slopeDegOf(plane) <= TERRACE.mostSlopeDeg) return { kind: "terrace", ...shape, heightM };
-  return widthM <= RAMP.mostWidthM ? { kind: "ramp", ...shape, heightM } : null;
+  return { ...placeOf(plane), outline, areaM2, lengthM, widthM, rmsM: plane.rmsM };
 }
 
-/** What one plane turns out to be: nothing built, one thing, or several. */
-function* builtIn(surface, plane, lowest) {
-  if (Math.abs(slopeDegOf(plane) - 90) <= WALL.mostLeanDeg) return [yield* asWall(surface, plane)].filter(Boolean);
-  if (slopeDegOf(plane) > RAMP.mostSlopeDeg) return [];
-  const built = [];
-  for (const part of yield* broadPartsOf(surface, plane)) built.push(yield* asPaving(surface, part, lowest));
-  return built.filter(Boolean);
+const isTread = (slab) => slab.widthM <= STEP.mostWidthM && slab.slopeDeg <= STEP.mostSlopeDeg;
+
+/** The ground shows through an open stair, so the treads just under a tread are asked before it. */
+function heightsBeside(tread, slabs, lowest) {
+  const lowerTreads = slabs
+    .filter(
+      (slab) => isTread(slab) && slab.centre[1] < tread.centre[1] && tread.centre[1] - slab.centre[1] <= STEP.mostRiseM,
+    )
+    .map((slab) => ({ ring: slab.outline.map(toPlan), heightM: slab.centre[1] }));
+  return (x, z) => lowerTreads.find(({ ring }) => ringContains(ring, x, z))?.heightM ?? heightAt(lowest, x, z);
+}
+
+function asStep(tread, slabs, lowest) {
+  // A tread is too narrow to show its own fall between its rounded edges, so it is taken as level.
+  const outline = tread.outline.map((corner) => fromPlan(toPlan(corner), tread.centre[1]));
+  const level = { ...tread, outline, normal: UP, slopeDeg: null };
+  const { dropsM, droppingShare, flushShare } = edgesAround(level, heightsBeside(tread, slabs, lowest));
+  if (droppingShare < LEAST_DROPPING_SHARE || flushShare > STEP.mostFlushShare) return null;
+  const heightM = riseOfStep(dropsM);
+  return heightM <= STEP.mostRiseM ? { kind: "step", ...level, heightM } : null;
+}
+
+function asTerraceOrRamp(slab, lowest) {
+  if (slab.widthM <= STEP.mostWidthM || slab.rmsM > ROUGHEST_PAVING_M) return null;
+  const { dropsM, droppingShare } = edgesAround(slab, (x, z) => heightAt(lowest, x, z));
+  if (droppingShare < LEAST_DROPPING_SHARE) return null;
+  if (slab.slopeDeg <= TERRACE.mostSlopeDeg) return { kind: "terrace", ...slab, heightM: median(dropsM) };
+  return slab.widthM <= RAMP.mostWidthM ? { kind: "ramp", ...slab, heightM: median(dropsM) } : null;
 }
 
 function* builtPlanesOf(scan, lowest) {
   const surface = yield* stage(0, 0.15, surfaceOf(scan));
-  const planes = [];
+  const built = [];
+  const slabs = [];
   for (const plane of yield* stage(0.15, 0.8, findPlanes(surface, PLANE_SEARCH))) {
-    planes.push(...(yield* stage(0.9, 0.9, builtIn(surface, plane, lowest))));
+    const slopeDeg = slopeDegOf(plane);
+    if (Math.abs(slopeDeg - 90) <= WALL.mostLeanDeg) built.push(yield* stage(0.9, 0.9, asWall(surface, plane)));
+    if (slopeDeg <= RAMP.mostSlopeDeg) slabs.push(yield* stage(0.9, 0.9, asSlab(surface, plane)));
+  }
+  for (const slab of slabs) {
+    built.push(isTread(slab) ? asStep(slab, slabs, lowest) : asTerraceOrRamp(slab, lowest));
+    yield;
   }
   return sort(
-    planes,
+    built.filter(Boolean),
     (plane) => KINDS.indexOf(plane.kind),
     (plane) => plane.centre[1],
   );

@@ -4,6 +4,7 @@ import { cellAreaOf, eachCell, emptyGrid, frameAround, xOfColumn, zOfRow } from 
 import { fillHoles } from "../../geometry/heightGridFill.js";
 import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
 import { cellsInside } from "../../geometry/heightGridMarks.js";
+import { isMesh } from "../../geometry/mesh.js";
 import { areaOf, boundsOf2, crossesItself } from "../../geometry/polygon.js";
 import { toPlan } from "../../geometry/vector2.js";
 import { stage } from "../../utils/jobs.js";
@@ -12,6 +13,10 @@ import { amount } from "../../utils/units.js";
 import { baseHeightAt, fitBase, STRIP_OFFSETS_M } from "./volumeBase.js";
 
 const GRID_SIZE = { finestCellM: 0.02, mostCells: 50_000 };
+
+// A point fills only the cell that it lies in, so finer cells would count as unseen.
+const GRID_SIZE_FOR_POINTS = { ...GRID_SIZE, finestCellM: 0.04 };
+
 const SMALLEST_OUTLINE_M2 = 0.01;
 const LEAST_SCANNED_SHARE = 0.5;
 
@@ -53,7 +58,7 @@ export function* measureVolume(scan, boundary, baseKind = "fitted") {
   if (crossesItself(ring)) throw new Refusal("terrain.outlineCrossesItself");
   if (planAreaM2 < SMALLEST_OUTLINE_M2) throw new Refusal("terrain.outlineHasNoArea");
 
-  const frame = frameAround(boundsOf2(ring), GRID_SIZE, max(STRIP_OFFSETS_M));
+  const frame = frameAround(boundsOf2(ring), isMesh(scan) ? GRID_SIZE : GRID_SIZE_FOR_POINTS, max(STRIP_OFFSETS_M));
   const tappedHeightM = mean(boundary, (point) => point[1]);
   const grid = yield* stage(0, 0.7, heightGridOfScan(scan, frame, tappedHeightM));
   const fitted = yield* fitBase(boundary, grid);

@@ -82,6 +82,12 @@ test("a small hole in the pile is bridged, and lowers the share scanned", () => 
   });
 });
 
+test("a hole of 4 m² is left out, and its area is given", () => {
+  const later = { isSeen: ([x, , z]) => Math.max(Math.abs(x), Math.abs(z)) > 0.95 };
+
+  expect(compare({ later }).skippedAreaM2).toBeCloseTo(4, 1);
+});
+
 test("where all of the ground changed, the fit rests on the common points and says so", () => {
   expect(compare({ change: () => -0.1 })).toMatchObject({ cutM3: expect.closeTo(6.4, 0.5), isRefined: false });
 });

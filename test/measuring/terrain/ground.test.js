@@ -37,6 +37,13 @@ test("a steep pile is ground", () => {
   expect(heightAt(finishJob(groundOf(scan)), 0.25, 0)).toBeCloseTo(0.75);
 });
 
+test("a speck a kilometre away does not coarsen the ground", () => {
+  const pile = groundScan({ sizeM: 3, heightAt: cone({ radiusM: 1, heightM: 1 }) });
+  const speck = panelScan([700, 0, 700], [0.1, 0, 0], [0, 0, -0.1]);
+
+  expect(heightAt(finishJob(groundOf(joined(pile, speck))), 0.25, 0)).toBeCloseTo(0.75);
+});
+
 test("the bottom of a pit with upright sides is ground", () => {
   const scan = groundScan({ sizeM: 3, heightAt: (x, z) => (Math.hypot(x, z) < 0.3 ? -1 : 0) });
 

@@ -76,6 +76,15 @@ describe("a box removed from against a wall", () => {
   });
 });
 
+test("a wall that was seen only above a bench is closed down to the floor", () => {
+  const inFront = floor({ isSeen: ([, , z]) => z > 0.39 });
+  const wallAbove = panelScan([-1.5, 0.6, -0.4], [3, 0, 0], [0, 1.4, 0], NOISY);
+
+  const result = remove(joined(inFront, wallAbove, boxScan([-1.5, 0, -0.4], [3, 0.6, 0.8], NOISY)), ON_BOX);
+
+  expect(isClosed(result, { normal: [0, 0, 1], centre: [0, 0.8, -0.4] }, 0.79)).toBe(true);
+});
+
 test("the patch follows rounded ground", () => {
   const mound = (x, z) => 0.02 - 0.06 * (x * x + z * z);
 

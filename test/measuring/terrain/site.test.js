@@ -75,6 +75,14 @@ test("an L-shaped terrace keeps its six corners and its 12 m²", () => {
   expect([outline.length, areaM2]).toEqual([6, expect.closeTo(12, 0)]);
 });
 
+test("the treads of an open stair rise from each other, not from the ground that shows under them", () => {
+  const treads = [1, 2, 3].map((index) => panelScan([0, 0.18 * index, -0.3 * index], [1.2, 0, 0], [0, 0, -0.3], NOISY));
+
+  const steps = ofKind(measure(groundScan({ sizeM: 4, ...NOISY }), ...treads), "step");
+
+  expect(steps.map((tread) => tread.heightM)).toEqual(treads.map(() => expect.closeTo(0.18)));
+});
+
 test("a ramp of 1 in 8 slopes 7.1°", () => {
   const heightAt = (x, z) => (Math.abs(z) < 0.6 && x > -1 ? (x + 1) / 8 : 0);
 
