@@ -28,7 +28,7 @@ export default function MaterialsScreen({ navigation, route }) {
   const records = useProjects((state) => state.records);
   const record = records[captureId];
   const estimates = useMemo(() => estimatesOf(record, format), [record, format]);
-  const projectSection = useMemo(() => projectShoppingSection(records, format), [records, format]);
+  const projectSection = useMemo(() => projectShoppingSection(Object.values(records), format), [records, format]);
   const openForm = (params) => navigation.navigate("Estimate", { captureId, ...params });
 
   function estimateAllRooms() {

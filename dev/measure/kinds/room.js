@@ -1,7 +1,16 @@
 import { sizesOfCeiling, soffitEdgesOf } from "../../../src/measuring/rooms/ceilings.js";
+import { asScanned } from "../../../src/measuring/rooms/elements.js";
 import { measureRoom } from "../../../src/measuring/rooms/finding/measureRoom.js";
 import { centreOfOpening, floorAreaM2, outlineOf } from "../../../src/measuring/rooms/room.js";
+import { elementRowsOf } from "../../../src/measuring/rooms/roomRows.js";
 import { finishJob } from "../../../src/utils/jobs.js";
+import { sharedFiles } from "../sharedFiles.js";
+
+function insertRoom(change, found, { name, standpoint }, { t }) {
+  const row = { roomIndex: 0, name: name ?? t("plans.columns.room"), floorY: found.floorY, anchorPoint: standpoint };
+  const room = { ...asScanned(found), ...row, id: change.insert("rooms", row) };
+  for (const elementRow of elementRowsOf(room)) change.insert("roomElements", elementRow);
+}
 
 export async function measure(job, openScan) {
   const room = finishJob(measureRoom(await openScan(job.scan), job.standpoint));
@@ -14,5 +23,8 @@ export async function measure(job, openScan) {
       .map((edge) => edge.stepM)
       .sort((a, b) => a - b),
   };
-  return { answer, exportFiles: () => ({}) };
+  return {
+    answer,
+    exportFiles: (format) => sharedFiles("room", (change) => insertRoom(change, room, job, format), format),
+  };
 }

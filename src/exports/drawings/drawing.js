@@ -6,12 +6,13 @@
 //   tone            "ink" (the default), "grey", or a colour of the theme: "blue", "orange" …
 //   stroke          "thin" (the default), "medium", "thick" or "none"
 //   isDashed
-//   fill            "solid", "tint" or "white", for its polygons and circles. The DXF holds only their outlines
+//   fill            "solid", "tint" or "white", for its polygons and circles. The DXF fills only solid polygons
 //   keepsLabelsOff  no label may lie across its lines and polygons' edges. It is not for thousands of them
 //
 // Lines, polygons, circles and arcs are geometry, and have a true size. Marks, labels and dimensions are annotations,
 // and have the same size on paper at any scale. Texts that would collide are moved. Where there is no room, those of
-// the lowest `priority` are given up. Any item may have an `id`, which a tap on it reports.
+// the lowest `priority` are given up. One that `isDetail` waits for a scale of 1:100, or for the user to zoom in that
+// far. Any item may have an `id`, which a tap on it reports.
 import { toRadians } from "../../geometry/angles.js";
 import { add2, cross2, dot2, rotate2, subtract2 } from "../../geometry/vector2.js";
 
@@ -27,12 +28,12 @@ export const arc = (centre, radiusM, fromDeg, toDeg) => ({ type: "arc", centre, 
 export const sweepOfArcDeg = ({ fromDeg, toDeg }) => (((toDeg - fromDeg) % 360) + 360) % 360;
 export const pointOnArc = ({ centre, radiusM }, degrees) => add2(centre, rotate2([radiusM, 0], toRadians(degrees)));
 
-/** One of the symbols in layout/symbols.js, such as "dot" or "cross". The option `angleDeg` turns it. */
+/** One of the symbols in layout/symbols.js, such as "dot" or "cross". With `towards`, it stands out from its point. */
 export const mark = (point, symbol, options) => ({ type: "mark", point, symbol, ...options });
 
 /**
- * One line of text, or a list of lines, centred on a point. Options: a bold `heading` above it, `isSmall`, `angleDeg`,
- * and `towards`, a direction that sets it beside the point, as for the name of a mark.
+ * One line of text, or a list of lines, centred on a point. Options: a bold `heading` above it, `isSmall`, `isRinged`,
+ * `angleDeg`, and `towards`, a direction that sets it beside the point, as for the name of a mark.
  */
 export const label = (point, text, options) => ({ type: "label", point, lines: [text].flat(), ...options });
 

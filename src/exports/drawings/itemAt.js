@@ -13,16 +13,14 @@ function covers(item, point) {
 }
 
 /**
- * The id of what a tap means: the nearest line or annotation within reach, or else the polygon or circle under it.
+ * The id of what a tap means: the nearest line, edge or annotation within reach, or else the shape under it.
  * Of two that are as near, the upper one counts. Null where there is none.
  */
 export function idOfItemAt({ drawing, annotations }, point, reachM) {
   const fromTop = drawing.layers.flatMap((layer) => layer.items.filter(hasId)).reverse();
   const distances = [
     ...annotations.filter(({ item }) => hasId(item)).map(({ item, box }) => [item, distanceToBox(point, box)]),
-    ...fromTop
-      .filter((item) => item.type === "line")
-      .map((item) => [item, min(segmentsOf(item), (segment) => distanceToSegment(point, segment))]),
+    ...fromTop.map((item) => [item, min(segmentsOf(item), (segment) => distanceToSegment(point, segment))]),
   ];
   const withinReach = distances.filter(([, distanceM]) => distanceM <= reachM);
   // To the millimetre, so that rounding does not choose between lines that run together.

@@ -52,8 +52,8 @@ function chapterHtml({ capture, sections }, format) {
   ].join("\n");
 }
 
-/** A static page for printing. Each of `chapters` is `{ capture, sections }`. */
-export function reportHtml({ project, chapters, madeAt }, format) {
+/** A static page for printing. Each of `chapters` is `{ capture, sections }`. A `closingSection` sums them up. */
+export function reportHtml({ project, chapters, closingSection, madeAt }, format) {
   return [
     `<!DOCTYPE html><html lang="${format.language}"><head><meta charset="utf-8">`,
     `<meta http-equiv="Content-Security-Policy" content="${NO_NETWORK_POLICY}">`,
@@ -64,6 +64,7 @@ export function reportHtml({ project, chapters, madeAt }, format) {
     "</header>",
     element("p", format.t("report.disclaimer"), "disclaimer"),
     ...chapters.map((chapter) => chapterHtml(chapter, format)),
+    closingSection ? sectionHtml(closingSection, format) : "",
     "</body></html>",
   ].join("\n");
 }

@@ -31,7 +31,7 @@ async function pictureSections(app, record, format) {
 export async function captureSections(app, record, format, { withPictures }) {
   const estimates = estimatesOf(record, format);
   return [
-    ...((await kindOf(record.capture).sections?.(app, record, format)) ?? []),
+    ...((await kindOf(record.capture).sections?.(app, record, format, { withPictures })) ?? []),
     ...(withPictures ? await pictureSections(app, record, format) : []),
     ...itemSections(record, format),
     ...(estimates.length > 0 ? [estimatesSection(estimates, format)] : []),

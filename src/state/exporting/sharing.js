@@ -5,17 +5,18 @@ import { reportHtml } from "../../exports/report/reportHtml.js";
 import { Cancelled, runJob } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
 import { hasResults, kindOf } from "../captureKinds/index.js";
+import { projectShoppingSection } from "../materials/estimates.js";
 import { keepDraftIfComplete } from "../measure/drafts.js";
 import { readRecord } from "../records.js";
 import { captureSections } from "./captureSections.js";
 
-async function writeReport(app, project, records, format) {
+async function writeReport(app, project, records, format, closingSection) {
   const chapters = [];
   for (const record of records) {
     const sections = hasResults(record) ? await captureSections(app, record, format, { withPictures: true }) : [];
     chapters.push({ capture: record.capture, sections });
   }
-  const html = reportHtml({ project, chapters, madeAt: new Date().toISOString() }, format);
+  const html = reportHtml({ project, chapters, closingSection, madeAt: new Date().toISOString() }, format);
   try {
     return await app.services.printToPdf(html, paperFor(format.unitSystem));
   } catch (error) {
@@ -77,6 +78,6 @@ export async function shareProjectReport(app, format) {
   const { project, records: recordsById } = app.projects.getState();
   const records = [];
   for (const captureId of Object.keys(recordsById)) records.push(await recordWithDraftKept(app, captureId));
-  const content = await writeReport(app, project, records, format);
+  const content = await writeReport(app, project, records, format, projectShoppingSection(records, format));
   await keepAndShare(app, { project, formatName: "pdf", extension: "pdf", content });
 }

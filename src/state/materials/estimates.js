@@ -18,9 +18,9 @@ export function estimatesOf(record, format) {
   return record.materialEstimates.map((estimate) => followAmounts(estimate, amounts));
 }
 
-/** The section on what to buy for the open project. Null unless several of its captures have estimates. */
-export function projectShoppingSection(recordsById, format) {
-  const records = Object.values(recordsById).filter((record) => record.materialEstimates.length > 0);
+/** The section on what to buy for a project. Null unless several of its captures have estimates. */
+export function projectShoppingSection(allRecords, format) {
+  const records = allRecords.filter((record) => record.materialEstimates.length > 0);
   if (records.length < 2) return null;
   const named = (record) => estimatesOf(record, format).map((each) => ({ ...each, captureName: record.capture.name }));
   return shoppingSection(records.flatMap(named), format);

@@ -38,7 +38,8 @@ function* layoutEntities({ drawing, annotations, bounds }, shift, file) {
   const pieces = [];
   for (const layer of drawing.layers) {
     const geometry = layer.items.filter((item) => !isAnnotation(item));
-    if (geometry.length > 0) pieces.push(yield* entitiesOf(geometry, placeOn(layer)));
+    const isFilled = layer.fill === "solid";
+    if (geometry.length > 0) pieces.push(yield* entitiesOf(geometry, { ...placeOn(layer), isFilled }));
   }
   for (const annotation of annotations) {
     const place = { ...placeOn(annotation.layer), isUndashed: annotation.layer.isDashed };

@@ -7,11 +7,16 @@ import { readableDirection } from "./textBlock.js";
 // In widths and heights of the label. It still covers its point, so it cannot slip into the next room.
 const NUDGES = [0, 0.25, -0.25, 0.5, -0.5].flatMap((along) => [0, 0.5, -0.5].map((across) => [along, across]));
 const TURNS_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
-const BESIDE_PT = SYMBOL_RADIUS_PT * Math.SQRT2 + 0.5;
+// Close to a line, clear of a mark on the point, and clear of a mark that stands out from it.
+const GAPS_PT = [3, SYMBOL_RADIUS_PT + 2, 2 * SYMBOL_RADIUS_PT + 2];
+const RING_GAP_PT = 1.2;
 const LEADER_LENGTHS_PT = [14, 26, 42];
 
 /** The places that a label may take, best first: `{ box, leader }`. A far one has a leader line to its point. */
-export function* placesOfLabel({ point, towards, angleDeg = 0 }, { widthM, heightM, metresPerPt }) {
+export function* placesOfLabel({ point, towards, angleDeg = 0, isRinged }, block) {
+  const { metresPerPt } = block;
+  const ringM = Math.max(block.widthM, block.heightM) + 2 * RING_GAP_PT * metresPerPt;
+  const { widthM, heightM } = isRinged ? { widthM: ringM, heightM: ringM } : block;
   const direction = readableDirection(rotate2(RIGHT, toRadians(angleDeg)));
   const boxAt = (centre) => ({ centre, direction, widthM, heightM });
 
@@ -25,7 +30,8 @@ export function* placesOfLabel({ point, towards, angleDeg = 0 }, { widthM, heigh
   const ways = TURNS_DEG.map((turnDeg) => rotate2(normalize2(towards ?? [0, 1]), toRadians(turnDeg)));
   if (towards) {
     for (const way of ways) {
-      yield { box: boxAt(moveAlong2(point, way, BESIDE_PT * metresPerPt + reachOf(boxAt(point), way))) };
+      const reachM = reachOf(boxAt(point), way);
+      for (const gapPt of GAPS_PT) yield { box: boxAt(moveAlong2(point, way, gapPt * metresPerPt + reachM)) };
     }
   }
 

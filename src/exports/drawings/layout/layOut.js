@@ -1,15 +1,16 @@
 import { pairs, sort } from "d3-array";
 import { edgesOf } from "../../../geometry/polygon.js";
 import { distance2 } from "../../../geometry/vector2.js";
-import { line } from "../drawing.js";
+import { circle, line } from "../drawing.js";
 import { widenBounds } from "./bounds.js";
 import { boundsOfBox, boxOfSegment, createTakenBoxes, RIGHT } from "./boxes.js";
 import { placesOfDimension, segmentsOfDimension } from "./dimensions.js";
 import { placesOfLabel } from "./labelPlaces.js";
-import { partsOfMark, SYMBOL_RADIUS_PT } from "./symbols.js";
+import { drawMark, SYMBOL_RADIUS_PT } from "./symbols.js";
 import { textBlockOf, textsIn } from "./textBlock.js";
 
 const CELL_PT = 40;
+const DETAIL_METRES_PER_PT = 0.036;
 
 export function segmentsOf(item) {
   if (item.type === "line") return pairs(item.points);
@@ -18,9 +19,10 @@ export function segmentsOf(item) {
 
 function placeMark(item, { metresPerPt, lines }) {
   const sizeM = 2 * SYMBOL_RADIUS_PT * metresPerPt;
-  const box = { centre: item.point, direction: RIGHT, widthM: sizeM, heightM: sizeM };
+  const { centre, parts } = drawMark(item, metresPerPt);
+  const box = { centre, direction: RIGHT, widthM: sizeM, heightM: sizeM };
   lines.take(box);
-  return { box, parts: partsOfMark(item, metresPerPt) };
+  return { box, parts };
 }
 
 function takeFirstFree(places, { lines, texts }) {
@@ -38,7 +40,9 @@ function placeLabel(item, sheet) {
   const block = textBlockOf(item, sheet.metresPerPt);
   const place = takeFirstFree(placesOfLabel(item, block), sheet);
   if (!place) return null;
-  return { box: place.box, parts: [...(place.leader ? [line(place.leader)] : []), ...textsIn(place.box, block)] };
+  const { box, leader } = place;
+  const ring = item.isRinged && circle(box.centre, box.widthM / 2);
+  return { box, parts: [leader && line(leader), ring, ...textsIn(box, block)].filter(Boolean) };
 }
 
 function placeDimension(item, sheet) {
@@ -51,7 +55,7 @@ function placeDimension(item, sheet) {
 
 /**
  * A job that places a drawing's annotations at a scale. It gives a layout:
- * `{ drawing, metresPerPt, annotations: [{ layer, item, box, parts }], givenUpCount, bounds }`.
+ * `{ drawing, metresPerPt, annotations: [{ layer, item, box, parts }], bounds }`.
  * The parts are geometry and texts, and the bounds hold everything.
  */
 export function* layOut(drawing, trueBounds, metresPerPt) {
@@ -63,6 +67,7 @@ export function* layOut(drawing, trueBounds, metresPerPt) {
   const waiting = [];
   for (const layer of drawing.layers) {
     for (const item of layer.items) {
+      if (item.isDetail && metresPerPt > DETAIL_METRES_PER_PT) continue;
       const isDimension = item.type === "dimension" && distance2(item.start, item.end) > 0;
       if (layer.keepsLabelsOff) keepClear(segmentsOf(item));
       if (isDimension) keepClear(segmentsOfDimension(item, metresPerPt));
@@ -72,11 +77,9 @@ export function* layOut(drawing, trueBounds, metresPerPt) {
     }
   }
 
-  let givenUpCount = 0;
   for (const { layer, item } of sort(waiting, (entry) => -(entry.item.priority ?? 0))) {
     const placed = item.type === "label" ? placeLabel(item, sheet) : placeDimension(item, sheet);
     if (placed) annotations.push({ layer, item, ...placed });
-    else givenUpCount++;
     yield;
   }
 
@@ -86,5 +89,5 @@ export function* layOut(drawing, trueBounds, metresPerPt) {
     widenBounds(bounds, [min, max, ...parts.flatMap((part) => part.points ?? [])]);
     yield;
   }
-  return { drawing, metresPerPt, annotations, givenUpCount, bounds };
+  return { drawing, metresPerPt, annotations, bounds };
 }

@@ -1,5 +1,5 @@
-import { toRadians } from "../../../geometry/angles.js";
-import { add2, rotate2, scale2 } from "../../../geometry/vector2.js";
+import { toDegrees } from "../../../geometry/angles.js";
+import { moveAlong2, rotate2 } from "../../../geometry/vector2.js";
 import { arc, circle, line, polygon } from "../drawing.js";
 
 export const SYMBOL_RADIUS_PT = 4;
@@ -22,9 +22,11 @@ const SYMBOLS = {
   ],
 };
 
-/** The geometry of a mark, at a scale. */
-export function partsOfMark({ point, symbol, angleDeg = 0 }, metresPerPt) {
+/** The `centre` and the `parts` of a mark, at a scale. */
+export function drawMark({ point, symbol, towards }, metresPerPt) {
   const radiusM = SYMBOL_RADIUS_PT * metresPerPt;
-  const at = (x, y) => add2(point, rotate2(scale2([x, y], radiusM), toRadians(angleDeg)));
-  return SYMBOLS[symbol]({ at, radiusM, angleDeg });
+  const centre = towards ? moveAlong2(point, towards, radiusM) : point;
+  const turn = towards ? Math.atan2(-towards[0], towards[1]) : 0;
+  const at = (x, y) => moveAlong2(centre, rotate2([x, y], turn), radiusM);
+  return { centre, parts: SYMBOLS[symbol]({ at, radiusM, angleDeg: toDegrees(turn) }) };
 }

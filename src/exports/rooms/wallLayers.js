@@ -1,0 +1,85 @@
+import { direction2, midpoint2, perpendicular2 } from "../../geometry/vector2.js";
+import { NOMINAL_WALL_M } from "../../measuring/plans/wallBodies.js";
+import { planPointOnWall } from "../../measuring/rooms/room.js";
+import { dimension, label, line, polygon, shape } from "../drawings/drawing.js";
+import { chainAlong, targetOf } from "./dimensions.js";
+import { codeOfOpening, numberInRoom } from "./elementNames.js";
+import { layer, PRIORITY } from "./layerStyles.js";
+import { marked, provenanceOf } from "./provenance.js";
+
+// The side of a column or a niche is dimensioned only at a scale that has room for it.
+const SHORT_WALL_M = 0.7;
+
+const wallsOf = (rooms) => rooms.flatMap((room) => room.walls.map((wall) => ({ room, wall })));
+
+/** The direction in a drawing from a wall into its room. */
+export const inwardsIn = ({ toDrawing }, wall) =>
+  perpendicular2(direction2(toDrawing(wall.end), toDrawing(wall.start)));
+
+export function wallLayers({ rooms, scannedWalls, inferredWalls }, { toDrawing }) {
+  const body = (rings) => (rings.length > 0 ? [shape(rings.map((ring) => ring.map(toDrawing)))] : []);
+  const faces = (isOpen) =>
+    wallsOf(rooms)
+      .filter(({ wall }) => wall.open === isOpen)
+      .map(({ room, wall }) => line([wall.start, wall.end].map(toDrawing), { id: targetOf(room, wall) }));
+  return [
+    layer("WALL-BODIES", body(scannedWalls)),
+    layer("WALLS-INFERRED", body(inferredWalls)),
+    layer("WALLS", faces(false)),
+    layer("OPEN-SIDES", faces(true)),
+  ];
+}
+
+// A scan does not tell which way a door swings, so none is drawn.
+function openingItems(distinct, view) {
+  const [{ room, wall, opening }] = distinct.sides;
+  const id = targetOf(room, opening);
+  const ring = distinct.ring.map(view.toDrawing);
+  const [backLeft, backRight, frontRight, frontLeft] = ring;
+  const pane = line([midpoint2(backLeft, frontLeft), midpoint2(backRight, frontRight)]);
+  const code = label(midpoint2(frontLeft, frontRight), codeOfOpening(distinct, view.format), {
+    id,
+    towards: inwardsIn(view, wall),
+    isSmall: true,
+    priority: PRIORITY.opening,
+  });
+  return [polygon(ring, { id }), ...(distinct.kind === "window" ? [pane] : []), code];
+}
+
+export function openingLayers({ openings }, view) {
+  const itemsOf = (kind) => openings.filter((each) => each.kind === kind).flatMap((each) => openingItems(each, view));
+  return [layer("DOORS", itemsOf("door")), layer("WINDOWS", itemsOf("window"))];
+}
+
+/** An outer wall has its dimensions outside, with a chain over its openings. Any other has its length inside. */
+function wallDimensions({ room, wall }, { toDrawing, writeLength, writeLink }) {
+  const { lengthM } = wall.sizes;
+  const at = (alongM) => toDrawing(planPointOnWall(wall, alongM));
+  const text = marked(writeLength(lengthM), provenanceOf(room, wall, "lengthM"));
+  const overall = { id: targetOf(room, wall), priority: PRIORITY.wallSize, isDetail: lengthM < SHORT_WALL_M };
+  if (!wall.isOuter) return [dimension(at(lengthM), at(0), text, overall)];
+
+  const clearM = NOMINAL_WALL_M;
+  const links = writeLink ? chainAlong(room, wall, writeLink) : [];
+  return [
+    dimension(at(0), at(lengthM), text, { ...overall, clearM, row: links.length > 0 ? 2 : 1 }),
+    ...links.map((link) => dimension(at(link.fromM), at(link.toM), link.text, { clearM, isSmall: true })),
+  ];
+}
+
+export function dimensionLayer(rooms, view) {
+  const dimensions = wallsOf(rooms).flatMap((each) => wallDimensions(each, view));
+  return layer("DIMENSIONS", dimensions);
+}
+
+/** The numbers that key each wall to its elevation. */
+export function wallNumberLayer(rooms, view) {
+  const numbers = wallsOf(rooms).map(({ room, wall }) =>
+    label(view.toDrawing(midpoint2(wall.start, wall.end)), numberInRoom(room, wall), {
+      towards: inwardsIn(view, wall),
+      isRinged: true,
+      isSmall: true,
+    }),
+  );
+  return layer("WALL-NUMBERS", numbers);
+}

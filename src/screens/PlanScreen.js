@@ -1,0 +1,91 @@
+import { useCallback, useState } from "react";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
+import Button from "../components/Button.js";
+import { useJobResult } from "../components/drawings/useJobResult.js";
+import ExportButton from "../components/exporting/ExportButton.js";
+import MaterialsButton from "../components/materials/MaterialsButton.js";
+import Message from "../components/Message.js";
+import Page from "../components/Page.js";
+import Elevations from "../components/plans/Elevations.js";
+import FloorPlan from "../components/plans/FloorPlan.js";
+import { useSpaceCheck } from "../components/projects/useSpaceCheck.js";
+import Segments from "../components/Segments.js";
+import ToolButton from "../components/stage/ToolButton.js";
+import TipsButton from "../components/TipsButton.js";
+import UnitToggle from "../components/UnitToggle.js";
+import { planOf } from "../measuring/plans/plan.js";
+import { useFormat, useRecord } from "../state/hooks.js";
+import { mergeClasses } from "../utils/mergeClasses.js";
+
+export default function PlanScreen({ navigation, route }) {
+  const { captureId } = route.params;
+  const { t } = useFormat();
+  const afterSpaceCheck = useSpaceCheck();
+  const { width, height } = useWindowDimensions();
+  const { capture, rooms, roomElements, markers } = useRecord(captureId);
+  const plan = useJobResult(
+    useCallback(() => planOf({ rooms, roomElements, markers }), [rooms, roomElements, markers]),
+  );
+  const [view, setView] = useState("plan");
+  const [showsCeilings, setShowsCeilings] = useState(true);
+
+  const addRoom = () => afterSpaceCheck(() => navigation.navigate("Room", { captureId }));
+  const edit = (target) => navigation.navigate("RoomEditor", { captureId, ...target });
+
+  if (rooms.length === 0) {
+    const footer = <Button icon="add" label={t("plans.addRoom")} onPress={addRoom} className="flex-1" />;
+    return (
+      <Page title={capture.name} footer={footer}>
+        <Message icon="room" {...t("plans.empty")} />
+      </Page>
+    );
+  }
+
+  const isLandscape = width > height;
+  const tools = (
+    <>
+      <UnitToggle />
+      <TipsButton tipsKey="plans.tips" />
+    </>
+  );
+
+  return (
+    <Page title={capture.name} tools={tools} scrolls={false}>
+      <View className={mergeClasses("flex-1 gap-2 px-3 pb-2", isLandscape && "flex-row")}>
+        {!plan?.mainWall && <ActivityIndicator className="flex-1" />}
+        {plan?.mainWall && view === "plan" && <FloorPlan plan={plan} showsCeilings={showsCeilings} onPick={edit} />}
+        {plan?.mainWall && view === "elevations" && <Elevations plan={plan} onPick={edit} />}
+        <View
+          className={mergeClasses("justify-end gap-2", isLandscape ? "w-[300px]" : "w-full max-w-page self-center")}
+        >
+          <Segments
+            label={t("plans.view")}
+            options={["plan", "elevations"].map((value) => ({ value, label: t(`plans.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+          <View className="flex-row">
+            <ToolButton
+              icon="layers-outline"
+              label={t("plans.planes")}
+              isActive={showsCeilings}
+              disabled={view !== "plan"}
+              onPress={() => setShowsCeilings(!showsCeilings)}
+            />
+            <ToolButton icon="pencil" label={t("plans.edit")} onPress={edit} />
+            <ToolButton icon="add-circle-outline" label={t("plans.addRoom")} onPress={addRoom} />
+            <ToolButton
+              icon="list"
+              label={t("plans.tables")}
+              onPress={() => navigation.navigate("Results", { captureId })}
+            />
+          </View>
+          <View className="flex-row gap-2">
+            <MaterialsButton captureId={captureId} className="grow" />
+            <ExportButton captureId={captureId} className="grow" />
+          </View>
+        </View>
+      </View>
+    </Page>
+  );
+}
