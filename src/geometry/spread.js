@@ -31,7 +31,8 @@ export function* spreadAlong({ positions, weights }, samples, [x, y, z]) {
     }
   });
   for (let bin = 1; bin < areasBefore.length; bin++) areasBefore[bin] += areasBefore[bin - 1];
-  return { startM, endM, binM, areasBefore, areaM2: areasBefore[areasBefore.length - 1] };
+  const areaM2 = areasBefore[areasBefore.length - 1];
+  return { startM, endM, binM, areasBefore, areaM2, spacingM: Math.sqrt(areaM2 / samples.length) || 0 };
 }
 
 function areaBefore({ startM, binM, areasBefore }, atM) {

@@ -1,8 +1,9 @@
 import { surfaceOfDepth } from "../../geometry/depthFrame.js";
 import { samplesNear } from "../../geometry/samples.js";
-import { inChunks } from "../../utils/jobs.js";
+import { inChunks, stage } from "../../utils/jobs.js";
 import { addToCells, createCells } from "./cells.js";
 import { pointsOfCells } from "./pointsOfCells.js";
+import { withoutGhosts } from "./withoutGhosts.js";
 
 // Enough for 60 m² of surface or more, in at most 120 MB.
 const MOST_CELLS = 2_000_000;
@@ -36,9 +37,14 @@ export function createDensePoints({ centre = [0, 0, 0], radiusM = Infinity, most
     yield* addQuarter(depthFrame, 1 - left, 1);
   }
 
+  function* readPoints() {
+    const points = yield* stage(0, 0.8, pointsOfCells(cells));
+    return yield* stage(0.8, 1, withoutGhosts(points));
+  }
+
   return {
     addFrame,
-    readPoints: () => pointsOfCells(cells),
+    readPoints,
     isFull: () => cells.isFull,
     size: () => ({ count: cells.count, limit: cells.isFull ? cells.count : mostCells }),
   };

@@ -20,10 +20,11 @@ function faceSameWay(sums, first, second) {
   return normalProduct(sums, first, second) > SAME_SIDE_COSINE * sizes;
 }
 
-function axisNearestNormal(sums, at) {
-  const x = Math.abs(sums[at + NORMAL]);
-  const y = Math.abs(sums[at + NORMAL + 1]);
-  const z = Math.abs(sums[at + NORMAL + 2]);
+/** The axis that lies nearest to the direction which starts at `numbers[at]`. */
+export function nearestAxis(numbers, at) {
+  const x = Math.abs(numbers[at]);
+  const y = Math.abs(numbers[at + 1]);
+  const z = Math.abs(numbers[at + 2]);
   if (y >= x && y >= z) return 1;
   return x >= z ? 0 : 2;
 }
@@ -36,7 +37,7 @@ function sumStack(cells, cell, total) {
   const x = Math.floor(sums[at + POSITION] / weight / POINT_SPACING_M);
   const y = Math.floor(sums[at + POSITION + 1] / weight / POINT_SPACING_M);
   const z = Math.floor(sums[at + POSITION + 2] / weight / POINT_SPACING_M);
-  const axis = axisNearestNormal(sums, at);
+  const axis = nearestAxis(sums, at + NORMAL);
 
   for (let sum = 0; sum < SUMS_PER_CELL; sum++) total[sum] = sums[at + sum];
   for (let index = 0; index < STACK_STEPS.length; index++) {
@@ -50,20 +51,23 @@ function sumStack(cells, cell, total) {
   return true;
 }
 
+/** Gives `{ count, positions, normals, trusts }`, where a trust is the weight of all that saw the point. */
 export function* pointsOfCells(cells) {
   const positions = new Float32Array(3 * cells.count);
   const normals = new Float32Array(3 * cells.count);
+  const trusts = new Float32Array(cells.count);
   const total = new Float64Array(SUMS_PER_CELL);
-  let filled = 0;
+  let count = 0;
   yield* inChunks(cells.count, CELLS_PER_CHUNK, (start, end) => {
     for (let cell = start + 1; cell <= end; cell++) {
       if (!sumStack(cells, cell, total)) continue;
       const normalSize = Math.sqrt(normalProduct(total, 0, 0));
       for (let axis = 0; axis < 3; axis++) {
-        positions[filled] = total[POSITION + axis] / total[0];
-        normals[filled++] = total[NORMAL + axis] / normalSize;
+        positions[3 * count + axis] = total[POSITION + axis] / total[0];
+        normals[3 * count + axis] = total[NORMAL + axis] / normalSize;
       }
+      trusts[count++] = total[0];
     }
   });
-  return { positions: positions.subarray(0, filled), normals: normals.subarray(0, filled) };
+  return { count, positions, normals, trusts };
 }

@@ -1,6 +1,8 @@
 // The piece is what hangs together with the picked point once the floor, the ceiling and the walls are taken away.
+import { firstBreakIn } from "../../geometry/boundary.js";
 import { floodFrom } from "../../geometry/flood.js";
 import { between, facing, joinSamples, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
+import { spreadAlong } from "../../geometry/spread.js";
 import { dot, scale, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { backdropsAmong, ceilingAmong, extentAlong, wallsAmong } from "./surroundings.js";
@@ -41,30 +43,25 @@ function* coreOf(surface, samples, { backdrops, floor, picked, gapM }) {
 function* cutOffBy(surface, samples, wall, piece) {
   const touching = yield* samplesThatAre(surface, piece, inFrontOf(wall, CLEARANCE_M, CLEARANCE_M + TOUCHING_M));
   if (touching.length < LEAST_TOUCHING_SAMPLES) return new Uint32Array();
-  return yield* samplesThatAre(
+
+  const towardsWall = scale(wall.normal, -1);
+  const cutOff = yield* samplesThatAre(
     surface,
     samples,
     inFrontOf(wall, 0, CLEARANCE_M),
     ...onPlane(wall),
     between(wall.right, ...(yield* extentAlong(surface, touching, wall.right))),
     between(UP, ...(yield* extentAlong(surface, touching, UP))),
-    facing(scale(wall.normal, -1), -WALL_LIKE_COSINE),
+    facing(towardsWall, -WALL_LIKE_COSINE),
   );
+
+  // The wall's normals are bent along the piece's outline, so those samples must be told apart by the gap before them.
+  const spread = yield* spreadAlong(surface, joinSamples(touching, cutOff), towardsWall);
+  const endM = firstBreakIn(spread, spread.startM, spread.spacingM);
+  return yield* samplesThatAre(surface, cutOff, between(towardsWall, -Infinity, endM + spread.spacingM / 2));
 }
 
-/** The samples of the piece at `picked`. Parts nearer to each other than `gapM` hang together. */
-export function* isolatePiece(surface, samples, { planes, floor, picked, gapM }) {
-  const clearOfRoom = [floor, ceilingAmong(planes, floor)]
-    .filter(Boolean)
-    .map((plane) => inFrontOf(plane, CLEARANCE_M));
-  const standing = yield* stage(0, 0, samplesThatAre(surface, samples, ...clearOfRoom));
-  const backdrops = yield* stage(0.1, 0.1, backdropsAmong(surface, planes, picked));
-  const core = yield* stage(0.2, 0.3, coreOf(surface, standing, { backdrops, floor, picked, gapM }));
-  const walls = yield* stage(0.5, 0.5, wallsAmong(surface, backdrops, core));
-  return yield* stage(0.6, 0.8, clearOfWalls(surface, standing, { walls, picked, gapM }));
-}
-
-function* clearOfWalls(surface, samples, { walls, picked, gapM }) {
+function* clearOfWalls(surface, samples, { walls, floor, picked, gapM }) {
   let rest = samples;
   const beforeEachCut = [];
   for (const wall of walls) {
@@ -73,8 +70,20 @@ function* clearOfWalls(surface, samples, { walls, picked, gapM }) {
   }
 
   let piece = yield* floodFrom(surface, rest, picked, gapM);
+  const overSkirting = yield* samplesThatAre(surface, piece, inFrontOf(floor, HIGHEST_SKIRTING_M));
   for (const [index, wall] of walls.entries()) {
-    piece = joinSamples(piece, yield* cutOffBy(surface, beforeEachCut[index], wall, piece));
+    piece = joinSamples(piece, yield* cutOffBy(surface, beforeEachCut[index], wall, overSkirting));
   }
   return piece;
+}
+
+/** The samples of the piece at `picked`. Parts nearer to each other than `gapM` hang together. */
+export function* isolatePiece(surface, samples, { planes, floor, picked, gapM }) {
+  const levels = [floor, ceilingAmong(planes, floor)].filter(Boolean);
+  const clearOfLevels = levels.map((plane) => inFrontOf(plane, CLEARANCE_M));
+  const standing = yield* stage(0, 0, samplesThatAre(surface, samples, ...clearOfLevels));
+  const backdrops = yield* stage(0.1, 0.1, backdropsAmong(surface, planes, picked));
+  const core = yield* stage(0.2, 0.3, coreOf(surface, standing, { backdrops, floor, picked, gapM }));
+  const walls = yield* stage(0.5, 0.5, wallsAmong(surface, backdrops, core));
+  return yield* stage(0.6, 0.8, clearOfWalls(surface, standing, { walls, floor, picked, gapM }));
 }

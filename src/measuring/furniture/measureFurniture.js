@@ -1,6 +1,5 @@
 import { heightAbovePlane } from "../../geometry/plane.js";
 import { findPlanes } from "../../geometry/planeFinder.js";
-import { isMesh } from "../../geometry/mesh.js";
 import { samplesNear } from "../../geometry/samples.js";
 import { between, samplesThatAre } from "../../geometry/slabs.js";
 import { medianOf, spreadAlong } from "../../geometry/spread.js";
@@ -16,18 +15,19 @@ import { reachOf, spansOfPiece } from "./turnedBox.js";
 export const FURNITURE_RADIUS_M = 3.5;
 
 const PLANE_OPTIONS = { cellM: 0.1, toleranceM: 0.02, leastAreaM2: 0.1 };
-const GAP_IN_POINTS_M = 0.025;
-const GAP_IN_MESH_M = 0.06;
+// Parts hang together across this much more than the spacing of the samples.
+const GAP_M = 0.015;
 const SMALLEST_SIZE_M = 0.05;
 const FEWEST_SAMPLES = 50;
 const FLOOR_AROUND_M = 0.4;
+const SAMPLES_PER_CHUNK = 8000;
 
 const noPiece = () => new Refusal("elementFinding.noPiece");
 
 function* pointsOf(surface, samples) {
   const positions = new Float32Array(3 * samples.length);
   const normals = new Float32Array(3 * samples.length);
-  yield* inChunks(samples.length, 8000, (start, end) => {
+  yield* inChunks(samples.length, SAMPLES_PER_CHUNK, (start, end) => {
     for (let index = start; index < end; index++) {
       for (let axis = 0; axis < 3; axis++) {
         positions[3 * index + axis] = surface.positions[3 * samples[index] + axis];
@@ -90,7 +90,7 @@ export function* measureFurniture(scan, picked) {
   if (!floor) throw new Refusal("elementFinding.noFloor");
   if (heightAbovePlane(picked, floor) < CLEARANCE_M) throw noPiece();
 
-  const gapM = isMesh(scan) ? GAP_IN_MESH_M : GAP_IN_POINTS_M;
+  const gapM = GAP_M + Math.sqrt(floor.areaM2 / floor.members.length);
   const piece = yield* stage(0.4, 0.8, isolatePiece(surface, samples, { planes, floor, picked, gapM }));
   if (piece.length < FEWEST_SAMPLES) throw noPiece();
 

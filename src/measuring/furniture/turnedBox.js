@@ -1,32 +1,39 @@
-// The upright box that fits a piece, turned to line up with its sides.
+// The upright box that fits a piece, turned so that it covers the least floor.
+import { least, range } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { boundaryOf } from "../../geometry/boundary.js";
 import { facing, samplesThatAreNot } from "../../geometry/slabs.js";
 import { cross, scale, UP } from "../../geometry/vector3.js";
-import { inChunks } from "../../utils/jobs.js";
+import { extentAlong } from "./surroundings.js";
 
-const STEEPEST_SIDE_SINE = 0.5;
-// First every side votes. Then only those near the answer do, so that a cut corner or a cushion does not turn it.
-const VOTING_ANGLES_DEG = [45, 20, 15];
-const SAMPLES_PER_CHUNK = 6000;
+// Each search looks more finely round the best heading of the last.
+const SEARCHES_DEG = [range(0, 90, 5), range(-4, 5), range(-0.8, 0.9, 0.2)];
+const MOST_SAMPLES_TO_TURN = 8000;
 
-/** The mean heading of the sides' normals, where headings a quarter turn apart count as one. */
-function* meanHeading({ normals, weights }, samples, nearRad, withinDeg) {
-  const leastCosine = Math.cos(4 * toRadians(withinDeg));
-  let sines = 0;
-  let cosines = 0;
-  yield* inChunks(samples.length, SAMPLES_PER_CHUNK, (start, end) => {
-    for (let index = start; index < end; index++) {
-      const sample = samples[index];
-      if (Math.abs(normals[3 * sample + 1]) > STEEPEST_SIDE_SINE) continue;
-      const angle = 4 * (Math.atan2(normals[3 * sample + 2], normals[3 * sample]) - nearRad);
-      const cosine = Math.cos(angle);
-      if (cosine < leastCosine) continue;
-      sines += weights[sample] * Math.sin(angle);
-      cosines += weights[sample] * cosine;
-    }
-  });
-  return nearRad + Math.atan2(sines, cosines) / 4;
+function sidesAt(headingDeg) {
+  const direction = [Math.cos(toRadians(headingDeg)), 0, Math.sin(toRadians(headingDeg))];
+  return [direction, cross(direction, UP)];
+}
+
+function* coverAt(surface, samples, headingDeg) {
+  let areaM2 = 1;
+  for (const direction of sidesAt(headingDeg)) {
+    const [fromM, toM] = yield* extentAlong(surface, samples, direction);
+    areaM2 *= toM - fromM;
+  }
+  return { headingDeg, areaM2 };
+}
+
+function* tightestHeadingDeg(surface, piece) {
+  const stride = Math.ceil(piece.length / MOST_SAMPLES_TO_TURN);
+  const samples = new Uint32Array(Math.floor(piece.length / stride)).map((_, index) => piece[index * stride]);
+  let bestDeg = 0;
+  for (const turnsDeg of SEARCHES_DEG) {
+    const covers = [];
+    for (const turnDeg of turnsDeg) covers.push(yield* coverAt(surface, samples, bestDeg + turnDeg));
+    bestDeg = least(covers, (cover) => cover.areaM2).headingDeg;
+  }
+  return bestDeg;
 }
 
 /** How far a piece reaches in a direction: `{ atM, isFace }`. */
@@ -48,9 +55,7 @@ function* spanAlong(surface, piece, direction) {
 
 /** The box's two level spans, the longer first: `{ direction, sizeM, middleM, isSeen }`. */
 export function* spansOfPiece(surface, piece) {
-  let headingRad = 0;
-  for (const withinDeg of VOTING_ANGLES_DEG) headingRad = yield* meanHeading(surface, piece, headingRad, withinDeg);
-  const direction = [Math.cos(headingRad), 0, Math.sin(headingRad)];
-  const spans = [yield* spanAlong(surface, piece, direction), yield* spanAlong(surface, piece, cross(direction, UP))];
+  const [first, second] = sidesAt(yield* tightestHeadingDeg(surface, piece));
+  const spans = [yield* spanAlong(surface, piece, first), yield* spanAlong(surface, piece, second)];
   return spans.sort((a, b) => b.sizeM - a.sizeM);
 }

@@ -1,4 +1,5 @@
 // Places the four edges of a gap.
+import { extent } from "d3-array";
 import { freeEndOf } from "../../geometry/boundary.js";
 import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
 import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/spread.js";
@@ -6,6 +7,7 @@ import { scale, UP } from "../../geometry/vector3.js";
 import { COVER_STEP_M, LIP_COSINE, REVEAL_REACH_M } from "./gaps.js";
 
 const SQUARE_COSINE = 0.93;
+const ROUNDED_LIP_M = 0.035;
 const LEAST_SQUARE_M2 = 0.005;
 // Deeper in come door stops and frames, and a splayed reveal narrows.
 const MEASURED_DEPTH_M = 0.12;
@@ -13,14 +15,17 @@ const LEAST_LEDGE_M2 = 0.002;
 const LEAST_COVER = 0.4;
 // How far from the ends of the jambs, as they were seen, the head or sill may lie.
 const BEFORE_JAMB_END_M = 0.1;
+const LEDGE_BEYOND_JAMB_END_M = 0.5;
 const WALL_BEYOND_JAMB_END_M = 0.2;
+// Scattered strays can span a gap too, but amount to a thinner strip than this.
+const LEAST_WALL_STRIP_M = 0.04;
 
 /** Moves a rough edge on to the flat of its reveal, since a rounded lip lies outside it. `outwards` leaves the gap. */
 function* settleOnReveal(surface, wall, outwards, roughM, alongEdge) {
   const samples = yield* samplesThatAre(
     surface,
     wall.near,
-    between(outwards, roughM - REVEAL_REACH_M, roughM + REVEAL_REACH_M),
+    between(outwards, roughM - ROUNDED_LIP_M, roughM + REVEAL_REACH_M),
     between(wall.out, wall.faceM - MEASURED_DEPTH_M, wall.faceM),
     alongEdge,
     facing(scale(outwards, -1), SQUARE_COSINE),
@@ -33,28 +38,32 @@ function* spansGap(surface, { wall, left, right }, samples) {
   return coverOf(yield* spreadAlong(surface, samples, wall.right), left.atM, right.atM, COVER_STEP_M) >= LEAST_COVER;
 }
 
+function* isWalledAcross(surface, gap, face) {
+  const { areaM2 } = yield* spreadAlong(surface, face, UP);
+  return areaM2 >= LEAST_WALL_STRIP_M * (gap.right.atM - gap.left.atM) && (yield* spansGap(surface, gap, face));
+}
+
 /** The height of the sill (−1) or head (1), or null if it was not seen. */
 function* levelEdgeOf(surface, gap, sign) {
   const { wall, left, right } = gap;
   const outwards = scale(UP, sign);
-  const jambEndsM = [left, right].map((jamb) => (sign > 0 ? jamb.topM : -jamb.bottomM));
+  const [firstEndM, lastEndM] = extent([left, right], (jamb) => (sign > 0 ? jamb.topM : -jamb.bottomM));
   const inGap = between(wall.right, left.atM + REVEAL_REACH_M, right.atM - REVEAL_REACH_M);
-  const fromJambEnd = between(outwards, Math.min(...jambEndsM) - BEFORE_JAMB_END_M, Infinity);
+  const fromJambEnd = between(outwards, firstEndM - BEFORE_JAMB_END_M, lastEndM + LEDGE_BEYOND_JAMB_END_M);
 
   const ledges = yield* samplesThatAre(surface, wall.lip, inGap, fromJambEnd, facing(scale(outwards, -1), LIP_COSINE));
   for (const { atM } of peaksOf(yield* spreadAlong(surface, ledges, outwards), REVEAL_REACH_M, LEAST_LEDGE_M2)) {
     const ledge = yield* samplesThatAre(surface, ledges, between(outwards, atM - REVEAL_REACH_M, atM + REVEAL_REACH_M));
-    const before = between(outwards, Math.min(...jambEndsM), atM - 2 * REVEAL_REACH_M);
-    if (yield* spansGap(surface, gap, yield* samplesThatAre(surface, wall.face, inGap, before))) break;
+    const before = between(outwards, firstEndM, atM - 2 * REVEAL_REACH_M);
+    if (yield* isWalledAcross(surface, gap, yield* samplesThatAre(surface, wall.face, inGap, before))) break;
     if (yield* spansGap(surface, gap, ledge))
       return sign * (yield* settleOnReveal(surface, wall, outwards, atM, inGap));
   }
 
   // A sill above eye level is out of sight, but the wall's face still stops there.
-  const jambEndM = Math.max(...jambEndsM);
-  const atJambEnd = between(outwards, jambEndM - BEFORE_JAMB_END_M, jambEndM + WALL_BEYOND_JAMB_END_M);
+  const atJambEnd = between(outwards, lastEndM - BEFORE_JAMB_END_M, lastEndM + WALL_BEYOND_JAMB_END_M);
   const face = yield* samplesThatAre(surface, wall.face, atJambEnd, inGap);
-  if (!(yield* spansGap(surface, gap, face))) return null;
+  if (!(yield* isWalledAcross(surface, gap, face))) return null;
   return -sign * freeEndOf(yield* spreadAlong(surface, face, scale(outwards, -1)));
 }
 

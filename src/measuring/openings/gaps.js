@@ -16,28 +16,32 @@ const NARROWEST_M = 0.25;
 const WIDEST_M = 5;
 const LEAST_JAMB_M2 = 0.003;
 const MOST_JAMBS = 8;
-const SHORTEST_JAMB_M = 0.15;
+const SHORTEST_JAMB_M = 0.2;
 const LEAST_JAMB_COVER = 0.5;
 const STRAY_SHARE = 0.03;
 const MOST_WALL_SHARE = 0.15;
+const MEETING_M = 0.015;
 const BESIDE_JAMB_M = 0.12;
 const LEAST_WALL_COVER = 0.3;
 
-/** The upright reveals on the left (−1) or right (1) of anything, each `{ atM, bottomM, topM, hasWallBeside }`. */
+/** The upright reveals on the left (−1) or right (1) of anything, largest first. */
 function* findJambs(surface, wall, sign) {
   const samples = yield* samplesThatAre(surface, wall.lip, facing(scale(wall.right, -sign), LIP_COSINE));
   const peaks = peaksOf(yield* spreadAlong(surface, samples, wall.right), REVEAL_REACH_M, LEAST_JAMB_M2);
   const jambs = [];
-  for (const { atM } of peaks.sort((a, b) => b.areaM2 - a.areaM2).slice(0, MOST_JAMBS)) {
+  for (const { atM, areaM2 } of peaks.sort((a, b) => b.areaM2 - a.areaM2).slice(0, MOST_JAMBS)) {
     const onJamb = between(wall.right, atM - REVEAL_REACH_M, atM + REVEAL_REACH_M);
-    const heights = yield* spreadAlong(surface, yield* samplesThatAre(surface, samples, onJamb), UP);
+    const members = yield* samplesThatAre(surface, samples, onJamb);
+    const heights = yield* spreadAlong(surface, members, UP);
     const [bottomM, topM] = [quantileOf(heights, STRAY_SHARE), quantileOf(heights, 1 - STRAY_SHARE)];
     if (coverOf(heights, bottomM, topM, COVER_STEP_M) < LEAST_JAMB_COVER) continue;
 
     const beside = between(scale(wall.right, sign), sign * atM, sign * atM + BESIDE_JAMB_M);
     const wallHeights = yield* spreadAlong(surface, yield* samplesThatAre(surface, wall.face, beside), UP);
     const hasWallBeside = coverOf(wallHeights, bottomM, topM, COVER_STEP_M) >= LEAST_WALL_COVER;
-    jambs.push({ atM, bottomM, topM, hasWallBeside });
+    const depths = yield* spreadAlong(surface, members, wall.out);
+    const meetsFace = wall.faceM - quantileOf(depths, 1 - STRAY_SHARE) <= MEETING_M + depths.spacingM;
+    jambs.push({ atM, areaM2, bottomM, topM, hasWallBeside, meetsFace });
   }
   return jambs;
 }
@@ -53,22 +57,24 @@ function* isClearBetween(surface, wall, left, right) {
   return wallM2 <= MOST_WALL_SHARE * (right.atM - left.atM) * (topM - bottomM);
 }
 
-/** The gaps in a wall, each `{ wall, left, right }`. */
+/** Whether a third jamb of some size stands between two, as a pier does between two windows. */
+function partsGap(jamb, left, right) {
+  const sharedM = Math.min(jamb.topM, left.topM) - Math.max(jamb.bottomM, left.bottomM);
+  const isLarge = sharedM >= (left.topM - left.bottomM) / 2 && jamb.areaM2 >= Math.min(left.areaM2, right.areaM2) / 2;
+  return jamb.meetsFace && isLarge && jamb.atM > left.atM && jamb.atM < right.atM;
+}
+
+/** The gaps in a wall's lip, each `{ wall, left, right }`. */
 export function* findGaps(surface, wall) {
   const lefts = yield* findJambs(surface, wall, -1);
   const rights = yield* findJambs(surface, wall, 1);
-  const piers = [...lefts, ...rights].filter((jamb) => jamb.hasWallBeside);
-
   const gaps = [];
   for (const [left, right] of pairsOf(lefts, rights)) {
     const widthM = right.atM - left.atM;
-    if (widthM < NARROWEST_M || widthM > WIDEST_M || !(left.hasWallBeside || right.hasWallBeside)) continue;
-    const standsBetween = (pier) =>
-      Math.min(pier.atM - left.atM, right.atM - pier.atM) >= NARROWEST_M &&
-      Math.min(pier.topM, left.topM) - Math.max(pier.bottomM, left.bottomM) >= (left.topM - left.bottomM) / 2;
-    if (!piers.some(standsBetween) && (yield* isClearBetween(surface, wall, left, right))) {
-      gaps.push({ wall, left, right });
-    }
+    if (widthM < NARROWEST_M || widthM > WIDEST_M) continue;
+    if (![left, right].some((jamb) => jamb.hasWallBeside && jamb.meetsFace)) continue;
+    if ([...lefts, ...rights].some((jamb) => partsGap(jamb, left, right))) continue;
+    if (yield* isClearBetween(surface, wall, left, right)) gaps.push({ wall, left, right });
   }
   return gaps;
 }

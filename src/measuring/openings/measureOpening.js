@@ -1,21 +1,16 @@
-import { least, max } from "d3-array";
+import { max } from "d3-array";
 import { samplesNear } from "../../geometry/samples.js";
 import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
 import { peaksOf, spreadAlong } from "../../geometry/spread.js";
 import { surfaceOf } from "../../geometry/surface.js";
-import { dot, moveAlong, UP } from "../../geometry/vector3.js";
+import { moveAlong, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
-import { edgesOfGap } from "./edges.js";
-import { findGaps } from "./gaps.js";
+import { chooseOpening } from "./chooseOpening.js";
 import { revealOf } from "./revealDepth.js";
-import { planesFacing, wallIn } from "./walls.js";
+import { planesFacing } from "./walls.js";
 
 const SEARCH_RADIUS_M = 6;
-// With no head, a wider gap beside a side wall is just the space next to a cupboard.
-const WIDEST_HEADLESS_CORNER_M = 1.3;
-// An opening that lacks its head or sill is chosen over a whole one only if it is this much nearer.
-const UNSEEN_EDGE_COST_M = 1;
 
 const FLOOR_OUT_FROM_WALL_M = [0.1, 2];
 const FLOOR_BESIDE_M = 0.5;
@@ -28,33 +23,6 @@ const LOWEST_DOOR_M = 1.7;
 
 const FLUSH_SILL_M = 0.012;
 const HIGHEST_THRESHOLD_M = 0.2;
-
-function* findOpenings(surface, samples, planes) {
-  const openings = [];
-  for (const [index, plane] of planes.entries()) {
-    openings.push(...(yield* stage(index / planes.length, index / planes.length, openingsIn(surface, samples, plane))));
-  }
-  return openings;
-}
-
-function* openingsIn(surface, samples, plane) {
-  const wall = yield* wallIn(surface, samples, plane);
-  const openings = [];
-  for (const gap of yield* findGaps(surface, wall)) {
-    const edges = yield* edgesOfGap(surface, gap);
-    const isFramed = edges.hasHead || (gap.left.hasWallBeside && gap.right.hasWallBeside);
-    if (isFramed || edges.rightM - edges.leftM <= WIDEST_HEADLESS_CORNER_M) openings.push({ wall, edges });
-  }
-  return openings;
-}
-
-/** How far an opening is from being the one that the user faces. */
-function remotenessM({ wall, edges }, standpoint) {
-  const alongM = dot(standpoint, wall.right);
-  const asideM = Math.max(0, edges.leftM - alongM, alongM - edges.rightM);
-  const unseenEdges = [edges.hasSill, edges.hasHead].filter((isSeen) => !isSeen).length;
-  return dot(standpoint, wall.out) - wall.faceM + 2 * asideM + UNSEEN_EDGE_COST_M * unseenEdges;
-}
 
 /** The height of the floor in front of an opening, or null if it was not seen. */
 function* floorBefore(surface, samples, { wall, edges }, standpoint) {
@@ -77,15 +45,16 @@ function sillHeightOf({ bottomM, hasSill }, floorM) {
   return bottomM - floorM > FLUSH_SILL_M ? bottomM - floorM : 0;
 }
 
-function kindOf({ bottomM, topM }, floorM) {
+function kindOf({ bottomM, topM, hasSill }, floorM) {
   const isDoor = floorM === null ? topM - bottomM >= LOWEST_DOOR_M : bottomM - floorM <= HIGHEST_THRESHOLD_M;
-  return isDoor ? "door" : "window";
+  if (isDoor) return "door";
+  return hasSill ? "window" : null;
 }
 
 /**
  * Measures the door or window that someone at `standpoint` faces, and gives
- * `{ kind, widthM, heightM, sillM, revealM, corners, normal }`. `kind` is "door" or "window". Height, sill and reveal
- * are null where the scan does not show them. The corners lie in the wall's face, anticlockwise from the bottom left,
+ * `{ kind, widthM, heightM, sillM, revealM, corners, normal }`. `kind` is "door" or "window". It, the height, the sill
+ * and the reveal are null where the scan does not show them. The corners lie in the wall's face, anticlockwise from the bottom left,
  * and `normal` points out of that face.
  */
 export function* measureOpening(scan, standpoint) {
@@ -94,8 +63,7 @@ export function* measureOpening(scan, standpoint) {
   const planes = yield* stage(0.1, 0.5, planesFacing(surface, standpoint));
   if (planes.length === 0) throw new Refusal("elementFinding.noWall");
 
-  const openings = yield* stage(0.5, 0.9, findOpenings(surface, samples, planes));
-  const opening = least(openings, (candidate) => remotenessM(candidate, standpoint));
+  const opening = yield* stage(0.5, 0.9, chooseOpening(surface, samples, planes, standpoint));
   if (!opening) throw new Refusal("elementFinding.noOpening");
 
   const { wall, edges } = opening;

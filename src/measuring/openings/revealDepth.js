@@ -1,42 +1,46 @@
 // Reveal depth runs from the wall's face to the frame, or to the wall's far face in an open doorway.
-import { min } from "d3-array";
-import { freeEndOf } from "../../geometry/boundary.js";
+import { max, min } from "d3-array";
+import { firstBreakIn, freeEndOf } from "../../geometry/boundary.js";
 import { between, facing, joinSamples, samplesThatAre } from "../../geometry/slabs.js";
-import { areaBetween, coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/spread.js";
+import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/spread.js";
 import { scale, UP } from "../../geometry/vector3.js";
 import { COVER_STEP_M, LIP_COSINE, REVEAL_REACH_M } from "./gaps.js";
 import { DEEPEST_REVEAL_M } from "./walls.js";
 
+// A reveal that fades out sooner than this, with no frame, was seen only in part.
+const THINNEST_WALL_M = 0.06;
 const WALL_BAND_M = 0.3;
 const FRAME_BAND_M = 0.07;
 const FAR_FACE_BAND_M = 0.15;
 const FACE_REACH_M = 0.015;
-const LEAST_FACE_M2 = 0.004;
+// A rounded lip amounts to a narrower strip than this, over both jambs.
+const NARROWEST_FACE_M = 0.025;
 const LEAST_FACE_COVER = 0.35;
 // A rounded corner parts a face from the reveal that runs up to it by at most this.
 const FACE_GAP_M = 0.06;
-// A reveal has ended where a step of its depth holds under this share of what the fullest step before it did.
-const DEPTH_STEP_M = 0.05;
-const ENDED_SHARE = 0.2;
+const BREAK_M = 0.05;
 
 /** Where the reveal of the jamb at `atM` stops along `inwards`, or null if it runs on as a side wall does. */
 function* endOfReveal(surface, wall, samples, atM, sign) {
   const onJamb = between(wall.right, atM - REVEAL_REACH_M, atM + REVEAL_REACH_M);
   const reveal = yield* samplesThatAre(surface, samples, onJamb, facing(scale(wall.right, -sign), LIP_COSINE));
   const depths = yield* spreadAlong(surface, reveal, scale(wall.out, -1));
-  let fullestM2 = 0;
-  for (let depthM = 0; depthM < DEEPEST_REVEAL_M - DEPTH_STEP_M; depthM += DEPTH_STEP_M / 5) {
-    const fromM = depthM - wall.faceM;
-    const areaM2 = areaBetween(depths, fromM, fromM + DEPTH_STEP_M);
-    if (areaM2 < ENDED_SHARE * fullestM2) return freeEndOf(depths, fromM);
-    fullestM2 = Math.max(fullestM2, areaM2);
-  }
-  return null;
+  const breakM = firstBreakIn(depths, -wall.faceM, BREAK_M);
+  const hasEnd = reveal.length > 0 && wall.faceM + breakM < DEEPEST_REVEAL_M - BREAK_M;
+  return hasEnd ? freeEndOf(depths, breakM) : null;
+}
+
+/** Of two ends that nearly agree, the deeper was seen better. One far deeper runs on along a door leaf or side wall. */
+function sharedEnd(faceM, endsM) {
+  const seenM = endsM.filter((endM) => endM !== null);
+  const shallowestM = min(seenM.filter((endM) => faceM + endM >= THINNEST_WALL_M)) ?? Infinity;
+  return max(seenM.filter((endM) => endM <= shallowestM + FACE_GAP_M));
 }
 
 /** The first face among `samples` that runs along much of the opening's height. */
 function* firstFace(surface, samples, inwards, { bottomM, topM }) {
-  for (const { atM } of peaksOf(yield* spreadAlong(surface, samples, inwards), FACE_REACH_M, LEAST_FACE_M2)) {
+  const leastM2 = NARROWEST_FACE_M * (topM - bottomM);
+  for (const { atM } of peaksOf(yield* spreadAlong(surface, samples, inwards), FACE_REACH_M, leastM2)) {
     const face = yield* samplesThatAre(surface, samples, between(inwards, atM - FACE_REACH_M, atM + FACE_REACH_M));
     if (coverOf(yield* spreadAlong(surface, face, UP), bottomM, topM, COVER_STEP_M) >= LEAST_FACE_COVER) return atM;
   }
@@ -60,8 +64,7 @@ export function* revealOf(surface, wall, edges) {
   const beside = yield* alongJambs(surface, wall, levelFace, edges, -WALL_BAND_M);
   const faceM = beside.length > 0 ? medianOf(yield* spreadAlong(surface, beside, wall.out)) : wall.faceM;
 
-  // An open door leaf or a side wall draws one reveal out, so the shorter one counts.
-  const endM = min([
+  const endM = sharedEnd(faceM, [
     yield* endOfReveal(surface, wall, level, edges.leftM, -1),
     yield* endOfReveal(surface, wall, level, edges.rightM, 1),
   ]);
@@ -75,5 +78,6 @@ export function* revealOf(surface, wall, edges) {
   const farFace = yield* alongJambs(surface, wall, backs, edges, -FAR_FACE_BAND_M);
   const backM =
     (yield* firstFace(surface, frame, inwards, edges)) ?? (yield* firstFace(surface, farFace, inwards, edges));
-  return { faceM, revealM: faceM + (backM ?? endM) };
+  if (backM !== null) return { faceM, revealM: faceM + backM };
+  return { faceM, revealM: faceM + endM >= THINNEST_WALL_M ? faceM + endM : null };
 }

@@ -1,6 +1,6 @@
 // A wall is `{ out, right, faceM }`: level axes for someone who faces it, and where its face lies along `out`.
-// It holds the samples `near` it, those of its `face`, and its `lip`: those just behind the face, where reveals start.
-import { toRadians } from "../../geometry/angles.js";
+// It holds the samples `near` it, and those of its `face`.
+import { angleBetweenDeg, toRadians } from "../../geometry/angles.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
 import { findPlanes } from "../../geometry/planeFinder.js";
 import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
@@ -8,22 +8,35 @@ import { cross, dot, normalize, UP } from "../../geometry/vector3.js";
 
 export const DEEPEST_REVEAL_M = 0.9;
 
-const PLANE_OPTIONS = { cellM: 0.08, toleranceM: 0.015, leastAreaM2: 0.05 };
+const PLANE_OPTIONS = { cellM: 0.08, toleranceM: 0.015, leastAreaM2: 0.1 };
 const UPRIGHT_SINE = Math.sin(toRadians(10));
 const NEAREST_WALL_M = 0.15;
-const MOST_WALLS = 16;
+const FARTHEST_WALL_M = 3.5;
+const MOST_WALLS = 24;
 const FACE_REACH_M = 0.02;
 // An architrave stands this proud of the wall.
 const TRIM_M = 0.035;
-const LIP_M = 0.07;
+// The sensor rounds a narrow face so much that its plane is askew. It takes its direction from a broad one beside it.
+const BROAD_RMS_M = 0.07;
+const MOST_SKEW_DEG = 20;
+
+const isInRange = (distanceM) => distanceM >= NEAREST_WALL_M && distanceM <= FARTHEST_WALL_M;
+
+function straighten(plane, broadPlanes) {
+  if (broadPlanes.includes(plane)) return plane;
+  const guide = broadPlanes.find((broad) => angleBetweenDeg(broad.normal, plane.normal) <= MOST_SKEW_DEG);
+  return { ...plane, normal: (guide ?? plane).normal };
+}
 
 /** The upright planes that have the standpoint in front of them. */
 export function* planesFacing(surface, standpoint) {
   const planes = yield* findPlanes(surface, PLANE_OPTIONS);
-  return planes
+  const walls = planes
     .filter((plane) => Math.abs(plane.normal[1]) <= UPRIGHT_SINE)
-    .filter((plane) => heightAbovePlane(standpoint, plane) >= NEAREST_WALL_M)
+    .filter((plane) => isInRange(heightAbovePlane(standpoint, plane)))
     .slice(0, MOST_WALLS);
+  const broadWalls = walls.filter((plane) => plane.widthRmsM >= BROAD_RMS_M);
+  return walls.map((plane) => straighten(plane, broadWalls));
 }
 
 export function* wallIn(surface, samples, { normal, centre }) {
@@ -31,8 +44,14 @@ export function* wallIn(surface, samples, { normal, centre }) {
   const faceM = dot(centre, out);
   const behindBy = (depthM, proudM) => between(out, faceM - depthM, faceM + proudM);
   const near = yield* samplesThatAre(surface, samples, behindBy(DEEPEST_REVEAL_M, TRIM_M));
-  const skin = yield* samplesThatAre(surface, near, behindBy(LIP_M, TRIM_M));
-  const face = yield* samplesThatAre(surface, skin, behindBy(FACE_REACH_M, TRIM_M), facing(out));
-  const lip = yield* samplesThatAre(surface, skin, behindBy(LIP_M, 0));
-  return { out, right: cross(UP, out), faceM, near, face, lip };
+  const face = yield* samplesThatAre(surface, near, behindBy(FACE_REACH_M, TRIM_M), facing(out));
+  return { out, right: cross(UP, out), faceM, near, face };
+}
+
+/** Adds the wall's `lip`: the samples just behind its face, where reveals start. */
+export function* withLip(surface, wall, depthM) {
+  return {
+    ...wall,
+    lip: yield* samplesThatAre(surface, wall.near, between(wall.out, wall.faceM - depthM, wall.faceM)),
+  };
 }

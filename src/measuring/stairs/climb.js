@@ -11,7 +11,7 @@ const HIGHEST_RISE_M = 0.3;
 const REACH_CELLS = 2;
 const LEAST_CONTACT_CELLS = 5;
 const WIDE_CONTACT_CELLS = 40;
-const LEAST_SHARE_OF_USUAL_CONTACT = 0.45;
+const LEAST_SHARE_OF_USUAL_TREAD = 0.45;
 // Shelves lie right over each other. Treads don't.
 const MOST_COVERED_SHARE = 0.8;
 const CELLS_PER_CHUNK = 300;
@@ -60,11 +60,12 @@ const contactCellsOf = (step) => Math.min(step.below.length, step.above.length, 
 // Squared, so that one step of full width beats a detour over a box that was left on the tread.
 const strengthOf = (climb) => sum(climb, (step) => contactCellsOf(step) ** 2);
 
-/** Leaves out narrow things at either end, such as a box on the top landing. */
+/** Leaves out small things at either end, such as a box on the top landing. */
 function withoutClutter(climb) {
-  const leastCells = LEAST_SHARE_OF_USUAL_CONTACT * median(climb, contactCellsOf);
-  const areWide = climb.map((step) => contactCellsOf(step) >= leastCells);
-  return climb.slice(areWide.indexOf(true), areWide.lastIndexOf(true) + 1);
+  const smallerLevelM2 = (step) => Math.min(step.lower.areaM2, step.upper.areaM2);
+  const leastM2 = LEAST_SHARE_OF_USUAL_TREAD * median(climb, smallerLevelM2);
+  const areSteps = climb.map((step) => smallerLevelM2(step) >= leastM2);
+  return climb.slice(areSteps.indexOf(true), areSteps.lastIndexOf(true) + 1);
 }
 
 /** The longest climb over levels listed from the top. Each step is `{ lower, upper, below, above, direction }`. */

@@ -9,7 +9,8 @@ const CELL_M = 0.08;
 
 const PLANE_OPTIONS = { cellM: 0.08, toleranceM: 0.02, angleDeg: 25, leastAreaM2: 0.015 };
 const LEVEL_COSINE = Math.cos(toRadians(15));
-const SAME_HEIGHT_M = 0.03;
+// Drift can bow a wide tread until it breaks into several planes. No rise is this low.
+const SAME_HEIGHT_M = 0.055;
 const LEAST_LEVEL_M2 = 0.03;
 const MOST_PATCHES = 120;
 // A gap in the scan of up to this many cells does not part a tread in two.

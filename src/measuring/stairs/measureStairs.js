@@ -10,12 +10,11 @@ import { pitchDegOf } from "./flight.js";
 import { findLevels } from "./levels.js";
 import { fitNosings } from "./nosings.js";
 import { goingBetween, rightOf } from "./stepAxes.js";
-import { DEEPEST_TREAD_M, measureTreads } from "./treads.js";
+import { deepestTreadOf, measureTreads } from "./treads.js";
 
 const FEWEST_STEPS = 2;
 const SHORTEST_GOING_M = 0.1;
 const LONGEST_GOING_M = 1;
-const LANDING_IN_GOINGS = 1.8;
 const SHARPEST_WINDER_DEG = 60;
 
 const noStair = () => new Refusal("elementFinding.noStair");
@@ -37,7 +36,7 @@ function goingsOf(steps) {
     angleBetweenDeg(step.direction, next.direction) <= SHARPEST_WINDER_DEG ? goingBetween(step, next) : Infinity,
   );
   if (min(lengthsM) < SHORTEST_GOING_M || min(lengthsM) > LONGEST_GOING_M) throw noStair();
-  const longestM = Math.max(DEEPEST_TREAD_M, LANDING_IN_GOINGS * min(lengthsM));
+  const longestM = Math.min(LONGEST_GOING_M, deepestTreadOf(lengthsM));
   return [...lengthsM.map((lengthM) => (lengthM <= longestM ? lengthM : null)), null];
 }
 
@@ -67,5 +66,5 @@ export function* measureStairs(scan) {
     const landingM = goingM === null ? depthM : null;
     return { riseM, goingM, widthM, pitchDeg: pitchDegOf({ riseM, goingM }), landingM, isWidthSeen, middle, direction };
   });
-  return { steps, isWhole: Math.min(placed[0].depthBelowM, placed.at(-1).depthM) > DEEPEST_TREAD_M };
+  return { steps, isWhole: placed[0].startsFlight && placed.at(-1).isLanding };
 }

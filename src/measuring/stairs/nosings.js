@@ -1,12 +1,13 @@
 // Fits the front edge of each step of a climb.
-import { extent, median, range } from "d3-array";
+import { cross, extent, greatest, median, range } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { boundaryOf } from "../../geometry/boundary.js";
 import { between, samplesThatAre } from "../../geometry/slabs.js";
 import { dot, moveAlong, normalize, scale, UP } from "../../geometry/vector3.js";
 import { rightOf } from "./stepAxes.js";
 
-const STRIPS = 6;
+const STRIPS = 7;
+const IN_LINE_M = 0.012;
 // Walls, strings and newels stand at a nosing's ends.
 const END_MARGIN_M = 0.05;
 const SEARCH_REACH_M = 0.4;
@@ -48,20 +49,42 @@ function* frontOf(surface, { upper, under, above, direction }, leftM, rightM) {
   return front && -front.atM;
 }
 
-/** Turns a step square to its nosing, by the median slant between strips, which a gap in one does not disturb. */
+/** The lines `{ alongM, frontM, slant }` through every two fronts. */
+function linesThrough(fronts) {
+  return cross(fronts, fronts)
+    .filter(([left, right]) => left.alongM < right.alongM)
+    .map(([left, right]) => ({ ...left, slant: (right.frontM - left.frontM) / (right.alongM - left.alongM) }));
+}
+
+/** The slant of the line that most fronts lie on. A gap in the scan sets a front back, but never ahead. */
+function slantOf(fronts) {
+  const behindM = (line, front) => front.frontM - line.frontM - line.slant * (front.alongM - line.alongM);
+  const onLine = (line) => fronts.filter((front) => Math.abs(behindM(line, front)) <= IN_LINE_M);
+  const ahead = (line) => fronts.filter((front) => behindM(line, front) < -IN_LINE_M);
+  const best = greatest(
+    linesThrough(fronts),
+    (line) => onLine(line).length - ahead(line).length - Math.abs(line.slant),
+  );
+  return best ? median(linesThrough(onLine(best)), (line) => line.slant) : 0;
+}
+
 function* squareToNosing(surface, step) {
   const [leftM, rightM] = spanOf(step);
   const stripM = (rightM - leftM - 2 * END_MARGIN_M) / STRIPS;
   const fronts = [];
-  const slants = [];
   for (const strip of range(STRIPS)) {
-    const startM = leftM + END_MARGIN_M + strip * stripM;
-    const frontM = yield* frontOf(surface, step, startM, startM + stripM);
-    if (frontM === null) continue;
-    slants.push(...fronts.map((other) => (frontM - other.frontM) / (startM - other.startM)));
-    fronts.push({ startM, frontM });
+    const alongM = leftM + END_MARGIN_M + strip * stripM;
+    const frontM = yield* frontOf(surface, step, alongM, alongM + stripM);
+    if (frontM !== null) fronts.push({ alongM, frontM });
   }
-  return { ...step, direction: normalize(moveAlong(step.direction, rightOf(step.direction), -(median(slants) ?? 0))) };
+  return { ...step, direction: normalize(moveAlong(step.direction, rightOf(step.direction), -slantOf(fronts))) };
+}
+
+/** No stair has one skew step between two that are parallel: its nosing was badly seen. */
+function withoutKink(step, index, steps) {
+  const [below, above] = [steps[index - 1], steps[index + 1]];
+  const isKink = below && above && areParallel(below, above) && !areParallel(below, step);
+  return isKink ? { ...step, direction: below.direction } : step;
 }
 
 /** Splits steps into runs whose nosings are parallel. */
@@ -90,7 +113,7 @@ export function* fitNosings(surface, samples, climb) {
   }
 
   const steps = [];
-  for (const step of straightRunsOf(squared).flatMap(withSharedDirection)) {
+  for (const step of straightRunsOf(squared.map(withoutKink)).flatMap(withSharedDirection)) {
     const [leftM, rightM] = spanOf(step);
     steps.push({ ...step, frontM: yield* frontOf(surface, step, leftM + END_MARGIN_M, rightM - END_MARGIN_M) });
   }

@@ -1,5 +1,5 @@
 // Measures each tread behind its nosing: its height, its depth and its two sides.
-import { median } from "d3-array";
+import { median, sort } from "d3-array";
 import { boundaryOf, freeEndOf } from "../../geometry/boundary.js";
 import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
 import { medianOf, spreadAlong } from "../../geometry/spread.js";
@@ -8,16 +8,25 @@ import { clamp } from "../../utils/limits.js";
 import { spanOf, straightRunsOf } from "./nosings.js";
 import { rightOf } from "./stepAxes.js";
 
-/** A level that is deeper than this is a floor or a landing, unless every tread is. */
-export const DEEPEST_TREAD_M = 0.5;
+// A level is a landing if it is deeper than this, and also much deeper than the stair's shallower treads.
+const SHALLOWEST_LANDING_M = 0.5;
+const LANDING_IN_TREADS = 1.7;
+const SHALLOWER_SHARE = 0.25;
 
 // A floor or landing is measured where the foot comes down, since further off it may slope.
 const FOOT_LENGTH_M = 0.3;
 const SIDE_REACH_M = 0.3;
 const LEAST_WALL_M2 = 0.006;
-const WALL_WINDOW_M = [-0.03, 0.08];
+const WALL_WINDOW_M = [-0.04, 0.08];
 const SAME_SIDE_M = 0.02;
+const CLUTTER_M = 0.1;
 const NEIGHBOURS = 5;
+
+/** The depth beyond which a level is a landing, in a stair whose levels have these depths. */
+export function deepestTreadOf(depthsM) {
+  const usualM = sort(depthsM)[Math.floor(SHALLOWER_SHARE * depthsM.length)];
+  return Math.max(SHALLOWEST_LANDING_M, LANDING_IN_TREADS * usualM);
+}
 
 /** The height of a level within a foot's length of the nosing, and how far it reaches from there in a direction. */
 function* levelAt(surface, step, level, sign) {
@@ -41,30 +50,30 @@ function* sideOf(surface, step, sign) {
   const end = yield* boundaryOf(surface, outwards, tread, yield* samplesThatAre(surface, step.under, behindNosing));
   if (!end) return { atM: sign > 0 ? rightM : -leftM, isFace: false };
 
-  const atTheEnd = between(outwards, ...WALL_WINDOW_M.map((offsetM) => end.atM + offsetM));
+  const atTheEnd = between(outwards, ...WALL_WINDOW_M.map((offsetM) => end.endM + offsetM));
   const wallSamples = yield* samplesThatAre(surface, step.over, behindNosing, atTheEnd, facing(scale(outwards, -1)));
   const wall = yield* spreadAlong(surface, wallSamples, outwards);
   const endsAtWall = wall.areaM2 >= LEAST_WALL_M2 && !(end.isFace && end.atM < medianOf(wall));
-  return endsAtWall ? { atM: medianOf(wall), isFace: true } : end;
+  return endsAtWall ? { atM: medianOf(wall), isFace: true, isWall: true } : end;
 }
 
 /**
- * A step takes a side from its neighbours in two cases: its own stops short at a gap in the scan, or it is a landing
- * that spreads beyond the flight.
+ * A step takes a side from its neighbours in two cases: its own stops short at a gap in the scan or at something
+ * left on the tread, or it is a landing that spreads beyond the flight.
  */
 function settleSide(run, index, side) {
   const own = run[index].sides[side];
   const first = clamp(index - (NEIGHBOURS - 1) / 2, 0, Math.max(0, run.length - NEIGHBOURS));
-  const treads = run.slice(first, first + NEIGHBOURS).filter((step) => step.depthM <= DEEPEST_TREAD_M);
+  const treads = run.slice(first, first + NEIGHBOURS).filter((step) => !step.isLanding);
   const withFaces = treads.filter((step) => step.sides[side].isFace);
   const usualM = median(withFaces.length > 0 ? withFaces : treads, (step) => step.sides[side].atM) ?? own.atM;
 
-  const stopsShort = !own.isFace && own.atM < usualM;
-  const spreads = run[index].depthM > DEEPEST_TREAD_M && own.atM > usualM + SAME_SIDE_M;
+  const stopsShort = own.isFace ? own.isWall && own.atM < usualM - CLUTTER_M : own.atM < usualM;
+  const spreads = run[index].isLanding && own.atM > usualM + SAME_SIDE_M;
   return { atM: stopsShort || spreads ? usualM : own.atM, isSeen: !stopsShort || own.atM >= usualM - SAME_SIDE_M };
 }
 
-/** Adds `heightM`, `riseM`, `depthM`, `depthBelowM`, and the left and right `sides`, each `{ atM, isSeen }`. */
+/** Adds `heightM`, `riseM`, `depthM`, `isLanding`, `startsFlight`, and `sides`: left and right `{ atM, isSeen }`. */
 export function* measureTreads(surface, fittedSteps) {
   const steps = [];
   for (const fitted of fittedSteps) {
@@ -73,7 +82,13 @@ export function* measureTreads(surface, fittedSteps) {
     const step = { ...fitted, heightM, depthM, riseM: heightM - below.heightM, depthBelowM: below.depthM };
     steps.push({ ...step, sides: [yield* sideOf(surface, step, -1), yield* sideOf(surface, step, 1)] });
   }
-  return straightRunsOf(steps).flatMap((run) =>
+  const deepestM = deepestTreadOf(steps.map((step) => step.depthM));
+  const marked = steps.map((step) => ({
+    ...step,
+    isLanding: step.depthM > deepestM,
+    startsFlight: step.depthBelowM > deepestM,
+  }));
+  return straightRunsOf(marked).flatMap((run) =>
     run.map((step, index) => ({ ...step, sides: [0, 1].map((side) => settleSide(run, index, side)) })),
   );
 }

@@ -1,0 +1,72 @@
+// Picks, from the gaps in every wall, the opening that the user faces.
+import { least } from "d3-array";
+import { dot } from "../../geometry/vector3.js";
+import { stage } from "../../utils/jobs.js";
+import { edgesOfGap } from "./edges.js";
+import { findGaps } from "./gaps.js";
+import { wallIn, withLip } from "./walls.js";
+
+// The user stands in front of the opening, or at most this far to its side for each metre from the wall.
+const MOST_ASIDE_PER_M = 0.5;
+// Reveals are looked for deeper in only where none are found near the face: one side of a door may be set back.
+const LIP_DEPTHS_M = [0.07, 0.18];
+// Clutter is full of gaps. One without two plain jambs must be tall, and if seen only in part, as wide as a door too.
+const PLAIN_JAMB_DEPTH_M = 0.025;
+const TALL_M = 0.6;
+const NARROWEST_DOOR_M = 0.5;
+const WIDEST_DOOR_M = 1.1;
+
+// What a flaw counts for against an opening, as metres of distance from the user.
+const UNSEEN_EDGE_COST_M = 0.7;
+const SET_BACK_JAMB_COST_M = 0.2;
+const ASIDE_COST = 2;
+
+const isPlain = (jamb) => jamb.hasWallBeside && jamb.areaM2 >= PLAIN_JAMB_DEPTH_M * (jamb.topM - jamb.bottomM);
+
+function isCredible({ left, right }, { leftM, rightM, bottomM, topM, hasSill, hasHead }) {
+  const widthM = rightM - leftM;
+  const isTall = topM - bottomM >= TALL_M;
+  const isAsWideAsDoor = widthM >= NARROWEST_DOOR_M && widthM <= WIDEST_DOOR_M;
+  const hasPlainJambs = isPlain(left) && isPlain(right);
+  if (hasSill && hasHead) return hasPlainJambs || isTall;
+  return (hasSill || hasHead) && (hasPlainJambs || (isTall && isAsWideAsDoor));
+}
+
+const countFalse = (...facts) => facts.filter((holds) => !holds).length;
+
+function* openingsInLip(surface, wall, standpoint) {
+  const openings = [];
+  for (const gap of yield* findGaps(surface, wall)) {
+    const { left, right } = gap;
+    const alongM = dot(standpoint, wall.right);
+    const asideM = Math.max(0, left.atM - alongM, alongM - right.atM);
+    const distanceM = dot(standpoint, wall.out) - wall.faceM;
+    if (asideM > MOST_ASIDE_PER_M * distanceM) continue;
+
+    const edges = yield* edgesOfGap(surface, gap);
+    const flawsM =
+      UNSEEN_EDGE_COST_M * countFalse(edges.hasSill, edges.hasHead) +
+      SET_BACK_JAMB_COST_M * countFalse(left.meetsFace, right.meetsFace);
+    if (isCredible(gap, edges)) openings.push({ wall, edges, costM: distanceM + ASIDE_COST * asideM + flawsM });
+  }
+  return openings;
+}
+
+function* openingsIn(surface, samples, plane, standpoint) {
+  const wall = yield* wallIn(surface, samples, plane);
+  for (const depthM of LIP_DEPTHS_M) {
+    const openings = yield* openingsInLip(surface, yield* withLip(surface, wall, depthM), standpoint);
+    if (openings.length > 0) return openings;
+  }
+  return [];
+}
+
+/** Gives `{ wall, edges }`, or undefined if the user faces no opening in any of the planes. */
+export function* chooseOpening(surface, samples, planes, standpoint) {
+  const openings = [];
+  for (const [index, plane] of planes.entries()) {
+    const progress = index / planes.length;
+    openings.push(...(yield* stage(progress, progress, openingsIn(surface, samples, plane, standpoint))));
+  }
+  return least(openings, (opening) => opening.costM);
+}
