@@ -22,7 +22,7 @@ export function createApp(services) {
     // The capture that has the AR session, and how many screens show it.
     camera: createState(() => ({ captureId: null, screenCounts: {}, stopKeepingMap: null })),
     // What a stake-out knows only while its AR session lasts: see stakeout/visit.js.
-    siteVisit: createState(() => ({ captureId: null })),
+    siteVisit: createState(() => ({ captureId: null, isAveraging: false })),
 
     // Edits take turns, so that each sees what the last one saved. So do the openings and closings of the camera.
     enqueueEdit: createQueue(),

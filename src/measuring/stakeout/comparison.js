@@ -51,11 +51,13 @@ export function spansOf(layout, lines) {
   return spans.map((span) => ({ ...span, tapedM: layout.tapedM[span.name] ?? null }));
 }
 
+export const hasDrifted = ({ driftM }) => driftM !== null && !isOnTarget(driftM);
+
 /** The marks that may be wrong however small their error: drift was found after them, or was never looked for. */
 export function doubtfulMarksOf({ targets }) {
   const marks = targets.filter(isMarked);
   return {
-    drifted: marks.filter((mark) => mark.driftM !== null && !isOnTarget(mark.driftM)),
+    drifted: marks.filter(hasDrifted),
     unchecked: marks.filter((mark) => mark.driftM === null),
   };
 }

@@ -9,6 +9,8 @@ import { isAtLeast } from "../../utils/limits.js";
 import { Refusal } from "../../utils/refusal.js";
 import { amount } from "../../utils/units.js";
 
+export const ADVISED_CONTROL_POINTS = 2;
+
 // Nearer each other than this, two points would turn the layout by their aiming error more than by the drift.
 const LEAST_GAP_M = 2;
 

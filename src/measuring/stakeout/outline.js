@@ -8,6 +8,12 @@ import { amount } from "../../utils/units.js";
 
 const CLOSES_WITHIN_M = 0.01;
 
+/** The sides up to the first that is not fully typed. */
+export function leadingSidesOf(sides) {
+  const end = sides.findIndex(({ lengthM, angleDeg }, index) => !lengthM || (index > 0 && !angleDeg));
+  return end < 0 ? sides : sides.slice(0, end);
+}
+
 /** The first corner, and the end of each side. */
 export function walkSides(sides) {
   const path = [[0, 0]];

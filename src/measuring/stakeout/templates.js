@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 import { wholeUnitsFor } from "../../utils/limits.js";
-import { problemOfPath, walkSides } from "./outline.js";
+import { leadingSidesOf, problemOfPath, walkSides } from "./outline.js";
 import { pointAtOffsets, stepFrom } from "./quadrant.js";
 
 const MOST_BAYS = 100;
@@ -63,3 +63,14 @@ export const TEMPLATES = {
   divide_line: { isClosed: false, design: dividedLine },
   outline: { isClosed: true, design: outline },
 };
+
+/** What a form's preview shows: the design once the inputs are valid, and until then its start, as far as it is typed. */
+export function sketchOf(template, { inputs, isValid }, quadrant) {
+  if (isValid) {
+    const { points, problem } = TEMPLATES[template].design(inputs, quadrant);
+    return { template, points, problem, isClosed: TEMPLATES[template].isClosed && !problem };
+  }
+  const hasStart = Number.isFinite(inputs.fromAM) && Number.isFinite(inputs.fromBM);
+  const points = hasStart ? fromFirstCorner(quadrant, inputs, "A", walkSides(leadingSidesOf(inputs.sides))) : [];
+  return { template, points, isClosed: false };
+}

@@ -1,6 +1,7 @@
 // All that a stake-out stores is in its site frame, which one anchor ties to the AR session. A jump in tracking moves
 // that anchor, and a correction or pinning the lines again replaces it. None of them changes a stored place.
 import { invertRigid, positionOf, transformPoint, translation, turnAndShift } from "../../geometry/transform.js";
+import { toPlan } from "../../geometry/vector2.js";
 import { Refusal } from "../../utils/refusal.js";
 import { requireTracking } from "../camera.js";
 import { editCapture } from "../records.js";
@@ -34,11 +35,11 @@ export function requireSiteFrame(app, captureId) {
   return frame;
 }
 
-/** Where the phone is in the site, or null while that is not known. */
+/** Where the phone is in the site's plan, or null while that is not known. */
 export function standpointOf(app, captureId) {
   const frame = siteFrameOf(app, captureId);
   const camera = app.ar.latestFrame()?.camera;
-  return frame && camera ? intoFrame(frame, positionOf(camera)) : null;
+  return frame && camera ? toPlan(intoFrame(frame, positionOf(camera))) : null;
 }
 
 export function anchorHere(app, anchorId) {

@@ -32,7 +32,10 @@ function watchFrames(app, anchorId) {
 /** Averages what the reticle rests on into a pin, in an anchor's frame. Raw hits are used, so the RMS is not flattered. */
 export async function takePin(app, anchorId) {
   requireTracking(app);
-  const views = await watchFrames(app, anchorId);
+  const { siteVisit } = app;
+  if (siteVisit.getState().isAveraging) throw new Cancelled();
+  siteVisit.setState({ isAveraging: true });
+  const views = await watchFrames(app, anchorId).finally(() => siteVisit.setState({ isAveraging: false }));
   const hits = views.map((view) => view.hit).filter(Boolean);
   const pin = { ...averagePin(hits), standpoint: views.at(-1).standpoint };
   app.services.haptics.tap();

@@ -1,0 +1,115 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { canMeasure } from "../../ar/session.js";
+import { progressOf } from "../../exports/stakeout/stakeoutSections.js";
+import { guidedTargetOf } from "../../measuring/stakeout/layouts.js";
+import { useApp, useArStatus, useFormat, useRecord } from "../../state/hooks.js";
+import { takeSitePicture } from "../../state/stakeout/sitePicture.js";
+import { guideTo, markTarget, proposeMark, skipTarget } from "../../state/stakeout/targets.js";
+import { amount } from "../../utils/units.js";
+import Button from "../Button.js";
+import ConfirmModal from "../modals/ConfirmModal.js";
+import MenuModal from "../modals/MenuModal.js";
+import { useModal } from "../modals/useModal.js";
+import ToolButton from "../stage/ToolButton.js";
+import ToolPanel from "../stage/ToolPanel.js";
+import AddControlButton from "./AddControlButton.js";
+import CheckButton from "./CheckButton.js";
+import { targetChoice } from "./targetChoice.js";
+
+function MarkingActions({ captureId, aim, target, isOnTarget }) {
+  const app = useApp();
+  const { t } = useFormat();
+  const showModal = useModal();
+  const isTracking = useArStatus(canMeasure);
+
+  function mark() {
+    const proposed = proposeMark(app, captureId, target, aim.point());
+    if (!proposed) return;
+    if (!proposed.isFarOff) return markTarget(app, captureId, proposed);
+    showModal(ConfirmModal, {
+      title: t("stakeout.guide.farOffTitle", { error: amount("length", proposed.errorM), number: target.number }),
+      text: t("stakeout.guide.farOff"),
+      confirmLabel: t("stakeout.guide.markAnyway"),
+      onConfirm: () => markTarget(app, captureId, proposed),
+    });
+  }
+
+  return (
+    <>
+      <ToolButton
+        icon="play-skip-forward"
+        label={t("stakeout.guide.skip")}
+        onPress={() => skipTarget(app, captureId, target)}
+        className="min-w-16 grow-0"
+      />
+      <Button
+        icon="flag"
+        label={t("stakeout.guide.mark")}
+        tone={isOnTarget ? "success" : "primary"}
+        disabled={!isTracking}
+        onPress={mark}
+        className="min-h-[64px] flex-1"
+      />
+    </>
+  );
+}
+
+function FinishingActions({ captureId, onCompare }) {
+  const app = useApp();
+  const { t } = useFormat();
+  const isTracking = useArStatus(canMeasure);
+  const hasPicture = useRecord(captureId).snapshots.length > 0;
+  return (
+    <>
+      <ToolButton
+        icon={hasPicture ? "camera" : "camera-outline"}
+        label={t(hasPicture ? "stakeout.guide.retake" : "stakeout.guide.picture")}
+        disabled={!isTracking}
+        onPress={() => takeSitePicture(app, captureId).then(() => app.services.haptics.tap())}
+        className="min-w-16 grow-0"
+      />
+      <Button icon="list" label={t("stakeout.comparison.open")} onPress={onCompare} className="min-h-[64px] flex-1" />
+    </>
+  );
+}
+
+export default function GuidePanel({ captureId, layout, aim, isOnTarget, onPinAgain }) {
+  const app = useApp();
+  const format = useFormat();
+  const { t } = format;
+  const navigation = useNavigation();
+  const showModal = useModal();
+  const isTracking = useArStatus(canMeasure);
+  const hasControl = useRecord(captureId).controlPoints.length > 0;
+  const target = guidedTargetOf(layout);
+
+  const compare = () => navigation.navigate("StakeoutComparison", { captureId, layoutId: layout.id });
+  const chooseTarget = () =>
+    showModal(MenuModal, {
+      title: t("stakeout.guide.points"),
+      choices: layout.targets.map((each) => ({
+        ...targetChoice(each, format),
+        onPress: () => guideTo(app, captureId, each),
+      })),
+    });
+
+  const progress = progressOf(layout.targets, format);
+  const hint = !target && hasControl ? t("stakeout.guide.lastCheck", { progress }) : progress;
+  const actions = target ? (
+    <MarkingActions captureId={captureId} aim={aim} target={target} isOnTarget={isOnTarget} />
+  ) : (
+    <FinishingActions captureId={captureId} onCompare={compare} />
+  );
+
+  return (
+    <ToolPanel hint={isTracking ? hint : t("ar.notTracking")} actions={actions}>
+      <View className="flex-row gap-1 px-1 pt-1">
+        {hasControl ? <CheckButton captureId={captureId} /> : <AddControlButton captureId={captureId} />}
+        <ToolButton icon="flag-outline" label={t("stakeout.guide.points")} onPress={chooseTarget} />
+        {target && <ToolButton icon="list" label={t("stakeout.comparison.open")} onPress={compare} />}
+        <ToolButton icon="pin-outline" label={t("stakeout.resume.pinAgainShort")} onPress={onPinAgain} />
+      </View>
+    </ToolPanel>
+  );
+}

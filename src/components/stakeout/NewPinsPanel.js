@@ -1,0 +1,31 @@
+import { canMeasure } from "../../ar/session.js";
+import { useArStatus, useFormat } from "../../state/hooks.js";
+import Banner from "../Banner.js";
+import Button from "../Button.js";
+import ToolButton from "../stage/ToolButton.js";
+import ToolPanel from "../stage/ToolPanel.js";
+import PinningPanel from "./PinningPanel.js";
+
+export default function NewPinsPanel({ newPins: { lines, match, pin, undo, turnAround, accept } }) {
+  const { t } = useFormat();
+  const isTracking = useArStatus(canMeasure);
+  if (!match) return <PinningPanel lines={lines} hintsKey="stakeout.resume.hints" onPin={pin} onUndo={undo} canUndo />;
+
+  const actions = (
+    <>
+      <ToolButton icon="arrow-undo" label={t("common.undo")} onPress={undo} className="min-w-16 grow-0" />
+      <Button
+        label={t("stakeout.resume.accept")}
+        disabled={!isTracking}
+        onPress={accept}
+        className="min-h-[60px] flex-1"
+      />
+      <ToolButton icon="sync" label={t("stakeout.resume.turn")} onPress={turnAround} className="min-w-16 grow-0" />
+    </>
+  );
+  return (
+    <ToolPanel hint={t("stakeout.resume.isItRight")} actions={actions}>
+      {!match.isConvincing && <Banner text={t("stakeout.resume.doubtful")} />}
+    </ToolPanel>
+  );
+}

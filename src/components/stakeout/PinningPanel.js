@@ -1,0 +1,43 @@
+import { canMeasure } from "../../ar/session.js";
+import { ADVISED_PIN_GAP_M, PIN_NAMES, pinsOf } from "../../measuring/stakeout/referenceLines.js";
+import { useArStatus, useFormat } from "../../state/hooks.js";
+import { amount } from "../../utils/units.js";
+import Button from "../Button.js";
+import ToolButton from "../stage/ToolButton.js";
+import ToolPanel from "../stage/ToolPanel.js";
+import { useVisit } from "./hooks.js";
+import PinSteps from "./PinSteps.js";
+
+/** Leads through the four pins. `hintsKey` names the hint for each. */
+export default function PinningPanel({ lines, hintsKey, canUndo, onPin, onUndo, children }) {
+  const { t } = useFormat();
+  const isTracking = useArStatus(canMeasure);
+  const isAveraging = useVisit((visit) => visit.isAveraging);
+  const name = PIN_NAMES[pinsOf(lines).length];
+  const hint = t(`${hintsKey}.${name}`, { gap: amount("length", ADVISED_PIN_GAP_M) });
+
+  const actions = (
+    <>
+      <ToolButton
+        icon="arrow-undo"
+        label={t("common.undo")}
+        disabled={!canUndo || isAveraging}
+        onPress={onUndo}
+        className="min-w-16 grow-0"
+      />
+      <Button
+        icon="pin"
+        label={t("stakeout.setup.pin", { name })}
+        disabled={!isTracking}
+        onPress={onPin}
+        className="min-h-[60px] flex-1"
+      />
+    </>
+  );
+  return (
+    <ToolPanel hint={isTracking ? hint : t("ar.notTracking")} actions={actions}>
+      <PinSteps lines={lines} />
+      {children}
+    </ToolPanel>
+  );
+}

@@ -1,0 +1,11 @@
+import { INCH_M } from "../../utils/units.js";
+
+const SMALLEST_SHOWN_M = { metric: 0.001, imperial: INCH_M / 8 };
+
+export const controlPointName = ({ number }, { t }) => t("stakeout.control.short", { number });
+export const layoutName = ({ template, number }, { t }) => `${number}. ${t(`stakeout.templates.${template}.short`)}`;
+
+/** An accuracy is never shown as ±0. */
+export function plusOrMinus(lengthM, format) {
+  return `±${format.show("joinery", Math.max(lengthM, SMALLEST_SHOWN_M[format.unitSystem]))}`;
+}

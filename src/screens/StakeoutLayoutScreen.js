@@ -1,0 +1,102 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import Banner from "../components/Banner.js";
+import Button from "../components/Button.js";
+import ConfirmModal from "../components/modals/ConfirmModal.js";
+import { useModal } from "../components/modals/useModal.js";
+import Page from "../components/Page.js";
+import DivisionFields from "../components/stakeout/DivisionFields.js";
+import { useIsForDigging, useSite } from "../components/stakeout/hooks.js";
+import LayoutPreview from "../components/stakeout/LayoutPreview.js";
+import OutlineFields from "../components/stakeout/OutlineFields.js";
+import PointFields from "../components/stakeout/PointFields.js";
+import RectangleFields from "../components/stakeout/RectangleFields.js";
+import { useLayoutForm } from "../components/stakeout/useLayoutForm.js";
+import UnitToggle from "../components/UnitToggle.js";
+import { flipAcross, quadrantAt } from "../measuring/stakeout/quadrant.js";
+import { sketchOf } from "../measuring/stakeout/templates.js";
+import { useApp, useFormat } from "../state/hooks.js";
+import { createLayout } from "../state/stakeout/layouts.js";
+import { nextNumberIn } from "../state/stakeout/setup.js";
+import { standpointOf } from "../state/stakeout/siteFrame.js";
+
+const FIELDS = {
+  rect_offsets: RectangleFields,
+  point_from_line: PointFields,
+  divide_line: DivisionFields,
+  outline: OutlineFields,
+};
+
+/** Puts screens in place of all that the capture has open, so that Back does not lead through the setup again. */
+function replaceCaptureScreens(navigation, captureId, screens) {
+  const { routes } = navigation.getState();
+  const below = routes.filter((each) => each.params?.captureId !== captureId);
+  const above = screens.map(({ name, params }) => ({ name, params: { captureId, ...params } }));
+  navigation.reset({ index: below.length + above.length - 1, routes: [...below, ...above] });
+}
+
+export default function StakeoutLayoutScreen({ navigation, route }) {
+  const { captureId, template } = route.params;
+  const app = useApp();
+  const { t } = useFormat();
+  const showModal = useModal();
+  const { referenceLines: lines, stakeTargets } = useSite(captureId);
+  const isForDigging = useIsForDigging(captureId);
+  const [firstNumber] = useState(() => nextNumberIn(stakeTargets));
+  const [standpoint] = useState(() => standpointOf(app, captureId));
+  const [quadrant, setQuadrant] = useState(() => quadrantAt(lines, standpoint));
+  const form = useLayoutForm(template);
+  const { problem, ...sketch } = sketchOf(template, form, quadrant);
+  const Fields = FIELDS[template];
+
+  usePreventRemove(form.hasText, ({ data: { action } }) => {
+    const leave = () => navigation.dispatch(action);
+    const isCreated = action.type === "RESET";
+    if (isCreated) leave();
+    else showModal(ConfirmModal, { ...t("stakeout.form.discard"), onConfirm: leave });
+  });
+
+  async function create() {
+    const layoutId = await createLayout(app, captureId, { template, inputs: form.inputs, quadrant });
+    const toStakeOut = [{ name: "Stakeout" }, { name: "StakeoutGuide", params: { layoutId } }];
+    replaceCaptureScreens(navigation, captureId, isForDigging ? [{ name: "Excavation" }] : toStakeOut);
+  }
+
+  const footer = (
+    <Button
+      label={t("common.create")}
+      disabled={!form.isValid || Boolean(problem)}
+      onPress={create}
+      className="flex-1"
+    />
+  );
+
+  // The preview stays put while the fields scroll, so that it shows above the keyboard.
+  return (
+    <Page title={t(`stakeout.templates.${template}.short`)} tools={<UnitToggle />} footer={footer} scrolls={false}>
+      <View className="h-[38%] w-full max-w-page self-center px-4 pb-2 pt-1">
+        <LayoutPreview
+          lines={lines}
+          sketch={sketch}
+          firstNumber={firstNumber}
+          standpoint={standpoint}
+          onFlip={(lineName) => setQuadrant(flipAcross(quadrant, lineName))}
+        />
+      </View>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1"
+      >
+        <Fields form={form} firstNumber={firstNumber} />
+      </ScrollView>
+      {problem && (
+        <View role="alert" className="w-full max-w-page self-center px-4 pt-2">
+          <Banner tone="red" text={t(problem.key, problem.values)} />
+        </View>
+      )}
+    </Page>
+  );
+}
