@@ -1,10 +1,10 @@
 import { sum } from "d3-array";
 import { faceCountOf, joinMeshes } from "../geometry/mesh.js";
 import { transformPositions } from "../geometry/transform.js";
+import { distance, pointAt } from "../geometry/vector3.js";
 import { inChunks, runJob } from "../utils/jobs.js";
 
-export const MOST_TRIANGLES = 2_000_000;
-
+const MOST_TRIANGLES = 2_000_000;
 const VERTICES_PER_CHUNK = 10_000;
 
 function* meshInWorld({ transform, vertices, faces, classes }) {
@@ -23,9 +23,13 @@ function* meshInWorld({ transform, vertices, faces, classes }) {
 // Tracking can move a block without changing its revision.
 const versionOf = ({ revision, transform }) => `${revision} ${transform}`;
 
-/** Keeps a copy of the sensor's mesh. `onBlock(id, mesh)` hears of each change, with null for a removed block. */
-export function createMeshGatherer(sensor, { onBlock } = {}) {
+/**
+ * Keeps a copy of the sensor's mesh. `onBlock(id, mesh)` hears of each change, with null for a removed block.
+ * The sensor also holds what the session saw before the scan, so `reachM` leaves out blocks that the phone never came near.
+ */
+export function createMeshGatherer(sensor, { onBlock, reachM, mostTriangles = MOST_TRIANGLES } = {}) {
   const blocks = new Map();
+  const reachedIds = new Set();
 
   function forgetAllBut(listed) {
     const ids = new Set(listed.map((entry) => entry.id));
@@ -35,7 +39,13 @@ export function createMeshGatherer(sensor, { onBlock } = {}) {
     }
   }
 
-  async function gather() {
+  function noteReached(position) {
+    for (const [id, { mesh }] of blocks) {
+      if (!reachM || distance(pointAt(mesh.positions, 0), position) <= reachM) reachedIds.add(id);
+    }
+  }
+
+  async function gather({ position } = {}) {
     const listed = await sensor.listMesh();
     // An empty list means that the session has stopped, not that the room is gone.
     if (listed.length === 0) return;
@@ -47,14 +57,15 @@ export function createMeshGatherer(sensor, { onBlock } = {}) {
       await onBlock?.(id, mesh);
     }
     forgetAllBut(listed);
+    noteReached(position);
   }
 
-  const meshes = () => [...blocks.values()].map((block) => block.mesh);
+  const meshes = () => [...blocks].filter(([id]) => reachedIds.has(id)).map(([, block]) => block.mesh);
 
   return {
     restS: 0.5,
     gather,
-    size: () => ({ count: sum(meshes(), faceCountOf), limit: MOST_TRIANGLES }),
+    size: () => ({ count: sum(meshes(), faceCountOf), limit: mostTriangles }),
     readScan: () => joinMeshes(meshes()),
   };
 }

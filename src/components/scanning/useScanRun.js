@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { inBackground } from "../../state/failures.js";
 import { useApp } from "../../state/hooks.js";
@@ -6,14 +6,12 @@ import { createScanRun } from "../../state/scanning/scanRun.js";
 
 /**
  * Scans while the component is mounted, and saves what it has when it goes. Mount it inside a CameraStage.
- * Gives the run's `{ count, limit, stoppedBy }` and `finish`: see state/scanning/scanRun.js. `onBlock` must not change.
+ * Gives the run's `{ count, limit, stoppedBy, finish, abandon }`: see state/scanning/scanRun.js.
+ * The options are read once, when the scan starts.
  */
-export function useScanRun(captureId, { mode, role, onBlock }) {
+export function useScanRun(captureId, options) {
   const app = useApp();
-  const run = useMemo(
-    () => createScanRun(app, captureId, { mode, role, onBlock }),
-    [app, captureId, mode, role, onBlock],
-  );
+  const [run] = useState(() => createScanRun(app, captureId, options));
 
   useEffect(() => {
     run.start();
@@ -21,5 +19,5 @@ export function useScanRun(captureId, { mode, role, onBlock }) {
     return () => inBackground(app, app.enqueueCameraStep(run.stop));
   }, [app, run]);
 
-  return { ...useStore(run.status), finish: run.finish };
+  return { ...useStore(run.status), finish: run.finish, abandon: run.abandon };
 }

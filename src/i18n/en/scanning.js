@@ -1,6 +1,7 @@
 export const scanning = {
   nothingScanned: "Nothing has been scanned yet. Move the device slowly over what you want to measure.",
   finish: "Finish scan",
+  size: "Share of the largest scan",
   stoppedBy: {
     heat: "The device is too hot, so the scan has stopped. All of it so far is kept.",
     limit: "The scan has reached its largest size and has stopped. All of it is kept.",

@@ -11,6 +11,7 @@ const CHECKPOINT_EVERY_S = 20;
 
 /**
  * One scan for a capture, saved as it grows. `mode` is "mesh" or "points", and `role` names its mesh asset.
+ * The other options go to `startMeshScan`.
  * `status` holds `{ count, limit, stoppedBy }`, where `stoppedBy` is "heat" or "limit" once it has stopped by itself.
  */
 export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gatherOptions }) {
@@ -39,10 +40,22 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
   }
   const save = () => inTurn(writeScan);
 
-  function stop() {
+  function stopGathering() {
     stops.forEach((stopOne) => stopOne());
     stops = [];
+  }
+
+  function stop() {
+    stopGathering();
     return save();
+  }
+
+  /** Stops, and saves no more. What earlier checkpoints saved is the caller's to delete. */
+  function abandon() {
+    stopGathering();
+    return inTurn(() => {
+      hasUnsaved = false;
+    });
   }
 
   function stopBy(stoppedBy) {
@@ -51,7 +64,7 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
   }
 
   function onProgress({ count, limit }) {
-    hasUnsaved = true;
+    hasUnsaved = count > 0;
     status.setState({ count, limit });
     if (count >= limit) stopBy("limit");
   }
@@ -82,5 +95,5 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
     await stop();
   }
 
-  return { status, start, stop, finish };
+  return { status, start, stop, abandon, finish };
 }
