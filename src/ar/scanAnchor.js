@@ -1,7 +1,8 @@
 import { compose, translation } from "../geometry/transform.js";
 import { scale } from "../geometry/vector3.js";
 
-const ANCHOR_ID = "scan";
+export const SCAN_ANCHOR = "scan";
+
 // In metres and in radians. A smaller move is lost in the sensor's noise.
 const LEAST_JUMP = 0.001;
 
@@ -10,16 +11,16 @@ const LEAST_JUMP = 0.001;
  * all `anchors`, the `shift` by which tracking has moved the world since the pin, and whether it `hasJumped()` again.
  */
 export async function pinScan(session, position) {
-  await session.addAnchor(ANCHOR_ID, translation(position));
+  await session.addAnchor(SCAN_ANCHOR, translation(position));
 
   return async function takeBearing() {
     const anchors = await session.readAnchors();
-    const anchor = anchors[ANCHOR_ID];
+    const anchor = anchors[SCAN_ANCHOR];
     return {
       anchors,
       shift: compose(anchor, translation(scale(position, -1))),
       async hasJumped() {
-        const anchorNow = (await session.readAnchors())[ANCHOR_ID];
+        const anchorNow = (await session.readAnchors())[SCAN_ANCHOR];
         return !anchor.every((value, index) => Math.abs(value - anchorNow?.[index]) < LEAST_JUMP);
       },
     };

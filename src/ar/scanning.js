@@ -6,7 +6,7 @@ import { runJob } from "../utils/jobs.js";
 import { createQueue } from "../utils/queue.js";
 import { createMeshGatherer } from "./meshGatherer.js";
 import { createPointGatherer } from "./pointGatherer.js";
-import { pinScan } from "./scanAnchor.js";
+import { pinScan, SCAN_ANCHOR } from "./scanAnchor.js";
 import { canMeasure } from "./session.js";
 import { repeatWhileTracking } from "./whileTracking.js";
 
@@ -23,10 +23,11 @@ function isNewStandpoint(pose, lastPose) {
   );
 }
 
-function* inFrame(transform, { scan, standpoints }) {
+function* inFrame(transform, { scan, standpoints, anchor }) {
   return {
     scan: yield* transformScan(transform, scan),
     standpoints: standpoints.map((point) => transformPoint(transform, point)),
+    anchor: compose(transform, anchor),
   };
 }
 
@@ -62,7 +63,7 @@ export function startMeshScan(sensor, session, mode, { frameOf, ...options } = {
 
   function* read() {
     const standpoints = poses.map((pose) => transformPoint(bearing.shift, positionOf(pose)));
-    const inWorld = { scan: yield* gatherer.readScan(bearing), standpoints };
+    const inWorld = { scan: yield* gatherer.readScan(bearing), standpoints, anchor: bearing.anchors[SCAN_ANCHOR] };
     return frameOf ? yield* inFrame(frameOf(bearing.anchors, standpoints.at(-1)), inWorld) : inWorld;
   }
 
@@ -70,7 +71,7 @@ export function startMeshScan(sensor, session, mode, { frameOf, ...options } = {
     stop: repeatWhileTracking(session, gatherer.restS, () => inTurn(gather)),
     /** Takes in what the sensor has seen since the last round. */
     catchUp: () => inTurn(gather),
-    /** `{ scan, standpoints }` so far, once something has been gathered. */
+    /** `{ scan, standpoints, anchor }` so far, once something has been gathered. */
     read: () => inTurn(() => runJob(read())),
   };
 }

@@ -1,1 +1,4 @@
-export const room = { type: "room" };
+import { roomAmounts } from "../../exports/rooms/roomAmounts.js";
+import { roomFiles, roomSections } from "../../exports/rooms/roomDocuments.js";
+
+export const room = { type: "room", sections: roomSections, files: roomFiles, amounts: roomAmounts };

@@ -1,6 +1,8 @@
+import { SCAN_ANCHOR } from "../../ar/scanAnchor.js";
 import { readPly } from "../../exports/models/readPly.js";
 import { writePly } from "../../exports/models/writePly.js";
 import { isMesh, vertexCountOf } from "../../geometry/mesh.js";
+import { compose, invertRigid } from "../../geometry/transform.js";
 import { runJob } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
 
@@ -25,4 +27,9 @@ export async function loadScan(app, record, role = RAW_SCAN) {
   const asset = assetOf(record, role);
   if (!asset) throw new Refusal("scanning.nothingScanned");
   return runJob(readPly(await app.store.readFile(asset.path)));
+}
+
+/** The transform from a capture's latest scan to the session as it lies now. Null without the scan's anchor. */
+export function scanToWorld(asset, anchors) {
+  return asset.anchor && anchors[SCAN_ANCHOR] ? compose(anchors[SCAN_ANCHOR], invertRigid(asset.anchor)) : null;
 }

@@ -7,6 +7,7 @@ export const scanTables = `
     path TEXT NOT NULL,
     vertexCount INTEGER NOT NULL,
     standpoints JSON_TEXT NOT NULL DEFAULT '[]', -- where the phone was during the scan, in order
+    anchor JSON_TEXT, -- the transform of the scan's anchor, in the file's coordinates
     photoFrames INTEGER NOT NULL DEFAULT 0 CHECK (photoFrames <= 50),
     rebuiltAt TEXT,
     UNIQUE (captureId, role)
