@@ -33,9 +33,12 @@ const FIRST_REACH_M = 0.25;
 const LONGER_REACHES_M = [0.5, 1, 2];
 const MOST_SPREAD_GROWTH = 1.3;
 
+// A cylinder whose surface lies farther than this from the tap is some other pipe.
 const TAP_REACH_M = 0.04;
 
 const RUN_STEP_M = 0.01;
+
+// Wide enough to pass a bracket or a socket.
 const LONGEST_GAP_M = 0.15;
 
 const isPlausible = ({ radiusM }) => radiusM >= RADIUS_LIMITS_M.least && radiusM <= RADIUS_LIMITS_M.most;
@@ -86,8 +89,9 @@ function* tryPatch(search, patchRadiusM) {
   if (patch.length < LEAST_POINTS) return null;
   let cylinder = guessCylinder(pointsOf(search, patch, POINTS_FOR_TRIAL));
   if (!isPlausible(cylinder)) return null;
-  for (let round = 0; cylinder && round < REGROWTHS; round++)
+  for (let round = 0; cylinder && round < REGROWTHS; round++) {
     cylinder = yield* regrow(search, cylinder, FIRST_REACH_M, POINTS_FOR_TRIAL);
+  }
   const isAtTap = cylinder && Math.abs(placesOn(cylinder)(search.tap).outM) <= TAP_REACH_M;
   if (!isAtTap || !isRound(cylinder)) return null;
   const thickSkin = yield* samplesOnSkin(search.surface, cylinder, THICK_SKIN, FIRST_REACH_M, search.nearby);

@@ -1,18 +1,22 @@
 // Turns the ragged samples of a plane into a clean outline: a rectangle where they fill one, else a few straight sides.
-import { greatest, pairs, sum } from "d3-array";
+import { greatest, pairs } from "d3-array";
 import { frameAround, planBoundsOf } from "../../geometry/heightGrid.js";
 import { cellsUnder } from "../../geometry/heightGridMarks.js";
 import { ringsAbove } from "../../geometry/heightGridShapes.js";
 import { crossingOfLines } from "../../geometry/lines.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
 import { areaOf, crossesItself, edgesOf } from "../../geometry/polygon.js";
-import { partOfSurface } from "../../geometry/samples.js";
+import { partOfSurface, samplesWhere } from "../../geometry/samples.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { invertRigid, transformPoint, turnAndShift } from "../../geometry/transform.js";
 import { layFlat, transformScan } from "../../geometry/transformScan.js";
 import { direction2, distance2, fromPlan, meanPoint2, rotate2 } from "../../geometry/vector2.js";
 
 const GRID_SIZE = { finestCellM: 0.08, mostCells: 20_000 };
+
+// Enough to put several in every cell.
+const MOST_SAMPLES = 5 * GRID_SIZE.mostCells;
+
 const LEAST_RECTANGLE_SHARE = 0.92;
 
 const SIDE_TOLERANCE_CELLS = 1.5;
@@ -74,7 +78,9 @@ function* traceAround(flat) {
  * An upright plane's rectangle is level, and its sides are then its length and its height.
  */
 export function* outlineOfPlane(surface, plane, { isUpright }) {
-  const { positions } = yield* partOfSurface(surface, plane.members);
+  const stride = Math.ceil(plane.members.length / MOST_SAMPLES);
+  const samples = yield* samplesWhere(surface, (sample) => sample % stride === 0, plane.members);
+  const { positions } = yield* partOfSurface(surface, samples);
   const flat = yield* transformScan(layFlat(plane), { positions });
   const { ring, cellM } = yield* traceAround(flat);
   const sides = sidesOf(ring, cellM);
