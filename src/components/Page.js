@@ -1,5 +1,6 @@
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { mergeClasses } from "../utils/mergeClasses.js";
 import AppText from "./AppText.js";
 import BackButton from "./BackButton.js";
 
@@ -19,9 +20,14 @@ export default function Page({ title, isStart, tools, footer, scrolls = true, ch
   };
   return (
     <View className="flex-1 bg-page" style={margins}>
-      <View className="w-full max-w-page flex-row items-center gap-3 self-center px-4 pb-2 pt-3">
+      <View className="w-full max-w-page flex-row items-center gap-2 self-center px-4 pb-2 pt-3">
         {!isStart && <BackButton />}
-        <AppText variant={isStart ? "title" : "heading"} role="heading" numberOfLines={2} className="flex-1">
+        <AppText
+          variant={isStart ? "title" : "heading"}
+          role="heading"
+          numberOfLines={2}
+          className={mergeClasses("min-w-0 flex-1", tools && !isStart && "text-lg leading-6")}
+        >
           {title}
         </AppText>
         {tools}

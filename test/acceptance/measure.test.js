@@ -99,7 +99,7 @@ test("a height is taken from the floor, not from the table under the point", asy
 
   await addPointsAt(device, [[3.1, 2.5, 1.1]]);
 
-  expect(screen.getByText("2.50 m")).toBeOnTheScreen();
+  expect(await see("2.50 m")).toBeOnTheScreen();
 });
 
 test("a corner under the reticle snaps, with a haptic tap", async () => {

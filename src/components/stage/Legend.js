@@ -10,7 +10,7 @@ function Entry({ entry: { number, colour, name, value, onPress } }) {
   return (
     <Touchable label={`${number}. ${name}, ${value}`} onPress={onPress} className="flex-row items-center gap-2 px-3">
       <View className="h-3 w-3 rounded-full" style={{ backgroundColor: colour }} />
-      <AppText variant="note" numberOfLines={1} className="flex-1 text-white">
+      <AppText variant="note" numberOfLines={1} className="shrink grow text-white">
         {number}. {name}
       </AppText>
       <AppText variant="label" className="text-white">
@@ -20,7 +20,7 @@ function Entry({ entry: { number, colour, name, value, onPress } }) {
   );
 }
 
-/** The dark list at the top left. It starts folded, to keep the view clear. */
+/** The dark list at the top left. Folded, it shows only its first entry, to keep the view clear. */
 export default function Legend({ title, entries }) {
   const [isOpen, setOpen] = useState(false);
   if (entries.length === 0) return null;
@@ -37,14 +37,12 @@ export default function Legend({ title, entries }) {
         </AppText>
         <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={16} colour={colours.white} />
       </Touchable>
-      {isOpen && (
-        <FlatList
-          data={entries}
-          keyExtractor={(entry) => String(entry.number)}
-          renderItem={({ item }) => <Entry entry={item} />}
-          indicatorStyle="white"
-        />
-      )}
+      <FlatList
+        data={isOpen ? entries : entries.slice(0, 1)}
+        keyExtractor={(entry) => String(entry.number)}
+        renderItem={({ item }) => <Entry entry={item} />}
+        indicatorStyle="white"
+      />
     </View>
   );
 }

@@ -20,7 +20,8 @@ import { terrain } from "./terrain.js";
  *   process(app, record, control)    works the saved scan out, and gives the edit `(change, record)` that stores the
  *                                    result. `control` is `{ run(job), signal, onProgress }`
  *   hasResults(record)               whether it can be opened and exported although it is not ready
- *   sections(app, record, format)    its own part of the report and the CSV
+ *   sections(app, record, format, { withPictures })
+ *                                    its own part of the report and the CSV
  *   snapshotShapes(record, format)   what it draws on the report's pictures, beside the measurements
  *   files(record)                    its other exports, by format: `{ extension, write(app, record, format, run) }`
  *   amounts(record, format)          what Materials can start from
