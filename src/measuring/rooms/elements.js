@@ -14,6 +14,17 @@ export const listOf = (element) => LIST_OF_KIND[element.kind];
 
 export const elementsOf = (room) => [...room.walls, ...room.openings, ...room.ceilings];
 
+export const findElement = (room, elementId) => elementsOf(room).find(({ id }) => id === elementId);
+
+export function changeElement(room, element, fields) {
+  const list = listOf(element);
+  return { ...room, [list]: room[list].map((each) => (each.id === element.id ? { ...each, ...fields } : each)) };
+}
+
+export function markCorrected(room, element, sizeNames) {
+  return changeElement(room, element, { corrections: [...new Set([...element.corrections, ...sizeNames])] });
+}
+
 /** The sizes that can be corrected, by name. */
 export function sizesOfElement(room, element) {
   if (listOf(element) === "walls") return { lengthM: wallLengthM(element) };

@@ -1,11 +1,8 @@
 // Between a capture's rows and its rooms.
-import { least } from "d3-array";
-import { distanceToRing, ringContains } from "../../geometry/polygon.js";
-import { toPlan } from "../../geometry/vector2.js";
 import { sizesOfCeiling } from "./ceilings.js";
 import { elementsOf, listOf } from "./elements.js";
-import { outlineOf } from "./room.js";
 import { sizesOfWall } from "./wallProfile.js";
+import { roomNearest } from "./whichRoom.js";
 
 function wallColumns(room, wall) {
   const { lengthM, minHeightM, maxHeightM, areaM2 } = sizesOfWall(room, wall);
@@ -57,18 +54,12 @@ function roomOfRow({ id, roomIndex, name, floorY, anchorPoint }, elementRows) {
   return room;
 }
 
-/** How far a point in space lies outside a room's outline. Inside, it is 0. */
-export function distanceFromRoom(room, point) {
-  const outline = outlineOf(room);
-  return ringContains(outline, ...toPlan(point)) ? 0 : distanceToRing(toPlan(point), outline);
-}
-
 /**
  * A capture's rooms, as room.js and elements.js describe them, in the order they were scanned.
  * Each also has its `id`, `roomIndex`, `name`, `anchorPoint`, and the rows of its `markers`.
  */
 export function roomsOf({ rooms: roomRows, roomElements, markers }) {
   const rooms = roomRows.map((row) => ({ ...roomOfRow(row, roomElements), markers: [] }));
-  for (const marker of markers) least(rooms, (room) => distanceFromRoom(room, marker.position))?.markers.push(marker);
+  for (const marker of markers) roomNearest(rooms, marker.position)?.markers.push(marker);
   return rooms;
 }

@@ -36,11 +36,11 @@ export const roomTables = `
   CREATE INDEX roomElementsByCapture ON roomElements (captureId);
   CREATE INDEX roomElementsByRoom ON roomElements (roomId);
 
-  -- The corners tapped so far, for a scan that has not become a room yet.
-  CREATE TABLE tappedCorners (
+  -- The corners tapped for a scan that has not become a room yet.
+  CREATE TABLE tappedOutlines (
     id TEXT PRIMARY KEY,
-    captureId TEXT NOT NULL REFERENCES captures ON DELETE CASCADE,
-    position JSON_TEXT NOT NULL
+    captureId TEXT NOT NULL UNIQUE REFERENCES captures ON DELETE CASCADE,
+    corners JSON_TEXT NOT NULL,
+    isClosed BOOLEAN NOT NULL
   );
-  CREATE INDEX tappedCornersByCapture ON tappedCorners (captureId);
 `;

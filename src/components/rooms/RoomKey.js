@@ -1,0 +1,89 @@
+import { greatest } from "d3-array";
+import { View } from "react-native";
+import Svg, { Polygon, Polyline, Text } from "react-native-svg";
+import { boundsOf2 } from "../../geometry/polygon.js";
+import { add2, cross2, dot2, midpoint2, moveAlong2, scale2, subtract2, toPlan } from "../../geometry/vector2.js";
+import {
+  directionOfWall,
+  inwardOf,
+  outlineOf,
+  planPointOnWall,
+  solidWallsOf,
+  wallLengthM,
+  wallOf,
+} from "../../measuring/rooms/room.js";
+import { colours, fonts, tintOf } from "../../utils/theme.js";
+import { ELEMENT_LOOKS } from "./elementLooks.js";
+
+const MARGIN = 20;
+const NUMBER_GAP = 11;
+const NUMBER_SIZE = 12;
+
+/** Fits the room into a square, turned so that `mainWall` runs to the right. */
+function fitRoom(room, mainWall, size) {
+  const along = directionOfWall(mainWall);
+  const turn = (point) => [dot2(along, point), cross2(along, point)];
+  const { min, max } = boundsOf2(outlineOf(room).map(turn));
+  const scale = (size - 2 * MARGIN) / Math.max(...subtract2(max, min));
+  const place = (point) => add2(scale2(subtract2(turn(point), midpoint2(min, max)), scale), [size / 2, size / 2]);
+  return { scale, place, pointsOf: (points) => points.map(place).join(" ") };
+}
+
+/** A small plan of one room with its walls numbered. `highlight` is `{ rings, colour }`, with the rings in space. */
+export default function RoomKey({ rooms, room, size, highlight }) {
+  const mainWall = greatest(rooms.flatMap(solidWallsOf), wallLengthM);
+  const { scale, place, pointsOf } = fitRoom(room, mainWall, size);
+  const spanOf = (opening) =>
+    [0, opening.widthM].map((alongM) => planPointOnWall(wallOf(room, opening), opening.offsetM + alongM));
+
+  return (
+    <View aria-hidden className="self-center">
+      <Svg width={size} height={size} strokeLinejoin="round">
+        <Polygon points={pointsOf(outlineOf(room))} fill={colours.page} />
+        {room.walls.map(({ id, start, end, open }) => (
+          <Polyline
+            key={id}
+            points={pointsOf([start, end])}
+            stroke={colours.ink.soft}
+            strokeWidth={open ? 1 : 3}
+            strokeLinecap="square"
+            strokeDasharray={open ? "3 4" : undefined}
+          />
+        ))}
+        {room.openings.map((opening) => (
+          <Polyline
+            key={opening.id}
+            points={pointsOf(spanOf(opening))}
+            stroke={colours[ELEMENT_LOOKS[opening.kind].tone].DEFAULT}
+            strokeWidth={4}
+          />
+        ))}
+        {highlight?.rings.map((ring, index) => (
+          <Polygon
+            key={index}
+            points={pointsOf(ring.map(toPlan))}
+            fill={tintOf(highlight.colour)}
+            stroke={highlight.colour}
+            strokeWidth={7}
+          />
+        ))}
+        {room.walls.map((wall, index) => {
+          const [x, y] = place(moveAlong2(midpoint2(wall.start, wall.end), inwardOf(wall), -NUMBER_GAP / scale));
+          return (
+            <Text
+              key={wall.id}
+              x={x}
+              y={y + NUMBER_SIZE / 3}
+              fill={colours.ink.soft}
+              fontFamily={fonts.strong}
+              fontSize={NUMBER_SIZE}
+              textAnchor="middle"
+            >
+              {index + 1}
+            </Text>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+}
