@@ -13,8 +13,18 @@
 // and have the same size on paper at any scale. Texts that would collide are moved. Where there is no room, those of
 // the lowest `priority` are given up. One that `isDetail` waits for a scale of 1:100, or for the user to zoom in that
 // far. Any item may have an `id`, which a tap on it reports.
-import { toRadians } from "../../geometry/angles.js";
-import { add2, cross2, dot2, rotate2, subtract2 } from "../../geometry/vector2.js";
+import { toDegrees, toRadians } from "../../geometry/angles.js";
+import {
+  add2,
+  cross2,
+  direction2,
+  distance2,
+  dot2,
+  midpoint2,
+  perpendicular2,
+  rotate2,
+  subtract2,
+} from "../../geometry/vector2.js";
 
 export const line = (points, options) => ({ type: "line", points, ...options });
 
@@ -32,10 +42,22 @@ export const pointOnArc = ({ centre, radiusM }, degrees) => add2(centre, rotate2
 export const mark = (point, symbol, options) => ({ type: "mark", point, symbol, ...options });
 
 /**
- * One line of text, or a list of lines, centred on a point. Options: a bold `heading` above it, `isSmall`, `isRinged`,
- * `angleDeg`, and `towards`, a direction that sets it beside the point, as for the name of a mark.
+ * One line of text, or a list of lines, centred on a point. Its options are `isSmall`, `isRinged`, `angleDeg`, and:
+ *
+ *   heading   a bold first line, which wraps
+ *   towards   a direction that sets it beside the point, as for the name of a mark
+ *   slideM    with `towards`, for the label of a line: how far that line reaches to each side of the point
+ *   within    a ring that it leaves only on a leader line
  */
 export const label = (point, text, options) => ({ type: "label", point, lines: [text].flat(), ...options });
+
+/** A label that runs along the way from `start` to `end`, on its left. */
+export function labelAlong(start, end, text, options) {
+  const direction = direction2(start, end);
+  const angleDeg = toDegrees(Math.atan2(direction[1], direction[0]));
+  const beside = { angleDeg, towards: perpendicular2(direction), slideM: distance2(start, end) / 2 };
+  return label(midpoint2(start, end), text, { ...beside, ...options });
+}
 
 /**
  * A dimension line to the LEFT of the way from `start` to `end`, so outside a ring that runs clockwise. The option `row`

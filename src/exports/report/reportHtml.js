@@ -1,25 +1,31 @@
 // A capture describes itself as sections: `{ title, figures, table, notes }`, of which only the title is needed.
 // A figure is `{ svg, caption, share }`. A `share` of "half" or "third" sets it beside others.
+import { range } from "d3-array";
 import { escapeMarkup } from "../markup.js";
 import { numericColumnsOf, rowsAsText } from "../table.js";
 import { REPORT_STYLE } from "./reportStyle.js";
 
 const NO_NETWORK_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 const MOST_ROWS_KEPT_TOGETHER = 16;
+const LONGEST_UNBROKEN_NAME = 22;
 
 const element = (tag, text, className) =>
   `<${tag}${className ? ` class="${className}"` : ""}>${escapeMarkup(text)}</${tag}>`;
 
+/** A column that is empty in every row is left out. */
 function tableHtml(table, format) {
   const isNumeric = numericColumnsOf(table);
-  const rowHtml = (tag, cells) =>
-    `<tr>${cells.map((text, index) => element(tag, text, isNumeric[index] && "number")).join("")}</tr>`;
-  const head = rowHtml(
-    "th",
-    table.columns.map((column) => column.heading),
+  const usedIndices = range(table.columns.length).filter((index) =>
+    table.rows.some((row) => (row[index] ?? "") !== ""),
   );
+  function cellHtml(tag, text, index) {
+    const isShortName = index === 0 && text.length <= LONGEST_UNBROKEN_NAME;
+    return element(tag, text, isNumeric[index] ? "number" : isShortName && "short");
+  }
+  const rowHtml = (tag, cells) => `<tr>${usedIndices.map((index) => cellHtml(tag, cells[index], index)).join("")}</tr>`;
+  const headings = table.columns.map((column) => column.heading);
   const body = rowsAsText(table, format).map((cells) => rowHtml("td", cells));
-  return `<table><thead>${head}</thead><tbody>${body.join("")}</tbody></table>`;
+  return `<table><thead>${rowHtml("th", headings)}</thead><tbody>${body.join("")}</tbody></table>`;
 }
 
 function figureHtml({ svg, caption, share = "whole" }) {

@@ -17,6 +17,7 @@ export const REPORT_STYLE = `
   figure { margin: 0 0 8pt; }
   figure svg { display: block; max-width: 100%; height: auto; }
   figure.third, figure.half { display: inline-block; padding-right: 6pt; vertical-align: top; }
+  figure.third figcaption, figure.half figcaption { margin-bottom: 6pt; text-align: center; }
   figure.third { width: 33.3%; }
   figure.half { width: 50%; }
   table { width: 100%; border-collapse: collapse; font-size: 9.5pt; }
@@ -24,5 +25,5 @@ export const REPORT_STYLE = `
   th { background: ${colours.page}; font-size: 8.5pt; vertical-align: bottom; }
   td { max-width: 220pt; overflow-wrap: break-word; }
   .number { text-align: right; font-variant-numeric: tabular-nums; }
-  td.number { white-space: nowrap; }
+  td.number, td.short { white-space: nowrap; }
 `;

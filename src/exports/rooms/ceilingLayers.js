@@ -1,9 +1,9 @@
 import { greatest } from "d3-array";
 import { toDegrees } from "../../geometry/angles.js";
 import { edgesOf } from "../../geometry/polygon.js";
-import { direction2, distance2, midpoint2, perpendicular2 } from "../../geometry/vector2.js";
+import { distance2 } from "../../geometry/vector2.js";
 import { ceilingAbove } from "../../measuring/rooms/ceilings.js";
-import { label, line, shape } from "../drawings/drawing.js";
+import { label, labelAlong, line, shape } from "../drawings/drawing.js";
 import { targetOf } from "./dimensions.js";
 import { nameInRoom } from "./elementNames.js";
 import { layer, PRIORITY } from "./layerStyles.js";
@@ -30,9 +30,11 @@ function ceilingItems(room, ceiling, view) {
   // The height of the ceiling over a room's middle stands under the room's name.
   if (rings.length === 0 || ceiling === ceilingAbove(room, room.middle)) return outline;
 
-  const text = `${nameInRoom(room, ceiling, view.format)}: ${ceilingHeightText(room, ceiling, view)}`;
+  const lines = [nameInRoom(room, ceiling, view.format), ceilingHeightText(room, ceiling, view)];
   const angleDeg = angleOf(longestOf(rings.flatMap(edgesOf)));
   const options = { id, angleDeg, isSmall: true, isDetail: true, priority: PRIORITY.ceiling };
+  // Most soffits are too narrow for two lines.
+  const text = ceiling.kind === "soffit" ? lines.join(": ") : lines;
   return [...outline, label(view.toDrawing(ceiling.middle), text, options)];
 }
 
@@ -46,13 +48,10 @@ export function ceilingLayers(rooms, view) {
 
 function soffitEdgeItems({ segments, stepM }, { toDrawing, format, writeLength }) {
   const drawn = segments.map((segment) => segment.map(toDrawing));
-  const longest = longestOf(drawn);
-  const step = label(midpoint2(...longest), format.t("plans.step", { height: writeLength(stepM) }), {
-    towards: perpendicular2(direction2(longest[1], longest[0])),
-    angleDeg: angleOf(longest),
-    isSmall: true,
-    priority: PRIORITY.soffitEdge,
-  });
+  const [start, end] = longestOf(drawn);
+  const text = format.t("plans.step", { height: writeLength(stepM) });
+  // Without a slide it may go on a leader, so that even a short edge has its step.
+  const step = labelAlong(end, start, text, { slideM: 0, isSmall: true, priority: PRIORITY.soffitEdge });
   return [...drawn.map((segment) => line(segment)), step];
 }
 

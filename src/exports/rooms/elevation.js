@@ -1,6 +1,6 @@
 // A wall as seen from inside its room, with the floor at y = 0 and its left corner at x = 0.
 import { greatest } from "d3-array";
-import { meanPoint2 } from "../../geometry/vector2.js";
+import { midpoint2 } from "../../geometry/vector2.js";
 import { distanceAlong } from "../../measuring/plans/neighbours.js";
 import { findOpening } from "../../measuring/plans/sharedOpenings.js";
 import { ceilingsAlong } from "../../measuring/rooms/ceilings.js";
@@ -12,8 +12,8 @@ import { layer, PRIORITY, SYMBOL_OF_CATEGORY } from "./layerStyles.js";
 import { marked, provenanceOf } from "./provenance.js";
 
 const SAME_HEIGHT_M = 0.01;
-// An opening's heights are dimensioned this far across it, which leaves the middle to its code.
-const HEIGHTS_ACROSS = 0.88;
+// An opening's heights are dimensioned this far across it.
+const HEIGHTS_ACROSS = 0.8;
 
 /** Every wall that has an elevation, as `{ room, wall }`. */
 export const facesOf = (rooms) => rooms.flatMap((room) => solidWallsOf(room).map((wall) => ({ room, wall })));
@@ -64,7 +64,10 @@ function openingItems(plan, room, opening, format) {
   const ring = profileOfOpening(opening);
   const code = codeOfOpening(findOpening(plan.openings, room, opening), format);
   const id = targetOf(room, opening);
-  return [polygon(ring, { id }), label(meanPoint2(ring), code, { id, priority: PRIORITY.opening })];
+  return [
+    polygon(ring, { id }),
+    label(midpoint2(ring[2], ring[3]), code, { id, towards: [0, 1], priority: PRIORITY.opening }),
+  ];
 }
 
 function fixtureItems({ number, category, alongM, heightM, corner, fromCornerM }, format) {

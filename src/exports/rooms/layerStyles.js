@@ -25,7 +25,7 @@ const STYLES = {
 };
 
 /** Which texts keep their place where there is not room for all. */
-export const PRIORITY = { roomName: 5, wallSize: 4, opening: 3, soffitEdge: 2, ceiling: 1 };
+export const PRIORITY = { roomName: 6, opening: 5, wallSize: 4, soffitEdge: 3, ceiling: 2, wallNumber: 1 };
 
 export const SYMBOL_OF_CATEGORY = { socket: "socket", switch: "switch", light: "light", custom: "triangle" };
 

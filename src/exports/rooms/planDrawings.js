@@ -52,7 +52,7 @@ function fixtureItems(room, fixture, view) {
   ];
   return [
     mark(point, SYMBOL_OF_CATEGORY[fixture.category], isOnWall ? { towards } : {}),
-    label(point, lines, { towards, isSmall: true, isDetail: true }),
+    label(point, lines, { towards, within: outlineOf(room).map(toDrawing), isSmall: true, isDetail: true }),
   ];
 }
 
@@ -76,8 +76,7 @@ function planLayers(storey, view, showsCeilings) {
 }
 
 function workingPlan(plan, storey, view, showsCeilings) {
-  const withChains = { ...view, writeLink: (lengthM) => workingLength(lengthM, view.format) };
-  const layers = [...planLayers(storey, withChains, showsCeilings), wallNumberLayer(storey.rooms, view)];
+  const layers = [...planLayers(storey, view, showsCeilings), wallNumberLayer(storey.rooms, view)];
   return { title: storeyName(plan, storey, view.format), layers };
 }
 
@@ -85,11 +84,22 @@ export function planForScreen(plan, storey, format, { showsCeilings }) {
   return { title: format.t("plans.plan"), layers: planLayers(storey, viewOf(plan, format), showsCeilings) };
 }
 
-export const planForPaper = (plan, storey, format) => workingPlan(plan, storey, viewOf(plan, format), false);
+export function planForPaper(plan, storey, format) {
+  const view = viewOf(plan, format);
+  const writeLink = format.unitSystem === "metric" ? (lengthM) => format.number(lengthM, 2) : view.writeLength;
+  return workingPlan(plan, storey, { ...view, writeLink }, false);
+}
 
 export function planForCad(plan, storey, format) {
-  const view = { ...viewOf(plan, format), writeLength: (lengthM) => workingLength(lengthM, format) };
-  return workingPlan(plan, storey, view, true);
+  const writeLength = (lengthM) => workingLength(lengthM, format);
+  const { title, layers } = workingPlan(
+    plan,
+    storey,
+    { ...viewOf(plan, format), writeLength, writeLink: writeLength },
+    true,
+  );
+  // A DXF travels without the report, so it explains its own signs.
+  return { title: `${title ?? format.t("plans.sections.floorPlan")}. ${format.t("plans.notes.signs")}`, layers };
 }
 
 /** The ceilings, drawn over the floor below them. */

@@ -1,5 +1,6 @@
 import { sum } from "d3-array";
 import { ceilingAreaM2, skirtingLengthM, wallAreaM2 } from "../../measuring/materials/roomSurfaces.js";
+import { withSharedSizes } from "../../measuring/plans/sharedOpenings.js";
 import { soffitEdgesOf } from "../../measuring/rooms/ceilings.js";
 import { elementsOf } from "../../measuring/rooms/elements.js";
 import { floorAreaM2, solidWallsOf } from "../../measuring/rooms/room.js";
@@ -18,7 +19,7 @@ const SURFACES = {
 
 /** What Materials can start from in a room capture. */
 export function roomAmounts(record, { t }) {
-  const rooms = roomsOf(record);
+  const rooms = withSharedSizes(roomsOf(record));
   return Object.entries(SURFACES).flatMap(([surface, { material, quantity, sizeOf, restsOn }]) =>
     rooms.map((room) => ({
       key: `${room.id}/${surface}`,

@@ -1,3 +1,4 @@
+import { group } from "d3-array";
 import { planOf } from "../../measuring/plans/plan.js";
 import { runJob } from "../../utils/jobs.js";
 import { writeDxf } from "../drawings/dxf/writeDxf.js";
@@ -10,28 +11,32 @@ import { ceilingsTable, fixturesTable, roomsTable, scheduleTable, soffitEdgesTab
 // A longer wall would come out too small beside another.
 const LONGEST_HALF_PAGE_WALL_M = 7;
 
-function* elevationsOf(plan, room, format) {
+function* elevationsOf(plan, faces, format) {
   const elevations = [];
-  for (const face of facesOf([room])) {
+  for (const face of faces) {
     elevations.push(elevationOf(plan, face, format));
     yield;
   }
   return elevations;
 }
 
+function* elevationFigures(plan, format) {
+  const shareOf = ({ room }) =>
+    room.walls.some(({ sizes }) => sizes.lengthM > LONGEST_HALF_PAGE_WALL_M) ? "whole" : "half";
+  const figures = [];
+  for (const [share, faces] of group(facesOf(plan.rooms), shareOf)) {
+    figures.push(...(yield* drawingFigures(yield* elevationsOf(plan, faces, format), format, share)));
+  }
+  return figures;
+}
+
 function* figuresOf(plan, format) {
   const ofStoreys = (draw) => plan.storeys.map((storey) => draw(plan, storey, format));
   const hasShapedCeiling = plan.rooms.some(({ ceilings }) => ceilings.length > 1 || isSloped(ceilings[0]));
-  const elevations = [];
-  for (const room of plan.rooms) {
-    const isLarge = room.walls.some(({ sizes }) => sizes.lengthM > LONGEST_HALF_PAGE_WALL_M);
-    const drawings = yield* elevationsOf(plan, room, format);
-    elevations.push(...(yield* drawingFigures(drawings, format, isLarge ? "whole" : "half")));
-  }
   return {
     floorPlan: yield* drawingFigures(ofStoreys(planForPaper), format),
     ceiling: hasShapedCeiling ? yield* drawingFigures(ofStoreys(ceilingPlan), format) : [],
-    elevations,
+    elevations: yield* elevationFigures(plan, format),
   };
 }
 
@@ -42,7 +47,7 @@ export function* sectionsOfRooms(record, format, { withPictures }) {
   const figures = withPictures ? yield* figuresOf(plan, format) : {};
   const unitNotes = format.unitSystem === "metric" ? [t("plans.notes.millimetres")] : [];
   const contents = [
-    { name: "floorPlan", notes: [[t("plans.notes.plan"), ...unitNotes, t("plans.notes.signs")].join(" ")] },
+    { name: "floorPlan", notes: [t("plans.notes.plan"), t("plans.notes.signs")] },
     { name: "rooms", tableOf: roomsTable },
     { name: "schedule", tableOf: scheduleTable, notes: [t("plans.notes.schedule")] },
     { name: "ceiling", tableOf: ceilingsTable },
@@ -73,7 +78,7 @@ export function* roomDxf(record, format) {
   const plan = yield* planOf(record);
   const [lowest, ...upper] = plan.storeys.map((storey) => planForCad(plan, storey, format));
   const rows = upper.map((drawing) => [drawing]);
-  for (const room of plan.rooms) rows.push(yield* elevationsOf(plan, room, format));
+  for (const room of plan.rooms) rows.push(yield* elevationsOf(plan, facesOf([room]), format));
   return yield* writeDxf(lowest, format, rows);
 }
 

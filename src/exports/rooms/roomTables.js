@@ -5,9 +5,9 @@ import { floorAreaM2, outlineOf, solidWallsOf, wallOf } from "../../measuring/ro
 import { codeOfOpening, nameInRoom, nameWithRoom } from "./elementNames.js";
 import { hasInferredOutline, remarkOn } from "./provenance.js";
 
-/** `quantities` names the columns, with null for those of text. A column of remarks is left out where it has none. */
+/** `quantities` names the columns, with null for those of text. */
 function tableOf(quantities, rows, { t }) {
-  const names = Object.keys(quantities).concat(rows.some((row) => row.remark) ? ["remark"] : []);
+  const names = Object.keys(quantities);
   return {
     columns: names.map((name) => ({ heading: t(`plans.columns.${name}`), quantity: quantities[name] })),
     rows: rows.map((row) => names.map((name) => row[name] ?? null)),
@@ -35,7 +35,7 @@ export function roomsTable({ rooms }, format) {
   }));
   const totals = Object.fromEntries(Object.keys(summed).map((name) => [name, sum(rows, (row) => row[name])]));
   const totalRows = rows.length > 1 ? [{ room: format.t("plans.total"), ...totals }] : [];
-  return tableOf({ room: null, ...summed, maxHeightM: "length" }, [...rows, ...totalRows], format);
+  return tableOf({ room: null, ...summed, maxHeightM: "length", remark: null }, [...rows, ...totalRows], format);
 }
 
 export function wallsTable({ rooms }, format) {
@@ -47,7 +47,7 @@ export function wallsTable({ rooms }, format) {
     })),
   );
   const sizes = { lengthM: "length", minHeightM: "length", maxHeightM: "length", areaM2: "area", netAreaM2: "area" };
-  return tableOf({ wall: null, ...sizes }, rows, format);
+  return tableOf({ wall: null, ...sizes, remark: null }, rows, format);
 }
 
 export function scheduleTable({ openings }, format) {
@@ -62,7 +62,7 @@ export function scheduleTable({ openings }, format) {
     };
   });
   const sizes = { widthM: "joinery", heightM: "joinery", sillM: "joinery", depthM: "joinery" };
-  return tableOf({ number: null, kind: null, wall: null, ...sizes }, rows, format);
+  return tableOf({ number: null, kind: null, wall: null, ...sizes, remark: null }, rows, format);
 }
 
 export function ceilingsTable({ rooms }, format) {
@@ -76,7 +76,7 @@ export function ceilingsTable({ rooms }, format) {
       })),
   );
   const sizes = { trueAreaM2: "area", planAreaM2: "area", minHeightM: "length", maxHeightM: "length" };
-  return tableOf({ ceiling: null, ...sizes, slopeDeg: "angle" }, rows, format);
+  return tableOf({ ceiling: null, ...sizes, slopeDeg: "angle", remark: null }, rows, format);
 }
 
 export function soffitEdgesTable({ rooms }, format) {

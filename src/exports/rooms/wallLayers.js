@@ -1,7 +1,7 @@
 import { direction2, midpoint2, perpendicular2 } from "../../geometry/vector2.js";
 import { NOMINAL_WALL_M } from "../../measuring/plans/wallBodies.js";
-import { planPointOnWall } from "../../measuring/rooms/room.js";
-import { dimension, label, line, polygon, shape } from "../drawings/drawing.js";
+import { outlineOf, planPointOnWall } from "../../measuring/rooms/room.js";
+import { dimension, label, labelAlong, line, polygon, shape } from "../drawings/drawing.js";
 import { chainAlong, targetOf } from "./dimensions.js";
 import { codeOfOpening, numberInRoom } from "./elementNames.js";
 import { layer, PRIORITY } from "./layerStyles.js";
@@ -51,14 +51,28 @@ export function openingLayers({ openings }, view) {
   return [layer("DOORS", itemsOf("door")), layer("WINDOWS", itemsOf("window"))];
 }
 
-/** An outer wall has its dimensions outside, with a chain over its openings. Any other has its length inside. */
-function wallDimensions({ room, wall }, { toDrawing, writeLength, writeLink }) {
-  const { lengthM } = wall.sizes;
-  const at = (alongM) => toDrawing(planPointOnWall(wall, alongM));
-  const text = marked(writeLength(lengthM), provenanceOf(room, wall, "lengthM"));
-  const overall = { id: targetOf(room, wall), priority: PRIORITY.wallSize, isDetail: lengthM < SHORT_WALL_M };
-  if (!wall.isOuter) return [dimension(at(lengthM), at(0), text, overall)];
+function labelInside({ room, wall }, text, options, { toDrawing }) {
+  const within = outlineOf(room).map(toDrawing);
+  // A short wall has no room to slide along, so its label may go on a leader instead.
+  const freedom = wall.sizes.lengthM < SHORT_WALL_M ? { slideM: 0 } : {};
+  return labelAlong(toDrawing(wall.end), toDrawing(wall.start), text, {
+    within,
+    isSmall: true,
+    ...freedom,
+    ...options,
+  });
+}
 
+/** Where there is space, the dimensions lie behind the wall. Otherwise its length is written along its inside. */
+function wallDimensions({ room, wall }, view) {
+  const { toDrawing, writeLength, writeLink } = view;
+  const { lengthM } = wall.sizes;
+  const text = marked(writeLength(lengthM), provenanceOf(room, wall, "lengthM"));
+  const overall = { id: targetOf(room, wall), priority: PRIORITY.wallSize };
+  if (lengthM < SHORT_WALL_M) return [labelInside({ room, wall }, text, { ...overall, isDetail: true }, view)];
+  if (!wall.isClearBehind) return [labelInside({ room, wall }, text, overall, view)];
+
+  const at = (alongM) => toDrawing(planPointOnWall(wall, alongM));
   const clearM = NOMINAL_WALL_M;
   const links = writeLink ? chainAlong(room, wall, writeLink) : [];
   return [
@@ -74,12 +88,7 @@ export function dimensionLayer(rooms, view) {
 
 /** The numbers that key each wall to its elevation. */
 export function wallNumberLayer(rooms, view) {
-  const numbers = wallsOf(rooms).map(({ room, wall }) =>
-    label(view.toDrawing(midpoint2(wall.start, wall.end)), numberInRoom(room, wall), {
-      towards: inwardsIn(view, wall),
-      isRinged: true,
-      isSmall: true,
-    }),
-  );
+  const ringed = { isRinged: true, angleDeg: 0, priority: PRIORITY.wallNumber };
+  const numbers = wallsOf(rooms).map((each) => labelInside(each, numberInRoom(each.room, each.wall), ringed, view));
   return layer("WALL-NUMBERS", numbers);
 }

@@ -1,15 +1,16 @@
 // A plan is all that the drawings and tables of a room capture show, worked out once:
 //
-//   rooms      as rooms/roomRows.js gives them. A wall also has its `sizes`, its `profile` and whether it `isOuter`, and
-//              a ceiling its `sizes`, `shape` and `middle`. A room also has its `middle`, `soffitEdges` and `fixtures`
+//   rooms      as rooms/roomRows.js gives them, each with its `middle`, `soffitEdges` and `fixtures`. A wall also has its
+//              `sizes`, `profile` and `isClearBehind`, and a ceiling its `sizes`, `shape` and `middle`
 //   openings   each door and window once, as sharedOpenings.js gives them
 //   storeys    lowest first. Each has its `rooms`, and what wallBodies.js gives
 //   mainWall   the wall that the drawings are turned square to
 import { greatest, sort } from "d3-array";
 import polylabel from "polylabel";
 import { signedAreaOf } from "../../geometry/polygon.js";
+import { cross2 } from "../../geometry/vector2.js";
 import { shapeOfCeiling, sizesOfCeiling, soffitEdgesOf } from "../rooms/ceilings.js";
-import { outlineOf, wallLengthM } from "../rooms/room.js";
+import { directionOfWall, outlineOf, wallLengthM } from "../rooms/room.js";
 import { roomsOf } from "../rooms/roomRows.js";
 import { profileOfWall, sizesOfWall } from "../rooms/wallProfile.js";
 import { fixtureOf } from "./fixtures.js";
@@ -22,6 +23,7 @@ const LEAST_STOREY_M = 1.8;
 // With this much free behind it, a wall has room for its dimensions on the outside.
 const CLEAR_BEHIND_M = 1.2;
 const PROBES_ALONG_WALL = [0.1, 0.5, 0.9];
+const NOTCH_SINE = 0.5;
 const MIDDLE_PRECISION_M = 0.05;
 
 /** The point of a shape's largest piece that lies furthest from its edges. */
@@ -40,12 +42,19 @@ function roomsByStorey(rooms) {
   return storeys;
 }
 
+/** The two walls of a notch have one space behind them, and the first gets it. */
+function hasSpaceBehind({ walls }, wall, wallsOfStorey) {
+  const previous = walls.at(walls.indexOf(wall) - 1);
+  const startsInNotch = cross2(directionOfWall(previous), directionOfWall(wall)) < -NOTCH_SINE;
+  const isClearAt = (share) => gapBehind(wall, share * wallLengthM(wall), wallsOfStorey) > CLEAR_BEHIND_M;
+  return !startsInNotch && PROBES_ALONG_WALL.every(isClearAt);
+}
+
 function* describeRoom(room, wallsOfStorey) {
   const walls = [];
   for (const wall of room.walls) {
-    const isClearAt = (share) => gapBehind(wall, share * wallLengthM(wall), wallsOfStorey) > CLEAR_BEHIND_M;
-    const isOuter = PROBES_ALONG_WALL.every(isClearAt);
-    walls.push({ ...wall, sizes: sizesOfWall(room, wall), profile: profileOfWall(room, wall), isOuter });
+    const isClearBehind = hasSpaceBehind(room, wall, wallsOfStorey);
+    walls.push({ ...wall, sizes: sizesOfWall(room, wall), profile: profileOfWall(room, wall), isClearBehind });
     yield;
   }
   const ceilings = [];

@@ -10,7 +10,7 @@ import {
 } from "../../../geometry/vector2.js";
 
 export const RIGHT = [1, 0];
-const UP = [0, 1];
+export const UP = [0, 1];
 // Cells of different rows that share a key only cost a needless comparison.
 const CELLS_PER_ROW = 4096;
 

@@ -1,46 +1,62 @@
+// The places that a label may take, best first. A place is `{ box }`, and a far one has a `leader` line to its point.
+import { cross } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
+import { ringContains } from "../../../geometry/polygon.js";
 import { cross2, dot2, moveAlong2, normalize2, perpendicular2, rotate2 } from "../../../geometry/vector2.js";
-import { reachOf, RIGHT } from "./boxes.js";
+import { reachOf, RIGHT, UP } from "./boxes.js";
 import { SYMBOL_RADIUS_PT } from "./symbols.js";
 import { readableDirection } from "./textBlock.js";
 
-// In widths and heights of the label. It still covers its point, so it cannot slip into the next room.
-const NUDGES = [0, 0.25, -0.25, 0.5, -0.5].flatMap((along) => [0, 0.5, -0.5].map((across) => [along, across]));
-const TURNS_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
+// In widths and heights of the label, which still covers its point.
+const NUDGES = cross([0, 0.25, -0.25, 0.5, -0.5], [0, 0.25, -0.25, 0.5, -0.5]);
 // Close to a line, clear of a mark on the point, and clear of a mark that stands out from it.
-const GAPS_PT = [3, SYMBOL_RADIUS_PT + 2, 2 * SYMBOL_RADIUS_PT + 2];
-const RING_GAP_PT = 1.2;
-const LEADER_LENGTHS_PT = [14, 26, 42];
+const GAPS_PT = [2.5, SYMBOL_RADIUS_PT + 2, 2 * SYMBOL_RADIUS_PT + 2];
+const SLIDES = [0, 0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
+const TURNS_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
+const LEADER_TURNS_DEG = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150, 180];
+const LEADER_LENGTHS_PT = [16, 26, 40, 60];
 
-/** The places that a label may take, best first: `{ box, leader }`. A far one has a leader line to its point. */
-export function* placesOfLabel({ point, towards, angleDeg = 0, isRinged }, block) {
-  const { metresPerPt } = block;
-  const ringM = Math.max(block.widthM, block.heightM) + 2 * RING_GAP_PT * metresPerPt;
-  const { widthM, heightM } = isRinged ? { widthM: ringM, heightM: ringM } : block;
-  const direction = readableDirection(rotate2(RIGHT, toRadians(angleDeg)));
-  const boxAt = (centre) => ({ centre, direction, widthM, heightM });
+function boxOf({ point, angleDeg = 0 }, { widthM, heightM }) {
+  return { centre: point, direction: readableDirection(rotate2(RIGHT, toRadians(angleDeg))), widthM, heightM };
+}
 
-  if (!towards) {
-    for (const [along, across] of NUDGES) {
-      const slid = moveAlong2(point, direction, along * widthM);
-      yield { box: boxAt(moveAlong2(slid, perpendicular2(direction), across * heightM)) };
-    }
+const moved = (box, way, distanceM) => ({ ...box, centre: moveAlong2(box.centre, way, distanceM) });
+const turned = (direction, turnDeg) => rotate2(normalize2(direction), toRadians(turnDeg));
+
+function* boxesOverPoint(box) {
+  for (const [along, across] of NUDGES) {
+    yield moved(moved(box, box.direction, along * box.widthM), perpendicular2(box.direction), across * box.heightM);
   }
+}
 
-  const ways = TURNS_DEG.map((turnDeg) => rotate2(normalize2(towards ?? [0, 1]), toRadians(turnDeg)));
-  if (towards) {
-    for (const way of ways) {
-      const reachM = reachOf(boxAt(point), way);
-      for (const gapPt of GAPS_PT) yield { box: boxAt(moveAlong2(point, way, gapPt * metresPerPt + reachM)) };
-    }
+function* boxesBesidePoint(box, { towards, slideM }, metresPerPt) {
+  const beside = (way, gapPt) => moved(box, way, gapPt * metresPerPt + reachOf(box, way));
+  if (!slideM) {
+    for (const [turnDeg, gapPt] of cross(TURNS_DEG, GAPS_PT)) yield beside(turned(towards, turnDeg), gapPt);
+    return;
   }
+  const way = normalize2(towards);
+  const sideways = perpendicular2(way);
+  const playM = Math.max(0, slideM - reachOf(box, sideways));
+  for (const [gapPt, slide] of cross(GAPS_PT, SLIDES)) yield moved(beside(way, gapPt), sideways, slide * playM);
+}
 
-  for (const lengthPt of LEADER_LENGTHS_PT) {
-    for (const way of ways) {
-      const start = moveAlong2(point, way, towards ? SYMBOL_RADIUS_PT * metresPerPt : 0);
-      const end = moveAlong2(point, way, lengthPt * metresPerPt);
-      const toEdgeM = Math.min(widthM / Math.abs(dot2(way, direction)), heightM / Math.abs(cross2(way, direction))) / 2;
-      yield { box: boxAt(moveAlong2(end, way, toEdgeM)), leader: [start, end] };
-    }
+export function* nearPlacesOf(label, block) {
+  const centred = boxOf(label, block);
+  for (const box of label.towards ? boxesBesidePoint(centred, label, block.metresPerPt) : boxesOverPoint(centred)) {
+    if (!label.within || ringContains(label.within, ...box.centre)) yield { box };
+  }
+}
+
+export function* farPlacesOf(label, block) {
+  const { point, towards } = label;
+  const { widthM, heightM, metresPerPt } = block;
+  const centred = boxOf(label, block);
+  const { direction } = centred;
+  for (const [lengthPt, turnDeg] of cross(LEADER_LENGTHS_PT, LEADER_TURNS_DEG)) {
+    const way = turned(towards ?? UP, turnDeg);
+    const leader = [towards ? SYMBOL_RADIUS_PT : 0, lengthPt].map((pt) => moveAlong2(point, way, pt * metresPerPt));
+    const toEdgeM = Math.min(widthM / Math.abs(dot2(way, direction)), heightM / Math.abs(cross2(way, direction))) / 2;
+    yield { box: moved(centred, way, lengthPt * metresPerPt + toEdgeM), leader };
   }
 }

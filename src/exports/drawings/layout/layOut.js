@@ -1,11 +1,11 @@
-import { pairs, sort } from "d3-array";
+import { pairs, range, sort } from "d3-array";
 import { edgesOf } from "../../../geometry/polygon.js";
 import { distance2 } from "../../../geometry/vector2.js";
 import { circle, line } from "../drawing.js";
 import { widenBounds } from "./bounds.js";
 import { boundsOfBox, boxOfSegment, createTakenBoxes, RIGHT } from "./boxes.js";
 import { placesOfDimension, segmentsOfDimension } from "./dimensions.js";
-import { placesOfLabel } from "./labelPlaces.js";
+import { farPlacesOf, nearPlacesOf } from "./labelPlaces.js";
 import { drawMark, SYMBOL_RADIUS_PT } from "./symbols.js";
 import { textBlockOf, textsIn } from "./textBlock.js";
 
@@ -25,24 +25,37 @@ function placeMark(item, { metresPerPt, lines }) {
   return { box, parts };
 }
 
+/** A text may cross nothing. A leader may cross lines, but no text and no other leader. */
 function takeFirstFree(places, { lines, texts }) {
   for (const place of places) {
     const leaderBox = place.leader && boxOfSegment(place.leader);
     if (!texts.isFree(place.box) || !lines.isFree(place.box) || (leaderBox && !texts.isFree(leaderBox))) continue;
     texts.take(place.box);
-    if (leaderBox) lines.take(leaderBox);
+    if (leaderBox) texts.take(leaderBox);
     return place;
   }
   return null;
 }
 
-function placeLabel(item, sheet) {
-  const block = textBlockOf(item, sheet.metresPerPt);
-  const place = takeFirstFree(placesOfLabel(item, block), sheet);
-  if (!place) return null;
-  const { box, leader } = place;
-  const ring = item.isRinged && circle(box.centre, box.widthM / 2);
-  return { box, parts: [leader && line(leader), ring, ...textsIn(box, block)].filter(Boolean) };
+/** A label with a heading can shrink, and then shed its other lines from the last. */
+function formsOfLabel(label) {
+  if (!label.heading) return [label];
+  const lineCounts = range(label.lines.length, -1, -1);
+  return [label, ...lineCounts.map((count) => ({ ...label, isSmall: true, lines: label.lines.slice(0, count) }))];
+}
+
+function placeLabel(label, sheet) {
+  // On a leader, the label of a line could be taken for that of any line near it.
+  for (const placesOf of label.slideM ? [nearPlacesOf] : [nearPlacesOf, farPlacesOf]) {
+    for (const form of formsOfLabel(label)) {
+      const block = textBlockOf(form, sheet.metresPerPt);
+      const { box, leader } = takeFirstFree(placesOf(form, block), sheet) ?? {};
+      if (!box) continue;
+      const ring = label.isRinged && circle(box.centre, box.widthM / 2);
+      return { box, parts: [leader && line(leader), ring, ...textsIn(box, block)].filter(Boolean) };
+    }
+  }
+  return null;
 }
 
 function placeDimension(item, sheet) {
