@@ -8,7 +8,7 @@ import { inChunks } from "../utils/jobs.js";
 export const FACE_CLASS = { none: 0, wall: 1, floor: 2, ceiling: 3, table: 4, seat: 5, window: 6, door: 7 };
 
 const VERTICES_PER_CHUNK = 20_000;
-const INDICES_PER_CHUNK = 90_000;
+const NUMBERS_PER_CHUNK = 60_000;
 
 export const isMesh = (scan) => Boolean(scan.faces);
 export const vertexCountOf = (scan) => scan.positions.length / 3;
@@ -37,8 +37,14 @@ export function* boundsOfScan(scan) {
   return bounds;
 }
 
-function shiftIndices(indices, shift, start, end) {
-  for (let at = start; at < end; at++) indices[at] += shift;
+function copyNumbers(source, target) {
+  return inChunks(source.length, NUMBERS_PER_CHUNK, (start, end) => target.set(source.subarray(start, end), start));
+}
+
+function copyShifted(indices, target, shift) {
+  return inChunks(indices.length, NUMBERS_PER_CHUNK, (start, end) => {
+    for (let at = start; at < end; at++) target[at] = indices[at] + shift;
+  });
 }
 
 /** One mesh from several. Vertices that they share are not welded. */
@@ -51,11 +57,9 @@ export function* joinMeshes(meshes) {
   let firstVertex = 0;
   let firstFace = 0;
   for (const mesh of meshes) {
-    positions.set(mesh.positions, 3 * firstVertex);
-    faces.set(mesh.faces, 3 * firstFace);
+    yield* copyNumbers(mesh.positions, positions.subarray(3 * firstVertex));
+    yield* copyShifted(mesh.faces, faces.subarray(3 * firstFace), firstVertex);
     if (mesh.classes) classes.set(mesh.classes, firstFace);
-    const added = faces.subarray(3 * firstFace);
-    yield* inChunks(mesh.faces.length, INDICES_PER_CHUNK, (start, end) => shiftIndices(added, firstVertex, start, end));
     firstVertex += vertexCountOf(mesh);
     firstFace += faceCountOf(mesh);
   }
