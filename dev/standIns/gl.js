@@ -19,9 +19,10 @@ export function createGl(files) {
       return image;
     },
 
-    async snapshot(context) {
-      const { uri: blob, width, height } = await GLView.takeSnapshotAsync(context, { format: "image/jpeg" });
-      return { bytes: await bytesOf(blob), width, height };
+    async snapshot({ canvas }, { x, y, width, height }) {
+      const part = Object.assign(document.createElement("canvas"), { width, height });
+      part.getContext("2d").drawImage(canvas, -x, y + height - canvas.height);
+      return { bytes: await bytesOf(await fetch(part.toDataURL("image/jpeg", 0.9))), width, height };
     },
   };
 }

@@ -1,4 +1,5 @@
 // A ray is `{ origin, direction }`, with a direction of length 1.
+import { boxContains } from "./box.js";
 import { isMesh } from "./mesh.js";
 import { BLOCK_SIZE, GROUP_SIZE } from "./pickIndex.js";
 import { POINT_SPACING_M } from "./surface.js";
@@ -8,9 +9,6 @@ import { moveAlong, pointAt } from "./vector3.js";
 const EDGE_SLACK = 1e-6;
 // How near a ray must pass a point. The wider reach is tried where a thin patch lets the ray through.
 const POINT_REACHES_M = [POINT_SPACING_M, 3 * POINT_SPACING_M];
-
-export const boxContains = ({ min, max }, point) =>
-  point.every((value, axis) => value >= min[axis] && value <= max[axis]);
 
 /** How far along the ray it enters a box that is grown by `marginM`. Infinity if it misses. */
 function distanceToBox({ origin, direction }, boxes, box, marginM) {

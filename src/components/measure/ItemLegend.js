@@ -6,7 +6,7 @@ import Legend from "../stage/Legend.js";
 import ItemModal from "./ItemModal.js";
 
 /** The measurements and markers, newest first. Each opens its details. */
-export default function ItemLegend({ captureId, space, items }) {
+export default function ItemLegend({ captureId, space, items, onShowMap }) {
   const format = useFormat();
   const showModal = useModal();
   const entries = items.map((item) => ({
@@ -14,7 +14,7 @@ export default function ItemLegend({ captureId, space, items }) {
     colour: colourOfNumber(item.number),
     name: itemName(item, format),
     value: itemValue(item, format),
-    onPress: () => showModal(ItemModal, { captureId, space, itemId: item.id }),
+    onPress: () => showModal(ItemModal, { captureId, space, itemId: item.id, onShowMap }),
   }));
   return <Legend title={format.t("measure.legend")} entries={entries.reverse()} />;
 }

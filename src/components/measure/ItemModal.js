@@ -1,12 +1,14 @@
 import { View } from "react-native";
-import { itemFacts, takeoffSection } from "../../exports/measurements/itemSections.js";
+import { itemFacts, itemRemarks, takeoffSection } from "../../exports/measurements/itemSections.js";
 import { itemName } from "../../exports/measurements/itemShapes.js";
 import { itemsOf } from "../../measuring/tools/items.js";
 import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import { deleteItem, labelItem } from "../../state/measure/items.js";
+import AppText from "../AppText.js";
 import Button from "../Button.js";
 import Card from "../Card.js";
 import FactRow from "../FactRow.js";
+import MaterialsButton from "../materials/MaterialsButton.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import NameModal from "../modals/NameModal.js";
 import SheetModal from "../modals/SheetModal.js";
@@ -14,7 +16,7 @@ import { useModal } from "../modals/useModal.js";
 import SectionCard from "../SectionCard.js";
 
 /** All readings of one measurement or marker, with its label and deletion. */
-export default function ItemModal({ captureId, space, itemId, onClose }) {
+export default function ItemModal({ captureId, space, itemId, onShowMap, onClose }) {
   const app = useApp();
   const format = useFormat();
   const { t } = format;
@@ -44,7 +46,21 @@ export default function ItemModal({ captureId, space, itemId, onClose }) {
         {itemFacts(item, format).map(([name, { quantity, value }]) => (
           <FactRow key={name} name={name} value={format.show(quantity, value)} />
         ))}
+        {itemRemarks(item, format).map((remark) => (
+          <AppText key={remark} variant="note">
+            {remark}
+          </AppText>
+        ))}
       </Card>
+      {item.scale && (
+        <Button
+          icon="color-palette-outline"
+          label={t("analysis.showMap")}
+          tone="tinted"
+          onPress={() => onShowMap(item).then(onClose)}
+        />
+      )}
+      <MaterialsButton captureId={captureId} sourceKey={item.id} onLeave={onClose} />
       {item.table === "markers" && <SectionCard section={takeoffSection(record.markers, format)} />}
       <View className="flex-row gap-3">
         <Button

@@ -6,6 +6,7 @@ import { reportFailure } from "../../state/failures.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import WorldOverlay from "../stage/WorldOverlay.js";
 import { useViewSize } from "../useViewSize.js";
+import Captions from "./Captions.js";
 import { createViewing } from "./createViewing.js";
 
 const TAP_SLOP = 10;
@@ -34,15 +35,17 @@ function gesturesOf(viewing, onPick) {
  * A model that can be turned, pinched and panned. It fills its parent.
  *
  *   layers             what is drawn: see layerObjects.js
- *   bounds, heading    the `{ min, max }` to show at first, and from which side, in radians from +z towards +x
+ *   scale              what their colours stand for, which goes along with a snapshot
+ *   bounds, heading    the box (see geometry/box.js) to show at first, and from which side, in radians from +z towards +x
  *   covered            how much of it lies under controls: `{ top, right, bottom }`
  *   shapes             drawn over the model, as over the camera
- *   clipBox            a `{ min, max }` outside which nothing is drawn or picked
+ *   captions           small texts on the model: see Captions.js
+ *   clipBox            a box outside which nothing is drawn or picked
  *   pickIndex, onPick  `onPick(point)` gets the tapped point of the indexed scan
  *   ref                `{ showTop(), reset(), zoom(factor), snapshot() }`. The last gives a JPEG of the uncovered
- *                      part as `{ bytes, width, height, viewProjection }`, or null while nothing is drawn
+ *                      part as `{ bytes, width, height, viewProjection, scale }`, or null while nothing is drawn
  */
-export default function Viewer({ ref, shapes, onPick, ...scene }) {
+export default function Viewer({ ref, shapes, captions, onPick, ...scene }) {
   const app = useApp();
   const { t } = useFormat();
   const { gl } = app.services;
@@ -63,6 +66,7 @@ export default function Viewer({ ref, shapes, onPick, ...scene }) {
     <GestureDetector gesture={gesturesOf(viewing, onPick)}>
       <View collapsable={false} role="img" aria-label={t("viewer.model")} className="flex-1 overflow-hidden bg-ink">
         <gl.View key={sizeKey} style={StyleSheet.absoluteFill} onLayout={onLayout} onContextCreate={viewing.attach} />
+        {captions && <Captions view={view} captions={captions} />}
         {shapes && <WorldOverlay view={view} shapes={shapes} />}
       </View>
     </GestureDetector>

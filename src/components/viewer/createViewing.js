@@ -104,12 +104,13 @@ export function createViewing(gl, { onView, onFailure }) {
     if (!painter) return null;
     draw();
     const { context } = painter;
+    const { scale } = props;
     const { x, y, width, height } = frame;
     const viewProjection = viewProjectionOf(cameraOf(orbit(), frame, frame, props.bounds));
     const inPixels = (points) => Math.floor((points * context.drawingBufferHeight) / props.size.height);
     const fromBottom = props.size.height - y - height;
     const rect = { x: inPixels(x), y: inPixels(fromBottom), width: inPixels(width), height: inPixels(height) };
-    return { ...(await gl.snapshot(context, rect)), viewProjection };
+    return { ...(await gl.snapshot(context, rect)), viewProjection, scale };
   }
 
   return {
@@ -126,7 +127,7 @@ export function createViewing(gl, { onView, onFailure }) {
       centreOn(middleOf(frame));
       moveTo(zoomed(orbit(), factor));
     },
-    showTop: () => lookFrom({ pitch: STRAIGHT_DOWN }),
+    showTop: () => lookFrom({ heading: props.bounds.heading ?? 0, pitch: STRAIGHT_DOWN }),
     reset: () => lookFrom({}),
   };
 }

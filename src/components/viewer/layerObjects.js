@@ -1,5 +1,5 @@
 // A layer is one of:
-//   { scan, colour }                    a mesh or dense points in one colour
+//   { scan, colour }                    a mesh or dense points in one colour. With `liesOnScan`, it shows over another
 //   { scan, ramp, from, to }            coloured by height, with a ramp that utils/ramps.js names
 //   { scan, ramp, from, to, values }    coloured by a Float32Array with a value for each vertex. NaN takes `colour`
 //   { scan, picturePath }               a mesh with `uvs`, counted from the bottom left of a stored picture
@@ -13,7 +13,8 @@ import { isMesh } from "../../geometry/mesh.js";
 import { scanMaterial } from "./scanMaterial.js";
 
 const LINE_WIDTH_PT = 1.3;
-// A line on a rough surface would sink into it. Moved this share of the way to the eye, it keeps its place on screen.
+// What lies on a rough scan would sink into it. Moved this share of the way to the eye, it keeps its place on screen.
+const FACE_LIFT = 0.005;
 const LINE_LIFT = 0.008;
 
 function scanObject(layer, heightPx) {
@@ -39,10 +40,11 @@ export function objectOfLayer(layer, { heightPx, pixelsPerPoint }) {
   return object;
 }
 
-export function liftIfLines(object, eye) {
-  if (!object.isLineSegments2) return;
-  object.position.copy(eye).multiplyScalar(LINE_LIFT);
-  object.scale.setScalar(1 - LINE_LIFT);
+export function liftTowards(eye, { layer, object }) {
+  if (!layer.lines && !layer.liesOnScan) return;
+  const lift = layer.lines ? LINE_LIFT : FACE_LIFT;
+  object.position.copy(eye).multiplyScalar(lift);
+  object.scale.setScalar(1 - lift);
 }
 
 export function freeObject(object) {

@@ -1,9 +1,10 @@
 // An orbit is where the viewer's eye is: `{ target, distanceM, heading, pitch }`, with the angles in radians.
 // A frame is the part of the view that no control covers, `{ x, y, width, height }`. The target lies in its middle.
-import { cross, max } from "d3-array";
+import { max } from "d3-array";
 import { PerspectiveCamera } from "three";
 import { toDegrees } from "../../geometry/angles.js";
-import { distance, dot, midpoint, moveAlong, normalize, scale, subtract } from "../../geometry/vector3.js";
+import { cornersOfBox } from "../../geometry/box.js";
+import { distance, dot, meanPoint, moveAlong, normalize, scale, subtract } from "../../geometry/vector3.js";
 import { clamp } from "../../utils/limits.js";
 
 export const SLANTING = 0.65;
@@ -31,9 +32,9 @@ const eyeOf = (orbit) => moveAlong(orbit.target, axesOf(orbit).back, orbit.dista
 
 /** The orbit at these angles that shows all of `bounds` in the frame. */
 export function orbitAround(bounds, frame, angles) {
-  const target = midpoint(bounds.min, bounds.max);
+  const corners = cornersOfBox(bounds);
+  const target = meanPoint(corners);
   const { right, up, back } = axesOf(angles);
-  const corners = cross(...[0, 1, 2].map((axis) => [bounds.min[axis], bounds.max[axis]]));
   const distanceM = max(corners, (corner) => {
     const offset = subtract(corner, target);
     const metresPerPoint = Math.max(
@@ -84,7 +85,7 @@ export function rayThrough(orbit, frame, [x, y]) {
 export function cameraOf(orbit, frame, area, bounds) {
   const eye = eyeOf(orbit);
   const fieldDeg = toDegrees(2 * Math.atan(frame.height / 2 / focalLengthOf(frame)));
-  const farM = 2 * (distance(eye, bounds.min) + distance(bounds.min, bounds.max));
+  const farM = 2 * max(cornersOfBox(bounds), (corner) => distance(eye, corner));
   const camera = new PerspectiveCamera(fieldDeg, 1, NEAR_PLANE_SHARE * orbit.distanceM, farM);
   camera.setViewOffset(frame.width, frame.height, area.x - frame.x, area.y - frame.y, area.width, area.height);
   camera.position.fromArray(eye);

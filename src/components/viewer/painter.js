@@ -1,9 +1,10 @@
 import { Plane, Scene, Texture, Vector3, WebGLRenderer } from "three";
 import { shallow } from "zustand/shallow";
+import { UP } from "../../geometry/vector3.js";
 import { pause } from "../../utils/jobs.js";
 import { createQueue } from "../../utils/queue.js";
 import { colours } from "../../utils/theme.js";
-import { freeObject, liftIfLines, objectOfLayer } from "./layerObjects.js";
+import { freeObject, liftTowards, objectOfLayer } from "./layerObjects.js";
 import { showPicture } from "./scanMaterial.js";
 
 function createRenderer(context) {
@@ -21,11 +22,11 @@ function createRenderer(context) {
   return renderer;
 }
 
-function planesAround({ min, max }) {
-  return [0, 1, 2].flatMap((axis) => [
-    new Plane(new Vector3().setComponent(axis, 1), -min[axis]),
-    new Plane(new Vector3().setComponent(axis, -1), max[axis]),
-  ]);
+function planesAround({ min, max, heading = 0 }) {
+  return [0, 1, 2].flatMap((axis) => {
+    const inwards = new Vector3().setComponent(axis, 1).applyAxisAngle(new Vector3(...UP), heading);
+    return [new Plane(inwards, -min[axis]), new Plane(inwards.clone().negate(), max[axis])];
+  });
 }
 
 /** Draws layers (see layerObjects.js) with three, in one expo-gl context that is `heightPt` high. */
@@ -63,7 +64,7 @@ export function createPainter(context, { heightPt, loadTexture }) {
   }
 
   function draw(camera, clipBox) {
-    for (const { object } of shown) liftIfLines(object, camera.position);
+    for (const entry of shown) liftTowards(camera.position, entry);
     renderer.clippingPlanes = clipBox ? planesAround(clipBox) : [];
     renderer.render(scene, camera);
     context.endFrameEXP();

@@ -4,6 +4,9 @@ import { amount } from "../../utils/units.js";
 import { itemShape } from "./itemShapes.js";
 import { pictureSvg } from "./pictureSvg.js";
 
+// A picture that is over this many times as high as it is wide goes three to a row.
+const TALL_PICTURE = 1.3;
+
 /** Everything known of an item, as rows of `[name, amount]`. A chain lists each of its stretches. */
 export function itemFacts({ tool, points, readings }, { t }) {
   if (tool === "distance" && points.length > 2) {
@@ -16,6 +19,19 @@ export function itemFacts({ tool, points, readings }, { t }) {
     return [[t("measure.totalDistance"), readings[0]], ...stretches];
   }
   return readings.map((reading) => [t(`measure.readings.${reading.name}`), reading]);
+}
+
+/** What a reader should know of an item beside its figures, as sentences. */
+export function itemRemarks({ remarks = [], isInferred }, { t }) {
+  return [...remarks.map(({ key, values }) => t(key, values)), ...(isInferred ? [t("analysis.remarks.inferred")] : [])];
+}
+
+/** As a table, so that the CSV has them too. */
+function remarksSection(items, format) {
+  const { t } = format;
+  const rows = items.map((item) => [item.number, itemRemarks(item, format).join(" ")]).filter(([, text]) => text);
+  const columns = [{ heading: t("report.number") }, { heading: t("analysis.remark") }];
+  return { title: t("analysis.remarksTitle"), table: { columns, rows } };
 }
 
 function measurementsSection(measurements, format) {
@@ -65,16 +81,34 @@ export function itemSections({ measurements, markers }, format) {
   const sections = [
     measurementsSection(measurements, format),
     markersSection(markers, format),
+    remarksSection(itemsOf({ measurements, markers }), format),
     takeoffSection(markers, format),
   ];
   return sections.filter((section) => section.table.rows.length > 0);
 }
 
-/** The shapes of the items that a snapshot shows, where they lay when it was taken. */
-export function shapesInSnapshot({ pointsById }, items, format) {
-  return items.filter((item) => item.id in pointsById).map((item) => itemShape(item, format, pointsById[item.id]));
+/** A model's colour scale in words. One of heights counts from its lowest point, `zeroM`. */
+export function describeScale({ name, ramp, from, to, quantity, zeroM = 0 }, { t }) {
+  return { title: t(`analysis.scales.${name}`), ramp, quantity, from: from - zeroM, to: to - zeroM };
+}
+
+function scaleShape(scale, format) {
+  const { title, ramp, quantity, from, to } = describeScale(scale, format);
+  return { colourKey: { ramp, texts: [format.show(quantity, from), title, format.show(quantity, to)] } };
+}
+
+/** The shapes of the items that a snapshot shows, where they lay when it was taken, and the key to its colours. */
+export function shapesInSnapshot({ pointsById, scale }, items, format) {
+  const shown = items.filter((item) => item.id in pointsById);
+  return [
+    ...shown.map((item) => itemShape(item, format, pointsById[item.id])),
+    ...(scale ? [scaleShape(scale, format)] : []),
+  ];
 }
 
 export function snapshotFigure(snapshot, shapes, jpegBase64) {
-  return { svg: pictureSvg(snapshot, shapes, jpegBase64), share: snapshot.width > snapshot.height ? "half" : "third" };
+  return {
+    svg: pictureSvg(snapshot, shapes, jpegBase64),
+    share: snapshot.height > TALL_PICTURE * snapshot.width ? "third" : "half",
+  };
 }

@@ -10,8 +10,9 @@ export function itemName(item, { t }) {
   return item.label || t(`measure.tools.${item.tool}`);
 }
 
-export function itemValue({ readings: [main] }, format) {
-  return format.show(main.quantity, main.value);
+/** One of an item's readings, the main one unless another is given. "≈" marks what rests on surface that was not seen. */
+export function itemValue({ readings, isInferred }, format, { quantity, value } = readings[0]) {
+  return `${isInferred ? "≈ " : ""}${format.show(quantity, value)}`;
 }
 
 function shortened(text) {
@@ -35,16 +36,18 @@ export function itemShape(item, format, points = item.points) {
   const text = isSpot ? shortened(itemName(item, format)) : itemValue(item, format);
   const labels = isChain
     ? [{ point: points.at(-1), number, text: `Σ ${text}` }, ...sideLabels(item.points, points, format)]
-    : [{ point: meanPoint(points), number, text }];
+    : [{ point: meanPoint(item.figure?.dots ?? points), number, text }];
   return {
     colour: colourOfNumber(number),
     line: outline?.(points) ?? points,
     filled: Boolean(outline),
     dots: points,
     labels,
+    ...item.figure,
   };
 }
 
-export function draftShape({ points }, number, format) {
-  return { colour: colourOfNumber(number), line: points, dots: points, labels: sideLabels(points, points, format) };
+export function draftShape({ tool, points }, number, format) {
+  const labels = tool === "volume" ? [] : sideLabels(points, points, format);
+  return { colour: colourOfNumber(number), line: points, dots: points, labels };
 }

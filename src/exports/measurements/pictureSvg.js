@@ -1,19 +1,40 @@
 import { dotsPath, lineInView, linesPath, placeInView } from "../../geometry/projection.js";
 import { meanPoint2 } from "../../geometry/vector2.js";
 import { clamp } from "../../utils/limits.js";
+import { RAMPS } from "../../utils/ramps.js";
 import { colours } from "../../utils/theme.js";
 import { escapeMarkup } from "../markup.js";
 
 // Every picture is drawn at this width, so that lines and pills have one size whatever the screen was.
 const WIDTH = 300;
 export const PILL = { height: 22, fontSize: 13, characterWidth: 7.6, padding: 8, lift: 20 };
+const KEY = { height: 30, barHeight: 7, margin: 6, fontSize: 11 };
+const FONT = 'font-family="Helvetica, Arial, sans-serif" font-weight="700"';
 
 function strokeSvg(path, colour, width, more = "") {
   const style = `stroke="${colour}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"`;
   return path ? `<path d="${path}" ${style} ${more}/>` : "";
 }
 
-function shapeSvg(view, { colour, line = [], dots = [], filled }) {
+/** A ramp along the picture's foot, with `texts` at its start, middle and end. */
+function colourKeySvg({ width, height }, { ramp, texts }) {
+  const barWidth = width - 2 * KEY.margin;
+  const step = barWidth / RAMPS[ramp].length;
+  const rect = (x, y, across, down, fill) =>
+    `<rect x="${x}" y="${y}" width="${across}" height="${down}" fill="${fill}"/>`;
+  const top = height - KEY.height;
+  const bar = RAMPS[ramp].map((colour, index) =>
+    rect(KEY.margin + index * step, top + KEY.margin, step, KEY.barHeight, colour),
+  );
+  const words = ["start", "middle", "end"].map((anchor, index) => {
+    const place = `x="${KEY.margin + (index * barWidth) / 2}" y="${height - KEY.margin}" text-anchor="${anchor}"`;
+    return `<text ${place} ${FONT} font-size="${KEY.fontSize}" fill="${colours.white}">${escapeMarkup(texts[index])}</text>`;
+  });
+  return [rect(0, top, width, KEY.height, colours.ink.DEFAULT), ...bar, ...words].join("");
+}
+
+function shapeSvg(view, { colour, line = [], dots = [], filled, colourKey }) {
+  if (colourKey) return colourKeySvg(view, colourKey);
   const linePath = linesPath(view, [line]);
   const dotPath = dotsPath(view, dots);
   return [
@@ -59,7 +80,7 @@ export function pillsOn(view, shapes) {
 
 function pillSvg({ x, y, width, text, colour }) {
   const box = `x="${x - width / 2}" y="${y - PILL.height / 2}" width="${width}" height="${PILL.height}"`;
-  const font = `font-family="Helvetica, Arial, sans-serif" font-size="${PILL.fontSize}" font-weight="700"`;
+  const font = `${FONT} font-size="${PILL.fontSize}"`;
   return [
     `<rect ${box} rx="${PILL.height / 2}" fill="${colours.white}" stroke="${colour}" stroke-width="2"/>`,
     `<text x="${x}" y="${y + PILL.fontSize * 0.35}" text-anchor="middle" ${font} fill="${colours.ink.DEFAULT}">`,

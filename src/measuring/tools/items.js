@@ -1,5 +1,6 @@
 // An item is a measurement or a marker, in the one form that screens and reports show:
-// `{ id, table, number, tool, label, points, readings }`. Its first reading is the main one.
+// `{ id, table, number, tool, label, points, readings, isInferred }`. Its first reading is the main one.
+// An analysis also has its details: see analyses.js.
 import { sum } from "d3-array";
 import { Refusal } from "../../utils/refusal.js";
 import { hasEnoughPoints, MARKER_CATEGORIES, QUANTITY_OF_READING, TOOLS } from "./tools.js";
@@ -8,25 +9,23 @@ function readingsOf(valuesByName) {
   return Object.entries(valuesByName).map(([name, value]) => ({ name, quantity: QUANTITY_OF_READING[name], value }));
 }
 
-function itemOfMeasurement({ id, number, kind, label, points, value, extras }) {
-  return {
-    id,
-    table: "measurements",
-    number,
-    tool: kind,
-    label,
-    points,
-    readings: readingsOf({ [kind]: value, ...extras }),
-  };
+function itemOfMeasurement({ id, number, kind, label, points, value, extras, isInferred, details }) {
+  const readings = readingsOf({ [kind]: value, ...extras });
+  return { id, table: "measurements", number, tool: kind, label, points, readings, isInferred, ...details };
 }
 
-function itemOfMarker({ id, number, category, label, position, run, lengthM, heightM }) {
+function itemOfMarker({ id, number, category, label, position, run, lengthM, heightM, isInferred }) {
   const readings = readingsOf(run ? { pipe: lengthM, height: heightM } : { height: heightM });
-  return { id, table: "markers", number, tool: category, label, points: run ?? [position], readings };
+  return { id, table: "markers", number, tool: category, label, points: run ?? [position], readings, isInferred };
 }
 
 export function itemsOf({ measurements, markers }) {
   return [...measurements.map(itemOfMeasurement), ...markers.map(itemOfMarker)].sort((a, b) => a.number - b.number);
+}
+
+/** The items that belong on a view with this colour `scale`. An item with a map shows on that map, and alone. */
+export function itemsShownWith(scale, items) {
+  return items.filter((item) => (scale?.itemId ? item.id === scale.itemId : !item.scale));
 }
 
 export function nextItemNumber({ measurements, markers }) {

@@ -20,15 +20,17 @@ function measureSlope([a, b]) {
 }
 
 const SPOT_MARKER = { leastPoints: 1, mostPoints: 1 };
+const ANALYSIS = { isUndoneWhole: true };
 
 /**
  * The tools of the camera and the model viewer, by the kind of measurement or category of marker that each makes.
  * `measure` gives the main value and the extra readings, and `outline` the line to draw, where that is not the points.
+ * The last four need a whole scan, and get their values in analyses.js.
  */
 export const TOOLS = {
   distance: { leastPoints: 2, measure: measureChain },
   area_surface: { leastPoints: 3, measure: measureArea, check: checkNewestSide, outline: closedOutline },
-  height: { leastPoints: 2, mostPoints: 2, measure: measureHeight },
+  height: { leastPoints: 2, mostPoints: 2, measure: measureHeight, isUndoneWhole: true },
   circle: { leastPoints: 3, mostPoints: 3, measure: measureCircle, outline: circleOutline },
   slope: { leastPoints: 2, mostPoints: 2, measure: measureSlope },
   angle: { leastPoints: 3, mostPoints: 3, measure: measureAngle },
@@ -37,6 +39,10 @@ export const TOOLS = {
   light: SPOT_MARKER,
   custom: SPOT_MARKER,
   pipe: { leastPoints: 2, measure: measureChain },
+  volume: { leastPoints: 3, check: checkNewestSide, outline: closedOutline },
+  cylinder: ANALYSIS,
+  flatness: ANALYSIS,
+  cutFill: ANALYSIS,
 };
 
 export const QUANTITY_OF_READING = {
@@ -54,6 +60,29 @@ export const QUANTITY_OF_READING = {
   run: "length",
   angle: "angle",
   pipe: "length",
+  volume: "volume",
+  above: "volume",
+  below: "volume",
+  scanned: "percent",
+  base_slope: "angle",
+  cylinder: "joinery",
+  straight_run: "length",
+  misfit: "joinery",
+  arc: "angle",
+  flatness: "joinery",
+  bow: "joinery",
+  out_of_plumb: "percent",
+  out_of_level: "percent",
+  tilt: "angle",
+  noise: "joinery",
+  hollow: "joinery",
+  hump: "joinery",
+  area_judged: "area",
+  cutFill: "volume",
+  cut: "volume",
+  fill: "volume",
+  residual: "joinery",
+  area_compared: "area",
 };
 
 export const hasEnoughPoints = ({ tool, points }) => points.length >= TOOLS[tool].leastPoints;

@@ -1,1 +1,3 @@
-export const site = { type: "scan", subType: "site" };
+import { surveyedKind } from "../viewer/surveys.js";
+
+export const site = { ...surveyedKind, subType: "site" };

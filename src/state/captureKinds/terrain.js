@@ -1,1 +1,3 @@
-export const terrain = { type: "scan", subType: "terrain" };
+import { surveyedKind } from "../viewer/surveys.js";
+
+export const terrain = { ...surveyedKind, subType: "terrain" };

@@ -32,6 +32,8 @@ export function createCameraSpace({ ar }) {
       return runJob(floorBelow(point, surface));
     },
 
+    restsOnPatch: () => false,
+
     /** Writes a JPEG of the view and gives its `{ width, height, viewProjection }`, or null if there is none to take. */
     async takePicture(file) {
       return canMeasure(ar.status.getState()) ? ar.snapshot(file.uri).catch(() => null) : null;

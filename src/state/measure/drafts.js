@@ -12,14 +12,14 @@ import { takeSnapshot } from "./snapshots.js";
 const SAME_POINT_M = 0.01;
 const MOST_POINTS = 200;
 
-function addItem(change, record, { id, tool, points, heightM }) {
+function addItem(change, record, { id, tool, points, heightM, isInferred = false }) {
   const number = nextItemNumber(record);
   const measured = TOOLS[tool].measure?.(points);
   if (MARKER_CATEGORIES.includes(tool)) {
     const run = measured ? { run: points, lengthM: measured.value } : {};
-    change.insert("markers", { id, number, category: tool, position: points[0], heightM, ...run });
+    change.insert("markers", { id, number, category: tool, position: points[0], heightM, isInferred, ...run });
   } else {
-    change.insert("measurements", { id, number, kind: tool, points, ...measured });
+    change.insert("measurements", { id, number, kind: tool, points, isInferred, ...measured });
   }
   change.update("captures", record.capture.id, { draft: null });
 }
@@ -47,6 +47,10 @@ async function extendDraft(space, saved, point) {
   return { ...draft, points };
 }
 
+async function withPatchNoted(space, draft) {
+  return { ...draft, isInferred: await space.restsOnPatch(draft.points) };
+}
+
 function isDoubleTap(record, tool, point) {
   const { draft } = record.capture;
   if (draft) return distance(draft.points.at(-1), point) < SAME_POINT_M;
@@ -66,7 +70,8 @@ export function placePoint(app, captureId, space, { tool, point }) {
   return editDraft(app, captureId, space, async (change, record) => {
     if (isDoubleTap(record, tool, point)) return false;
     const saved = record.capture.draft;
-    const draft = saved ? await extendDraft(space, saved, point) : await startDraft(app, space, tool, point);
+    const placed = saved ? await extendDraft(space, saved, point) : await startDraft(app, space, tool, point);
+    const draft = await withPatchNoted(space, placed);
     if (hasAllPoints(draft)) addItem(change, record, draft);
     else change.update("captures", captureId, { draft });
     await space.pin(draft);
@@ -105,10 +110,11 @@ export function undoPoint(app, captureId, space) {
     if (newest.table) change.remove(newest.table, newest.id);
 
     const [{ tool, points }] = await space.locate([newest]);
-    const kept = tool === "height" ? [] : points.slice(0, -1);
+    const kept = TOOLS[tool].isUndoneWhole ? [] : points.slice(0, -1);
     const heightM = newest.heightM ?? record.markers.find((marker) => marker.id === newest.id)?.heightM;
     // A new id, so that no earlier snapshot is taken to show the changed line.
-    const draft = kept.length > 0 ? { id: app.store.newId(), tool, points: kept, heightM } : null;
+    const shortened = { id: app.store.newId(), tool, points: kept, heightM };
+    const draft = kept.length > 0 ? await withPatchNoted(space, shortened) : null;
     change.update("captures", captureId, { draft });
     await space.unpin(newest);
     if (draft) await space.pin(draft);

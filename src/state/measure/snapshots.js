@@ -1,4 +1,4 @@
-import { itemsOf } from "../../measuring/tools/items.js";
+import { itemsOf, itemsShownWith } from "../../measuring/tools/items.js";
 import { pointsInViewById, usefulSnapshots } from "../../measuring/tools/snapshots.js";
 import { editCapture, readRecord } from "../records.js";
 
@@ -18,6 +18,8 @@ export function takeSnapshot(app, captureId, space) {
   return app.store.withScratchFile(async (file) => {
     const items = await space.locate(itemsOf(await readRecord(app, captureId)));
     const view = await space.takePicture(file);
-    if (view) await keepSnapshot(app, captureId, file, { ...view, pointsById: pointsInViewById(view, items) });
+    if (!view) return;
+    const pointsById = pointsInViewById(view, itemsShownWith(view.scale, items));
+    await keepSnapshot(app, captureId, file, { ...view, pointsById });
   });
 }

@@ -1,0 +1,51 @@
+import { useFormat } from "../../state/hooks.js";
+import Button from "../Button.js";
+import ToolButton from "../stage/ToolButton.js";
+import ToolPanel from "../stage/ToolPanel.js";
+import UnitToggle from "../UnitToggle.js";
+import ToolGroups from "./ToolGroups.js";
+import WorkProgress from "./WorkProgress.js";
+
+/** The model viewer's panel. `tools` comes from useModelTools, and `nextLook` is the button that changes the look. */
+export default function ModelPanel({ tools, extraTools, toolsOffReason, nextLook, onExport, children }) {
+  const { t } = useFormat();
+  const { work, tool } = tools;
+
+  const sharing = (
+    <>
+      {nextLook && <ToolButton {...nextLook} />}
+      <ToolButton icon="share-outline" label={t("exporting.export")} onPress={onExport} />
+    </>
+  );
+  if (toolsOffReason) {
+    return (
+      <ToolPanel hint={toolsOffReason} actions={sharing}>
+        {children}
+      </ToolPanel>
+    );
+  }
+
+  const actions = (
+    <>
+      <ToolButton
+        icon="arrow-undo"
+        label={t("common.undo")}
+        disabled={!tool.undo}
+        onPress={tool.undo}
+        className="min-h-[52px] min-w-16 grow-0"
+      />
+      <UnitToggle />
+      {tool.action ? <Button {...tool.action} className="flex-1" /> : sharing}
+    </>
+  );
+  return (
+    <ToolPanel
+      hint={work.isBusy ? t("models.working") : tool.hint}
+      actions={work.isBusy ? <WorkProgress work={work} /> : actions}
+    >
+      {children}
+      {tool.options}
+      <ToolGroups tool={tools.name} extraTools={extraTools} onChoose={tools.choose} />
+    </ToolPanel>
+  );
+}

@@ -1,0 +1,31 @@
+import { surfaceOf } from "../../geometry/surface.js";
+import { floorBelow } from "../../measuring/tools/floorBelow.js";
+import { restsOnPatch } from "../../measuring/tools/patches.js";
+import { runJob } from "../../utils/jobs.js";
+import { Refusal } from "../../utils/refusal.js";
+
+/**
+ * A scan as a space to measure in, like the camera's in cameraSpace.js. Its points never move, so none is pinned.
+ * `snapshot()` gives the viewer's picture with its colour scale, or null.
+ */
+export function createModelSpace({ services }, scan, snapshot) {
+  return {
+    pin() {},
+    unpin() {},
+    locate: (items) => items,
+    floorBelow: async (point) => runJob(floorBelow(point, await runJob(surfaceOf(scan)))),
+    restsOnPatch: (points) => runJob(restsOnPatch(scan, points)),
+
+    async takePicture(file) {
+      const picture = await snapshot();
+      if (!picture) return null;
+      const { bytes, ...view } = picture;
+      try {
+        await services.files.write(file.path, bytes);
+      } catch (cause) {
+        throw new Refusal("storage.writeFailed", {}, { cause });
+      }
+      return view;
+    },
+  };
+}

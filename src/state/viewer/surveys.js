@@ -1,0 +1,73 @@
+// What the kinds "terrain" and "site" have in common. Each keeps one survey: see measuring/survey.js.
+import { writeDxf } from "../../exports/drawings/dxf/writeDxf.js";
+import { surveyAmounts } from "../../exports/surveys/surveyAmounts.js";
+import { surveyDrawing } from "../../exports/surveys/surveyDrawing.js";
+import { surveySections } from "../../exports/surveys/surveySections.js";
+import { surveyScan } from "../../measuring/survey.js";
+import { runJob } from "../../utils/jobs.js";
+import { Refusal } from "../../utils/refusal.js";
+import { amount } from "../../utils/units.js";
+import { editCapture } from "../records.js";
+import { currentScanPath, loadCurrentScan, modelFiles } from "./models.js";
+
+const removalIdOf = (record) => record.removals.at(-1)?.id ?? null;
+
+/** The saved survey, or a new one if that was made in other units or before an object was removed or put back. */
+async function currentSurvey(app, record, unitSystem, run = runJob) {
+  const [saved] = record.surveys;
+  const removalId = removalIdOf(record);
+  if (saved?.unitSystem === unitSystem && saved.removalId === removalId) return saved;
+  const scan = await loadCurrentScan(app, record);
+  return { ...(await run(surveyScan(scan, record.capture.subType, unitSystem))), unitSystem, removalId };
+}
+
+const storeSurvey = (survey) => (change, record) => {
+  const [saved] = record.surveys;
+  if (saved) change.update("surveys", saved.id, survey);
+  else change.insert("surveys", survey);
+};
+
+export async function refreshSurvey(app, record, unitSystem, signal) {
+  const survey = await currentSurvey(app, record, unitSystem, (job) => runJob(job, { signal }));
+  if (survey !== record.surveys[0]) await editCapture(app, record.capture.id, storeSurvey(survey));
+}
+
+async function process(app, record, { run }) {
+  const [{ unitSystem }] = await app.store.select("projects", "id", record.capture.projectId);
+  return storeSurvey(await currentSurvey(app, record, unitSystem, run));
+}
+
+function summary({ surveys: [survey], measurements }, { t, show }) {
+  const volume = measurements.findLast(({ kind }) => kind === "volume");
+  const parts = [
+    survey.planes.length > 0 && t("models.planeCount", { count: survey.planes.length }),
+    volume && show("volume", volume.value),
+    measurements.length > 0 && t("measure.measurementCount", { count: measurements.length }),
+  ];
+  return parts.filter(Boolean).join(" · ") || t("models.heightOfScan", { height: amount("length", survey.heightM) });
+}
+
+async function sections(app, record, format) {
+  return runJob(surveySections(await currentSurvey(app, record, format.unitSystem), record, format));
+}
+
+async function writePlan(app, record, format, run) {
+  const survey = await currentSurvey(app, record, format.unitSystem, run);
+  const drawing = surveyDrawing(survey, record, format);
+  if (!drawing) throw new Refusal("models.nothingToDraw");
+  return run(writeDxf(drawing, format));
+}
+
+export const surveyedKind = {
+  type: "scan",
+  screenFor: (record) => (currentScanPath(record) ? "Model" : "Scan"),
+  hasResults: (record) => Boolean(currentScanPath(record)),
+  process,
+  summary,
+  sections,
+  amounts: surveyAmounts,
+  files: () => ({
+    dxf: { extension: "dxf", write: writePlan },
+    ...modelFiles(["ply", "obj", "usdz"], loadCurrentScan),
+  }),
+};
