@@ -38,7 +38,7 @@ export async function press(label) {
   const controls = await screen.findAllByRole(/button|radio|switch/, { name: label }, PATIENCE);
   fireEvent.press(controls.at(-1));
   await settle();
-  await waitFor(() => expect(screen.queryAllByRole(/button|radio|switch/, { busy: true })).toHaveLength(0), PATIENCE);
+  await waitFor(() => expect(screen.queryAllByRole(/button|radio|switch/, { busy: true }).length).toBe(0), PATIENCE);
 }
 
 export function type(label, text) {

@@ -19,7 +19,8 @@ export function useNumberForm(rules, initialValues = {}) {
   // What was typed in metres must not turn into as many feet when the units are switched.
   function textOf(name) {
     if (typed[name]?.unitSystem === format.unitSystem) return typed[name].text;
-    return format.editable(rules[name].quantity, read(name).value);
+    const isEmpty = typed[name] ? typed[name].text.trim() === "" : !Number.isFinite(initialValues[name]);
+    return isEmpty ? "" : format.editable(rules[name].quantity, read(name).value);
   }
 
   const names = Object.keys(rules);

@@ -20,8 +20,8 @@ function Entry({ entry: { number, colour, name, value, onPress } }) {
   );
 }
 
-/** The dark list at the top left. Folded, it shows only its first entry, to keep the view clear. */
-export default function Legend({ title, entries }) {
+/** The dark list at the top left. Folded, it shows only its first `foldedCount` entries, to keep the view clear. */
+export default function Legend({ title, entries, foldedCount = 1 }) {
   const [isOpen, setOpen] = useState(false);
   if (entries.length === 0) return null;
   return (
@@ -38,7 +38,7 @@ export default function Legend({ title, entries }) {
         <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={16} colour={colours.white} />
       </Touchable>
       <FlatList
-        data={isOpen ? entries : entries.slice(0, 1)}
+        data={isOpen ? entries : entries.slice(0, foldedCount)}
         keyExtractor={(entry) => String(entry.number)}
         renderItem={({ item }) => <Entry entry={item} />}
         indicatorStyle="white"
