@@ -5,7 +5,7 @@ import { simplifyLine } from "../../geometry/simplify.js";
 import { transformPoint } from "../../geometry/transform.js";
 import { transformScan } from "../../geometry/transformScan.js";
 import { fromPlan } from "../../geometry/vector2.js";
-import { dugHeightM, groundAround, insideTopM, placeDig } from "./dig.js";
+import { dugHeightM, groundAround, insideTopM, levelReachM, placeDig } from "./dig.js";
 
 const MOST_CELLS = 20_000;
 const GROUND_SHOWN_AROUND_M = 0.75;
@@ -16,7 +16,7 @@ const ringsAt = (layout, growthM, heightM) =>
 
 function* topEdgeOf(dig, site, ground) {
   const isLevel = ground.heights.length === 1;
-  if (isLevel) return ringsAt(dig.layout, dig.workingSpaceM + dig.slopeHV * dig.depthM, dig.groundHeightM);
+  if (isLevel) return ringsAt(dig.layout, levelReachM(dig), dig.groundHeightM);
 
   const insideTop = emptyGrid(site);
   yield* eachCell(site, (cell) => {

@@ -23,12 +23,17 @@ export function levelGround(heightM) {
   return { origin: [0, 0], cellM: 1, columns: 1, rows: 1, heights: Float32Array.of(heightM), seen: Uint8Array.of(0) };
 }
 
+/** How far from the layout the top edge lies in level ground. */
+export const levelReachM = ({ workingSpaceM, slopeHV, depthM }) => workingSpaceM + slopeHV * depthM;
+
+export const alongLongestSide = (layout) => direction2(...greatest(edgesOf(layout), (edge) => distance2(...edge)));
+
 /**
  * The ground out to `reachM` from the layout, as a height grid whose rows run along the layout's longest side.
  * `offsets` holds each cell's mitred distance from the layout, and `toWorld` turns the grid back into place.
  */
 export function* groundAround(layout, ground, reachM, mostCells) {
-  const [cos, sin] = direction2(...greatest(edgesOf(layout), (edge) => distance2(...edge)));
+  const [cos, sin] = alongLongestSide(layout);
   const turn = -Math.atan2(sin, cos);
   const turnedLayout = layout.map((corner) => rotate2(corner, turn));
   const bounds = boundsOf2(growRing(turnedLayout, reachM).flat());

@@ -17,10 +17,9 @@ const LITRES_PER_M3 = 1000;
 export const slopeDegOf = (slopeHV) => toDegrees(Math.atan2(1, slopeHV));
 
 export function haulFor(cutM3, { bulkFactor, truckCapacityM3 }) {
-  const looseM3 = cutM3 * bulkFactor;
   // Growing a turned layout rounds its coordinates, and the spoonful that this adds must not order a truck.
-  const looseLitres = Math.round(looseM3 * LITRES_PER_M3);
-  return { looseM3, truckloads: wholeUnitsFor(looseLitres, truckCapacityM3 * LITRES_PER_M3) };
+  const looseM3 = Math.round(cutM3 * bulkFactor * LITRES_PER_M3) / LITRES_PER_M3;
+  return { looseM3, truckloads: wholeUnitsFor(looseM3, truckCapacityM3) };
 }
 
 /**

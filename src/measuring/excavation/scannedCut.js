@@ -1,5 +1,5 @@
 import { cellAreaOf, eachCell } from "../../geometry/heightGrid.js";
-import { groundAround, insideTopM, placeDig, shareInside } from "./dig.js";
+import { groundAround, insideTopM, levelReachM, placeDig, shareInside } from "./dig.js";
 
 const MOST_CELLS = 14_000;
 
@@ -52,8 +52,7 @@ function* tallyBottom(dig, site) {
  */
 export function* scannedCut(design, ground, levelCutM3) {
   const dig = yield* placeDig(design, ground);
-  const levelReachM = design.workingSpaceM + design.slopeHV * design.depthM;
-  const site = yield* groundAround(design.layout, ground, Math.max(dig.reachM, levelReachM), MOST_CELLS);
+  const site = yield* groundAround(design.layout, ground, Math.max(dig.reachM, levelReachM(design)), MOST_CELLS);
   const whole = yield* tallyWholeDig(dig, site);
   const bottom = yield* tallyBottom(dig, site);
   return {

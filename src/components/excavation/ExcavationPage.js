@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { ScrollView, View } from "react-native";
+import { hasFigures } from "../../measuring/excavation/figures.js";
+import { LOOSE_VOLUME } from "../../state/captureKinds/excavation.js";
+import { useFormat } from "../../state/hooks.js";
+import AppText from "../AppText.js";
+import Card from "../Card.js";
+import ExportButton from "../exporting/ExportButton.js";
+import MaterialsButton from "../materials/MaterialsButton.js";
+import Page from "../Page.js";
+import ToolButton from "../stage/ToolButton.js";
+import TipsButton from "../TipsButton.js";
+import UnitToggle from "../UnitToggle.js";
+import BottomCard from "./BottomCard.js";
+import DesignFields from "./DesignFields.js";
+import FailedAttempt from "./FailedAttempt.js";
+import GroundCard from "./GroundCard.js";
+import MainFigures from "./MainFigures.js";
+import { useExcavationForm } from "./useExcavationForm.js";
+
+export default function ExcavationPage({ title, excavation }) {
+  const { t } = useFormat();
+  const navigation = useNavigation();
+  const form = useExcavationForm(excavation);
+  const { captureId } = excavation;
+  // The saved figures are not shown beside fields that say something else.
+  const showsFigures = form.isValid && !form.failure && hasFigures(excavation);
+
+  const tools = (
+    <>
+      <UnitToggle />
+      <TipsButton tipsKey="excavation.tips" />
+    </>
+  );
+  const wayTo = (screen) => ({
+    disabled: !showsFigures,
+    onPress: () => navigation.navigate(screen, { captureId }),
+    className: "min-w-[76px] grow-0 rounded-2xl bg-white",
+  });
+  const footer = (
+    <>
+      <ToolButton icon="cube-outline" label={t("excavation.asDug.open")} {...wayTo("AsDug")} />
+      <ToolButton icon="pit" label={t("excavation.section.title")} {...wayTo("ExcavationSection")} />
+      <ExportButton captureId={captureId} disabled={!showsFigures} className="flex-1" />
+    </>
+  );
+
+  // The main figures stay put while the fields scroll, so that they show above the keyboard.
+  return (
+    <Page title={title} tools={tools} footer={footer} scrolls={false}>
+      <View className="w-full max-w-page self-center px-4 pb-2 pt-1">
+        <Card className="gap-1.5 py-3">
+          {form.failure ? (
+            <FailedAttempt attempt={form} />
+          ) : (
+            <MainFigures excavation={showsFigures ? excavation : null} />
+          )}
+        </Card>
+      </View>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1"
+      >
+        <DesignFields form={form} />
+        {showsFigures && (
+          <>
+            <GroundCard excavation={excavation} />
+            <BottomCard excavation={excavation} />
+            <MaterialsButton captureId={captureId} sourceKey={LOOSE_VOLUME} />
+          </>
+        )}
+        <AppText variant="note" className="px-1">
+          {t("excavation.safety")}
+        </AppText>
+      </ScrollView>
+    </Page>
+  );
+}

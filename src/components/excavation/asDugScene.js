@@ -1,0 +1,33 @@
+import { direction2, fromPlan } from "../../geometry/vector2.js";
+import { colours } from "../../utils/theme.js";
+
+const UNTOUCHED_GROUND_COLOUR = "#A9A395";
+// Seen from towards a corner, a dig shows two of its sides.
+const SIDELONG_RADIANS = 0.45;
+
+const closed = (ring) => [...ring, ring[0]];
+
+/** The heading from which the layout's first side runs to the right, as it does in the plan. */
+function planHeadingOf(layout) {
+  const [x, z] = direction2(layout[0], layout[1]);
+  return Math.atan2(-z, x);
+}
+
+/** A Viewer's props for the dig coloured by its depth, with its edges and the layout on its bottom. */
+export function asDugScene(excavation, { mesh, cutDepthsM, topEdge, bottomEdge, bottomHeightM, bounds }) {
+  const { layout, firstCornerNumber, basis, fillM3 } = excavation;
+  const deepestFillM = fillM3 > 0 ? bottomHeightM - bounds.min[1] : 0;
+  const colouring = { ramp: "height", from: -deepestFillM, to: excavation[basis].greatestDepthM };
+  const corners = layout.map((corner) => fromPlan(corner, bottomHeightM));
+  return {
+    layers: [
+      { scan: mesh, values: cutDepthsM, colour: UNTOUCHED_GROUND_COLOUR, ...colouring },
+      { lines: [...topEdge, ...bottomEdge].map(closed), colour: colours.ink.DEFAULT },
+      { lines: [closed(corners)], colour: colours.white },
+    ],
+    scale: { name: "depth", quantity: "length", ...colouring },
+    captions: corners.map((point, index) => ({ point, lines: [String(firstCornerNumber + index)] })),
+    bounds,
+    heading: planHeadingOf(layout) + SIDELONG_RADIANS,
+  };
+}
