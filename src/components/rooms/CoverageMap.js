@@ -24,7 +24,9 @@ const degreesFromUp = ([x, z]) => Math.round(toDegrees(Math.atan2(x, -z)));
 
 function Cells({ centres, ...look }) {
   const path = useMemo(() => centres.map(([x, z]) => `M${x.toFixed(1)} ${z.toFixed(1)}h0.01`).join(""), [centres]);
-  return centres.length > 0 && <Path d={path} strokeWidth={COVERAGE_CELL_M} strokeLinecap="square" {...look} />;
+  return (
+    centres.length > 0 && <Path d={path} strokeWidth={Math.SQRT2 * COVERAGE_CELL_M} strokeLinecap="round" {...look} />
+  );
 }
 
 function outlinesPath(rooms, anchors) {

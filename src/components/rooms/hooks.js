@@ -11,7 +11,7 @@ export function useRooms(captureId) {
   return useMemo(() => withSharedSizes(roomsOf({ rooms, roomElements, markers })), [rooms, roomElements, markers]);
 }
 
-/** Gives `correct(change)`, which saves `change(room)`. `onCorrected` gets the room as it was before. */
+/** Gives `correct(change)`, which saves `change(room)`. `onCorrected` gets what it takes to undo that. */
 export function useCorrect(captureId, roomId, onCorrected) {
   const app = useApp();
   const format = useFormat();

@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { elementsOf } from "../../measuring/rooms/elements.js";
 import { useApp } from "../../state/hooks.js";
+import { undoCorrection } from "../../state/rooms/editRooms.js";
 import { createRoomSpace } from "../../state/rooms/roomSpace.js";
 import { useCorrect, useRooms } from "./hooks.js";
 
@@ -19,12 +20,11 @@ export function useReview(captureId, room) {
   const [history, setHistory] = useState([]);
   const remember = (earlier) => setHistory((steps) => [...steps, { earlier, index }]);
   const correct = useCorrect(captureId, room.id, remember);
-  const restore = useCorrect(captureId, room.id);
   const space = useMemo(() => createRoomSpace(app, rooms, room), [app, rooms, room]);
 
   async function undo() {
     const last = history.at(-1);
-    await restore(() => last.earlier);
+    await undoCorrection(app, captureId, last.earlier);
     setHistory(history.slice(0, -1));
     setIndex(last.index);
   }

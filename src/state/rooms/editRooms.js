@@ -1,5 +1,6 @@
 import { elementName } from "../../exports/rooms/elementNames.js";
 import { markersMovedBy } from "../../measuring/rooms/corrections/markers.js";
+import { neighboursChangedBy } from "../../measuring/rooms/corrections/otherSides.js";
 import { findElement } from "../../measuring/rooms/elements.js";
 import { elementRowsOf, roomsOf } from "../../measuring/rooms/roomRows.js";
 import { Refusal } from "../../utils/refusal.js";
@@ -14,24 +15,35 @@ function withElementNamed(refusal, rooms, room, format) {
   return new Refusal(refusal.key, { name });
 }
 
-/** Saves `correct(room)`, which is made of measuring/rooms/corrections. Gives the room as it was before. */
+function saveRooms(change, record, corrected) {
+  for (const room of roomsOf(record)) {
+    const changed = corrected.find(({ id }) => id === room.id);
+    if (!changed) continue;
+    // All rows are written anew, since their order is that of the walls.
+    for (const row of record.roomElements) if (row.roomId === room.id) change.remove("roomElements", row.id);
+    for (const row of elementRowsOf(changed)) change.insert("roomElements", row);
+    for (const { id, position } of markersMovedBy(room, changed)) change.update("markers", id, { position });
+  }
+}
+
+/** Saves `correct(room)`, which is made of measuring/rooms/corrections. Gives the changed rooms as they were before. */
 export function correctRoom(app, captureId, roomId, format, correct) {
   return editCapture(app, captureId, (change, record) => {
     const rooms = roomsOf(record);
     const room = rooms.find(({ id }) => id === roomId);
-    let corrected;
     try {
-      corrected = correct(room);
+      const corrected = correct(room);
+      const changed = [corrected, ...neighboursChangedBy(rooms, room, corrected)];
+      saveRooms(change, record, changed);
+      return rooms.filter(({ id }) => changed.some((other) => other.id === id));
     } catch (error) {
       throw error instanceof Refusal ? withElementNamed(error, rooms, room, format) : error;
     }
-
-    // All rows are written anew, since their order is that of the walls.
-    for (const row of record.roomElements) if (row.roomId === roomId) change.remove("roomElements", row.id);
-    for (const row of elementRowsOf(corrected)) change.insert("roomElements", row);
-    for (const { id, position } of markersMovedBy(room, corrected)) change.update("markers", id, { position });
-    return room;
   });
+}
+
+export function undoCorrection(app, captureId, earlierRooms) {
+  return editCapture(app, captureId, (change, record) => saveRooms(change, record, earlierRooms));
 }
 
 export function renameRoom(app, captureId, roomId, name) {

@@ -1,10 +1,12 @@
-import { least } from "d3-array";
+import { greatest, least } from "d3-array";
 import { crossingOfLines, distanceToSegment } from "../../../geometry/lines.js";
-import { edgesOf } from "../../../geometry/polygon.js";
+import { edgesOf, signedAreaOf } from "../../../geometry/polygon.js";
+import { subtractShape, weldRings } from "../../../geometry/shapes.js";
 import { distance2 } from "../../../geometry/vector2.js";
 import { Refusal } from "../../../utils/refusal.js";
 import { distanceAlong } from "../../plans/neighbours.js";
-import { centreOfOpening, wallLengthM, wallOf } from "../room.js";
+import { ceilingsAlong } from "../ceilings.js";
+import { centreOfOpening, outlineOf, wallLengthM, wallOf } from "../room.js";
 import { keepCorrectedHeights } from "./ceilings.js";
 import { lineOfWall, makeCorner, requireOutline, SHORTEST_WALL_M } from "./walls.js";
 
@@ -47,11 +49,18 @@ function rehome(opening, room, walls) {
   return { ...opening, wallId: wall.id, offsetM: distanceAlong(wall, centre) - opening.widthM / 2 };
 }
 
+/** The ceiling that ended at the wall runs on over the floor that lay behind it. */
+function ceilingsOver(outline, room, wall) {
+  const { ceiling } = greatest(ceilingsAlong(room, [wall.start, wall.end]), ({ start, end }) => distance2(start, end));
+  const ring = greatest(weldRings([ceiling.ring, ...subtractShape([outline], [outlineOf(room)])]), signedAreaOf);
+  return room.ceilings.map((each) => (each === ceiling ? { ...each, ring } : each));
+}
+
 /** The neighbours run on until they meet. The wall's own doors and windows go with it. */
 export function deleteWall(room, wall) {
   const others = room.walls.filter((other) => other !== wall);
   const walls = joinUp(others);
-  requireOutline(walls.map(({ start }) => start));
+  const ceilings = ceilingsOver(requireOutline(outlineOf({ walls })), room, wall);
 
   for (const held of others.filter(({ corrections }) => corrections.includes("lengthM"))) {
     const kept = walls.find(({ id }) => id === held.id);
@@ -61,5 +70,5 @@ export function deleteWall(room, wall) {
   const openings = room.openings
     .filter(({ wallId }) => wallId !== wall.id)
     .map((opening) => rehome(opening, room, walls));
-  return keepCorrectedHeights(room, { ...room, walls, openings });
+  return keepCorrectedHeights(room, { ...room, walls, openings, ceilings });
 }
