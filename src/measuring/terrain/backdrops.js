@@ -4,7 +4,8 @@ import { sort } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
 import { heightAbovePlane, projectOntoPlane } from "../../geometry/plane.js";
-import { partOfSurface, samplesWhere } from "../../geometry/samples.js";
+import { thinOut } from "../../geometry/robustFit.js";
+import { partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples.js";
 import { dot, meanPoint } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 import { ON_PLANE_M } from "./planesNearTap.js";
@@ -17,6 +18,10 @@ const ROUNDED_EDGE_M = 0.2;
 
 // An object this close to a backdrop hides it from the sensor.
 const HIDING_M = 0.25;
+
+// Somewhere around an object, what it stands on is seen this close to it.
+const BESIDE_FOOT_M = 0.3;
+const FEET_TRIED = 60;
 
 // Uneven ground comes as several planes, which are closed as one.
 const SAME_BACKDROP = { angleDeg: 30, levelM: 0.12 };
@@ -67,18 +72,28 @@ export function* findBackdrops({ surface, planes }, tap) {
   return { backdrops, marks };
 }
 
+/** A backdrop's box is far larger than itself where it lies askew, so only its samples can tell. */
+function* reachesAny(surface, { members }, feet) {
+  for (const foot of thinOut(feet, FEET_TRIED)) {
+    const beside = yield* samplesNear(surface, foot, BESIDE_FOOT_M, members);
+    if (beside.length > 0) return true;
+  }
+  return false;
+}
+
 /**
  * The backdrops that an object hides a part of, judged by `probes`: points spread over it.
  * Each takes over the bits of those that carry on its surface.
  */
-export function* touchedBackdrops(backdrops, probes) {
+export function* touchedBackdrops(surface, backdrops, probes) {
   const withFeet = [];
   for (const backdrop of backdrops) {
     const feet = probes
       .filter((probe) => Math.abs(heightAbovePlane(probe, backdrop)) < HIDING_M)
       .map((probe) => projectOntoPlane(probe, backdrop))
       .filter((foot) => isNearBox(backdrop.box, ...foot, ROUNDED_EDGE_M));
-    if (feet.length > 0) withFeet.push({ ...backdrop, foot: meanPoint(feet), footCount: feet.length });
+    const isTouched = yield* reachesAny(surface, backdrop, feet);
+    if (isTouched) withFeet.push({ ...backdrop, foot: meanPoint(feet), footCount: feet.length });
     yield;
   }
 

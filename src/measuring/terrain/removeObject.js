@@ -89,7 +89,7 @@ export function* selectObject(mesh, tap) {
   if (isTooLarge) throw new Refusal("terrain.objectTooLarge", { reach: amount("length", OBJECT_REACH_M) });
 
   const object = yield* stage(0.7, 0.7, partOfSurface(scene.surface, members));
-  const touched = yield* touchedBackdrops(backdrops, probes);
+  const touched = yield* touchedBackdrops(scene.surface, backdrops, probes);
   const holes = [];
   for (const backdrop of touched) holes.push(yield* stage(0.8, 0.8, patchBackdrop(scene, object, backdrop, touched)));
   const removed = yield* markRemoved(scene, [members, ...holes.map((hole) => hole.skirt)]);

@@ -26,6 +26,14 @@ function isClosed({ positions, faces }, plane, reachM) {
   return !finishJob(heightGridOfScan(flat, frame, 0)).seen.includes(0);
 }
 
+test("a bank that runs askew a metre from a box does not get a patch of its own in mid-air", () => {
+  const heightAt = (x, z) => -0.2 * Math.max(0, (x + z) / Math.SQRT2 - 1.3);
+
+  const { patch } = finishJob(selectObject(joined(floor({ sizeM: 5, heightAt }), BOX), ON_BOX));
+
+  expect(max(verticesOf(patch), ([, y]) => Math.abs(y))).toBeLessThan(0.005);
+});
+
 describe("a box removed from a floor", () => {
   const scan = joined(floor(), BOX);
   const result = remove(scan, ON_BOX);
