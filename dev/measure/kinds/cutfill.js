@@ -1,7 +1,13 @@
 import { measureCutFill } from "../../../src/measuring/terrain/cutFill.js";
+import { cutFillMeasurement } from "../../../src/measuring/tools/analyses.js";
 import { finishJob } from "../../../src/utils/jobs.js";
+import { terrainFiles } from "../terrainFiles.js";
 
-export function measure({ scan, laterScan, commonPoints }, openScan) {
-  const { differencesM, ...answer } = finishJob(measureCutFill(openScan(scan), openScan(laterScan), commonPoints));
-  return { answer };
+export function measure(job, openScan) {
+  const laterScan = openScan(job.laterScan);
+  const cutFill = finishJob(measureCutFill(openScan(job.scan), laterScan, job.commonPoints));
+  const points = job.commonPoints.map(({ later }) => later);
+  const measurement = finishJob(cutFillMeasurement(cutFill, points, { earlier: job.scan, later: job.laterScan }));
+  const { differencesM, ...answer } = cutFill;
+  return { answer, exportFiles: (format) => terrainFiles(laterScan, measurement, format) };
 }
