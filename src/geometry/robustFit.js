@@ -11,13 +11,13 @@ const DAMPING = 1e-9;
 
 const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
 
-/** At most `count` of the items, evenly spread. The steps vary, so that they cannot fall in with a grid's rows. */
-export function thinOut(items, count) {
-  if (items.length <= count) return Array.from(items);
-  return range(count).map(
-    (index) => items[Math.floor(((index + ((index * GOLDEN_SHARE) % 1)) * items.length) / count)],
-  );
+/** At most `count` indices below `length`, evenly spread. The steps vary, so that they cannot fall in with a grid's rows. */
+export function spreadIndices(length, count) {
+  if (length <= count) return range(length);
+  return range(count).map((index) => Math.floor(((index + ((index * GOLDEN_SHARE) % 1)) * length) / count));
 }
+
+export const thinOut = (items, count) => spreadIndices(items.length, count).map((index) => items[index]);
 
 /** The standard deviation of residuals around 0, judged by the smaller half of them. */
 export function spreadOf(residuals) {

@@ -1,19 +1,15 @@
 import { extent, range, sum } from "d3-array";
 import { intoBox } from "./box.js";
 import { faceCountOf, isMesh, vertexCountOf } from "./mesh.js";
+import { spreadIndices } from "./robustFit.js";
 import { cross, pointAt, subtract } from "./vector3.js";
 
 const MOST_SAMPLES = 1500;
 const QUARTER_TURN = Math.PI / 2;
 // The samples miss the outermost vertices.
 const MARGIN_SHARE = 0.02;
-const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
 
-/** Indices that are spread evenly, but never in step with the rows of a regular mesh. */
-function samplesOf(count) {
-  if (count <= MOST_SAMPLES) return range(count);
-  return range(MOST_SAMPLES).map((sample) => Math.floor(count * ((sample * GOLDEN_SHARE) % 1)));
-}
+const samplesOf = (count) => spreadIndices(count, MOST_SAMPLES);
 
 /** A face's normal is as long as the face is large. */
 function sampledNormals(scan) {

@@ -6,7 +6,7 @@ import Legend from "../stage/Legend.js";
 import ItemModal from "./ItemModal.js";
 
 /** The measurements and markers, newest first. Each opens its details. */
-export default function ItemLegend({ captureId, space, items, onShowMap }) {
+export default function ItemLegend({ captureId, space, items, foldedCount, onShowMap }) {
   const format = useFormat();
   const showModal = useModal();
   const entries = items.map((item) => ({
@@ -16,5 +16,5 @@ export default function ItemLegend({ captureId, space, items, onShowMap }) {
     value: itemValue(item, format),
     onPress: () => showModal(ItemModal, { captureId, space, itemId: item.id, onShowMap }),
   }));
-  return <Legend title={format.t("measure.legend")} entries={entries.reverse()} />;
+  return <Legend title={format.t("measure.legend")} entries={entries.reverse()} foldedCount={foldedCount} />;
 }

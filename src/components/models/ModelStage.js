@@ -1,6 +1,5 @@
 import { useMemo, useState } from "react";
 import { describeScale } from "../../exports/measurements/itemSections.js";
-import { draftShape, itemShape } from "../../exports/measurements/itemShapes.js";
 import { itemsShownWith } from "../../measuring/tools/items.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { createModelSpace } from "../../state/measure/modelSpace.js";
@@ -21,23 +20,12 @@ import ResultCard from "./ResultCard.js";
 import { useColouring } from "./useColouring.js";
 import { useCovered } from "./useCovered.js";
 import { useModelTools } from "./useModelTools.js";
+import { useOverlay } from "./useOverlay.js";
 import { usePictures } from "./usePictures.js";
 
 const PANEL_HEIGHT = 270;
 // Seen a little from the side, a model shows its depth.
 const SIDELONG_RADIANS = 0.35;
-
-function useShapes(ownShapes, { items, draft, draftNumber }, scale) {
-  const format = useFormat();
-  return useMemo(
-    () => [
-      ...(ownShapes ?? []),
-      ...itemsShownWith(scale, items).map((item) => itemShape(item, format)),
-      ...(draft ? [draftShape(draft, draftNumber, format)] : []),
-    ],
-    [ownShapes, items, draft, draftNumber, scale, format],
-  );
-}
 
 /** A ModelViewer once its `model` is open. While a changed scan is being opened, that is not current. */
 export default function ModelStage({
@@ -45,7 +33,7 @@ export default function ModelStage({
   model,
   isCurrent,
   looks = [HEIGHT_LOOK],
-  shapes: ownShapes,
+  shapes,
   legend,
   tipsKey,
   ...panel
@@ -68,7 +56,7 @@ export default function ModelStage({
   };
 
   const { layers, scale, captions } = useColouring(captureId, model, look, tools);
-  const shapes = useShapes(ownShapes, measuring, scale);
+  const overlay = useOverlay({ shapes, captions, scale }, tools);
   const [drawnResult] = itemsShownWith(scale, result ? [result] : []);
   usePictures(captureId, space, { result: drawnResult, scanPath: model.path });
 
@@ -83,8 +71,7 @@ export default function ModelStage({
       ref={setViewer}
       layers={layers}
       scale={scale}
-      captions={captions}
-      shapes={tool.shapes ?? shapes}
+      {...overlay}
       bounds={model.box}
       heading={model.box.heading + SIDELONG_RADIANS}
       covered={useCovered(PANEL_HEIGHT)}
@@ -97,7 +84,7 @@ export default function ModelStage({
   const legends = (
     <>
       {legend}
-      <ItemLegend items={measuring.items} {...itemProps} />
+      <ItemLegend items={measuring.items} foldedCount={0} {...itemProps} />
       {result && <ResultCard item={result} onPress={() => showModal(ItemModal, { itemId: result.id, ...itemProps })} />}
     </>
   );

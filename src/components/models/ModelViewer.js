@@ -1,5 +1,7 @@
-import { useApp, useRecord } from "../../state/hooks.js";
+import { useApp, useFormat, useRecord } from "../../state/hooks.js";
+import { undoRemoval } from "../../state/viewer/edits.js";
 import { currentScanPath, modelOfScan, openModel } from "../../state/viewer/models.js";
+import Button from "../Button.js";
 import Stage from "../stage/Stage.js";
 import ModelStage from "./ModelStage.js";
 import OpeningCard from "./OpeningCard.js";
@@ -19,6 +21,7 @@ import { useLoaded } from "./useLoaded.js";
  */
 export default function ModelViewer({ captureId, loadScan, scanKey, tipsKey = "models.viewerTips", ...props }) {
   const app = useApp();
+  const { t } = useFormat();
   const record = useRecord(captureId);
   const open = async () => (loadScan ? modelOfScan(await loadScan(app, record)) : openModel(app, record));
   const { value: model, failure, isCurrent } = useLoaded(loadScan ? scanKey : currentScanPath(record), open);
@@ -27,7 +30,11 @@ export default function ModelViewer({ captureId, loadScan, scanKey, tipsKey = "m
     return <ModelStage captureId={captureId} model={model} isCurrent={isCurrent} tipsKey={tipsKey} {...props} />;
   return (
     <Stage tipsKey={tipsKey}>
-      <OpeningCard failure={failure} />
+      <OpeningCard failure={failure}>
+        {record.removals.length > 0 && (
+          <Button label={t("models.remove.undo")} onPress={() => undoRemoval(app, captureId)} className="m-4 mt-0" />
+        )}
+      </OpeningCard>
     </Stage>
   );
 }

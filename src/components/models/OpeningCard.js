@@ -4,13 +4,14 @@ import AppText from "../AppText.js";
 import Glass from "../Glass.js";
 import Message from "../Message.js";
 
-/** Stands in for a viewer's panel while the model is being opened, or says why it cannot be. */
-export default function OpeningCard({ failure }) {
+/** Stands in for a viewer's panel while the model is being opened, or says why it cannot be, over its `children`. */
+export default function OpeningCard({ failure, children }) {
   const { t } = useFormat();
   if (failure) {
     return (
       <Glass>
         <Message icon="alert-circle" tone="red" title={t("models.cannotOpen")} text={t(failure.key, failure.values)} />
+        {children}
       </Glass>
     );
   }

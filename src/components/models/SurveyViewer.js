@@ -42,7 +42,7 @@ export default function SurveyViewer({ captureId, firstLooks = [], children }) {
     value: format.show("area", plane.areaM2),
     onPress: () => showModal(PlaneModal, { captureId, plane }),
   }));
-  const legend = <Legend title={format.t("models.looks.planes")} entries={entries} />;
+  const legend = <Legend title={format.t("models.looks.planes")} entries={entries} foldedCount={0} />;
 
   return (
     <ModelViewer captureId={captureId} looks={[...firstLooks, ...looks]} legend={legend} extraTools={GROUND_TOOLS}>

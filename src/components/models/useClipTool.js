@@ -20,14 +20,16 @@ function withRange(box, whole, axis, range) {
   const [min, max] = [box.min, box.max].map((corner, end) =>
     corner.map((value, index) => (index === axis ? placeOf(range[end]) : value)),
   );
-  return { ...box, min, max };
+  return { ...box, min, max, whole };
 }
 
 /** The clip box as a tool (see useModelTools.js), with the `box` that holds whichever tool is chosen. */
-export function useClipTool(captureId, { box: whole }) {
+export function useClipTool(captureId, model) {
   const app = useApp();
   const { t } = useFormat();
   const saved = useRecord(captureId).clipBoxes[0]?.box;
+  // A saved box keeps the one that it was cut from, since the model's own changes when an object is removed.
+  const whole = saved?.whole ?? model.box;
   const [axisName, setAxisName] = useState("height");
   const [dragged, setDragged] = useState(null);
   const axis = AXES[axisName];

@@ -13,13 +13,12 @@ const TAP_SLOP = 10;
 
 function gesturesOf(viewing, onPick) {
   const named = (gesture, name) => gesture.withTestId(`model-${name}`).runOnJS(true);
-  const turn = named(Gesture.Pan(), "turn")
-    .maxPointers(1)
+  const drag = named(Gesture.Pan(), "drag")
     .minDistance(TAP_SLOP)
-    .onChange(({ changeX, changeY, numberOfPointers }) => numberOfPointers === 1 && viewing.turn([changeX, changeY]));
-  const pan = named(Gesture.Pan(), "pan")
-    .minPointers(2)
-    .onChange(({ changeX, changeY }) => viewing.pan([changeX, changeY]));
+    .onChange(({ changeX, changeY, numberOfPointers }) => {
+      if (numberOfPointers === 1) viewing.turn([changeX, changeY]);
+      else viewing.pan([changeX, changeY]);
+    });
   const pinch = named(Gesture.Pinch(), "pinch").onChange(({ scaleChange }) => viewing.zoom(scaleChange));
   const hold = named(Gesture.LongPress(), "hold").onStart(({ x, y }) => viewing.centreOn([x, y]));
   const tap = named(Gesture.Tap(), "tap")
@@ -28,7 +27,7 @@ function gesturesOf(viewing, onPick) {
       const point = wasTap && viewing.pickAt([x, y]);
       if (point) onPick?.(point);
     });
-  return Gesture.Race(Gesture.Simultaneous(pan, pinch), turn, hold, tap);
+  return Gesture.Race(Gesture.Simultaneous(drag, pinch), hold, tap);
 }
 
 /**
@@ -64,7 +63,12 @@ export default function Viewer({ ref, shapes, captions, onPick, ...scene }) {
 
   return (
     <GestureDetector gesture={gesturesOf(viewing, onPick)}>
-      <View collapsable={false} role="img" aria-label={t("viewer.model")} className="flex-1 overflow-hidden bg-ink">
+      <View
+        collapsable={false}
+        role="img"
+        aria-label={t("viewer.model")}
+        className="flex-1 overflow-hidden bg-ink-soft"
+      >
         <gl.View key={sizeKey} style={StyleSheet.absoluteFill} onLayout={onLayout} onContextCreate={viewing.attach} />
         {captions && <Captions view={view} captions={captions} />}
         {shapes && <WorldOverlay view={view} shapes={shapes} />}

@@ -110,7 +110,9 @@ export function createViewing(gl, { onView, onFailure }) {
     const inPixels = (points) => Math.floor((points * context.drawingBufferHeight) / props.size.height);
     const fromBottom = props.size.height - y - height;
     const rect = { x: inPixels(x), y: inPixels(fromBottom), width: inPixels(width), height: inPixels(height) };
-    return { ...(await gl.snapshot(context, rect)), viewProjection, scale };
+    // It fails if the view goes away meanwhile, and then there is no picture to take.
+    const picture = await gl.snapshot(context, rect).catch(() => null);
+    return picture && { ...picture, viewProjection, scale };
   }
 
   return {

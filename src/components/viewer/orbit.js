@@ -10,9 +10,8 @@ import { clamp } from "../../utils/limits.js";
 export const SLANTING = 0.65;
 export const STRAIGHT_DOWN = Math.PI / 2;
 
-const FOCAL_LENGTH_PER_SIDE = 1.5;
+const FOCAL_LENGTH_PER_SIDE = 1.8;
 const RADIANS_PER_POINT = 0.008;
-const ROOM_AROUND = 1.04;
 const NEAREST_M = 0.05;
 const FARTHEST_M = 500;
 const NEAR_PLANE_SHARE = 0.02;
@@ -41,7 +40,7 @@ export function orbitAround(bounds, frame, angles) {
       Math.abs(dot(offset, right)) / frame.width,
       Math.abs(dot(offset, up)) / frame.height,
     );
-    return dot(offset, back) + 2 * ROOM_AROUND * metresPerPoint * focalLengthOf(frame);
+    return dot(offset, back) + 2 * metresPerPoint * focalLengthOf(frame);
   });
   return { target, distanceM: Math.max(NEAREST_M, distanceM), ...angles };
 }

@@ -16,7 +16,7 @@ function createRenderer(context) {
     removeEventListener() {},
   };
   const renderer = new WebGLRenderer({ canvas, context });
-  renderer.setClearColor(colours.ink.DEFAULT);
+  renderer.setClearColor(colours.ink.soft);
   // To sort, three would first go through every vertex without a pause.
   renderer.sortObjects = false;
   return renderer;

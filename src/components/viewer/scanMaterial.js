@@ -54,6 +54,7 @@ const fragmentShader = `
 
   const vec3 TOWARDS_LIGHT = vec3(-0.36, 0.57, 0.74);
   const float AMBIENT_LIGHT = 0.5;
+  const float FULL_LIGHT = 1.08;
 
   vec3 surfaceColour() {
     #ifdef HAS_RAMP
@@ -77,7 +78,7 @@ const fragmentShader = `
     #ifdef HAS_PICTURE
       gl_FragColor = vec4(texture2D(picture, placeInPicture).rgb, 1.0);
     #else
-      float light = mix(AMBIENT_LIGHT, 1.0, max(0.0, dot(normalize(facing), TOWARDS_LIGHT)));
+      float light = mix(AMBIENT_LIGHT, FULL_LIGHT, max(0.0, dot(normalize(facing), TOWARDS_LIGHT)));
       gl_FragColor = vec4(light * surfaceColour(), 1.0);
     #endif
   }`;
@@ -91,7 +92,7 @@ export function scanMaterial({ scan, colour = NEUTRAL_COLOUR, ramp, from = 0, to
     defines: { RAMP_STOPS, IS_POINTS: !isMesh(scan), HAS_RAMP: Boolean(ramp), HAS_VALUES: Boolean(values) },
     uniforms: {
       colour: { value: sharesOfColour(colour) },
-      ramp: { value: Float32Array.from(ramp ? RAMPS[ramp].flatMap(sharesOfColour) : []) },
+      ramp: { value: Float32Array.from(RAMPS[ramp ?? "height"].flatMap(sharesOfColour)) },
       range: { value: [from, to] },
       pointScale: { value: (POINT_SIZE_M * heightPx) / 2 },
       picture: { value: null },

@@ -47,8 +47,8 @@ function scanSection({ heightM, contours }, { removals, clipBoxes }, format) {
 export function* surveySections(survey, record, format) {
   const drawing = surveyDrawing(survey, record, format);
   return [
-    scanSection(survey, record, format),
     ...(drawing ? [{ title: format.t("models.plan"), figures: yield* drawingFigures([drawing], format) }] : []),
+    scanSection(survey, record, format),
     ...(survey.planes.length > 0 ? [planesSection(namedPlanes(survey.planes, format), format)] : []),
   ];
 }

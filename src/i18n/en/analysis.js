@@ -12,6 +12,7 @@ export const analysis = {
     ceiling: "A ceiling, under a straightedge of %{length}.",
     flat: "The gap is no more than the scan’s own noise could give.",
     compared: "From “%{earlier}” to “%{later}”.",
+    skipped: "Holes of %{area} in all were too large to bridge, and nothing is counted there.",
     unrefined: "No unchanged ground was found, so the scans are aligned by the common points alone.",
   },
 };

@@ -24,6 +24,7 @@ export const models = {
   },
   remove: {
     preview: "What is red will go, and the hole is closed",
+    undo: "Undo the last removal",
     confirm: "Remove",
     note: {
       one: "%{count} object has been removed from the scan, and its hole patched.",

@@ -12,6 +12,7 @@ export const analysis = {
     ceiling: "Ett tak, under en rätskiva på %{length}.",
     flat: "Glipan är inte större än vad skanningens brus kan ge.",
     compared: "Från ”%{earlier}” till ”%{later}”.",
+    skipped: "Hål på sammanlagt %{area} var för stora att överbrygga, och där räknas ingenting.",
     unrefined: "Ingen orörd mark hittades, så skanningarna är inpassade enbart efter passpunkterna.",
   },
 };

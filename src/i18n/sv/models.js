@@ -28,6 +28,7 @@ export const models = {
   },
   remove: {
     preview: "Det röda tas bort, och hålet lagas",
+    undo: "Ångra senaste borttagningen",
     confirm: "Ta bort",
     note: {
       one: "%{count} föremål har tagits bort ur skanningen, och hålet är lagat.",

@@ -11,7 +11,7 @@ import { coversPatch } from "./patches.js";
 // Every scan has pinholes. Above this share, they are not worth a warning.
 const WHOLLY_SCANNED_SHARE = 0.995;
 // A finer scale would paint the sensor's noise in strong colours.
-const LEAST_FLATNESS_SCALE_M = 0.005;
+const LEAST_FLATNESS_SCALE_M = 0.01;
 const LEAST_CUT_FILL_SCALE_M = 0.05;
 const VALUES_PER_CHUNK = 20_000;
 
@@ -91,6 +91,7 @@ export function* cutFillMeasurement(cutFill, points, names) {
     const [deepestM = 0, highestM = 0] = extent(cutFill.differencesM.subarray(start, end));
     reachM = Math.max(reachM, -deepestM, highestM);
   });
+  const hasSkipped = cutFill.skippedAreaM2 > 0;
   return {
     kind: "cutFill",
     points,
@@ -104,9 +105,13 @@ export function* cutFillMeasurement(cutFill, points, names) {
     },
     details: {
       figure: { line: [] },
-      remarks: [remark("compared", names), ...(cutFill.isRefined ? [] : [remark("unrefined")])],
+      remarks: [
+        remark("compared", names),
+        ...(cutFill.isRefined ? [] : [remark("unrefined")]),
+        ...(hasSkipped ? [remark("skipped", { area: amount("area", cutFill.skippedAreaM2) })] : []),
+      ],
       scale: scaleAroundZero(reachM, { name: "cutFill", ramp: "redToBlue", quantity: "length" }),
     },
-    isInferred: cutFill.scannedShare < WHOLLY_SCANNED_SHARE,
+    isInferred: hasSkipped || cutFill.scannedShare < WHOLLY_SCANNED_SHARE,
   };
 }

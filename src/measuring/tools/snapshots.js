@@ -1,8 +1,16 @@
-import { placeInView } from "../../geometry/projection.js";
+import { pairs } from "d3-array";
+import { lineInView, placeInView } from "../../geometry/projection.js";
 
-const countInView = (view, points) => points.filter((point) => placeInView(view, point)).length;
+// A line that only crosses the view shows less of its item than one point does.
+const CROSSING_LINE_COUNT = 0.5;
 
-/** The points of each item that has at least one of them in the view, by the item's id. */
+function countInView(view, points) {
+  const count = points.filter((point) => placeInView(view, point)).length;
+  const isCrossing = count === 0 && pairs(points).some((stretch) => lineInView(view, stretch).length > 0);
+  return isCrossing ? CROSSING_LINE_COUNT : count;
+}
+
+/** The points of each item that shows in the view, by the item's id. */
 export function pointsInViewById(view, items) {
   return Object.fromEntries(
     items.filter((item) => countInView(view, item.points) > 0).map((item) => [item.id, item.points]),

@@ -1,4 +1,5 @@
 // A model is a scan that is ready for the viewer: `{ scan, path, pickIndex, box, heightScale }`.
+import { exportMesh } from "../../ar/exportMesh.js";
 import { readPly } from "../../exports/models/readPly.js";
 import { pickIndexOf } from "../../geometry/pickIndex.js";
 import { squareBoxOf } from "../../geometry/squareBox.js";
@@ -31,7 +32,7 @@ export const openModel = async (app, record) =>
 export function modelFiles(formats, load) {
   const fileOf = (format) => ({
     extension: format,
-    write: async (app, record, _, run) => run(app.ar.exportMesh(format, await load(app, record))),
+    write: async (app, record, _, run) => run(exportMesh(format, await load(app, record))),
   });
   return Object.fromEntries(formats.map((format) => [format, fileOf(format)]));
 }

@@ -1,13 +1,16 @@
 // What the kinds "terrain" and "site" have in common. Each keeps one survey: see measuring/survey.js.
 import { writeDxf } from "../../exports/drawings/dxf/writeDxf.js";
+import { itemValue } from "../../exports/measurements/itemShapes.js";
 import { surveyAmounts } from "../../exports/surveys/surveyAmounts.js";
 import { surveyDrawing } from "../../exports/surveys/surveyDrawing.js";
 import { surveySections } from "../../exports/surveys/surveySections.js";
 import { surveyScan } from "../../measuring/survey.js";
+import { itemsOf } from "../../measuring/tools/items.js";
 import { runJob } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
 import { amount } from "../../utils/units.js";
 import { editCapture } from "../records.js";
+import { assetOf, RAW_SCAN } from "../scanning/scanFiles.js";
 import { currentScanPath, loadCurrentScan, modelFiles } from "./models.js";
 
 const removalIdOf = (record) => record.removals.at(-1)?.id ?? null;
@@ -37,14 +40,17 @@ async function process(app, record, { run }) {
   return storeSurvey(await currentSurvey(app, record, unitSystem, run));
 }
 
-function summary({ surveys: [survey], measurements }, { t, show }) {
-  const volume = measurements.findLast(({ kind }) => kind === "volume");
-  const parts = [
-    survey.planes.length > 0 && t("models.planeCount", { count: survey.planes.length }),
-    volume && show("volume", volume.value),
-    measurements.length > 0 && t("measure.measurementCount", { count: measurements.length }),
-  ];
-  return parts.filter(Boolean).join(" · ") || t("models.heightOfScan", { height: amount("length", survey.heightM) });
+function summary(record, format) {
+  const { t } = format;
+  const [{ planes, heightM }] = record.surveys;
+  const count = record.measurements.length;
+  const volume = itemsOf(record).findLast(({ tool }) => tool === "volume");
+  const size =
+    planes.length > 0
+      ? t("models.planeCount", { count: planes.length })
+      : t("models.heightOfScan", { height: amount("length", heightM) });
+  const main = volume ? itemValue(volume, format) : size;
+  return count > 0 ? `${main} · ${t("measure.measurementCount", { count })}` : main;
 }
 
 async function sections(app, record, format) {
@@ -58,6 +64,11 @@ async function writePlan(app, record, format, run) {
   return run(writeDxf(drawing, format));
 }
 
+function files(record) {
+  const formats = assetOf(record, RAW_SCAN)?.format === "points" ? ["ply"] : ["ply", "obj", "usdz"];
+  return { dxf: { extension: "dxf", write: writePlan }, ...modelFiles(formats, loadCurrentScan) };
+}
+
 export const surveyedKind = {
   type: "scan",
   screenFor: (record) => (currentScanPath(record) ? "Model" : "Scan"),
@@ -66,8 +77,5 @@ export const surveyedKind = {
   summary,
   sections,
   amounts: surveyAmounts,
-  files: () => ({
-    dxf: { extension: "dxf", write: writePlan },
-    ...modelFiles(["ply", "obj", "usdz"], loadCurrentScan),
-  }),
+  files,
 };

@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -60,7 +60,7 @@ const pixelsBetween = (gl, a, b) => Math.hypot(gl.pixelOf(a).x - gl.pixelOf(b).x
 test("a tap picks the point that is drawn there, also after turning and under a panel", async () => {
   const onPick = jest.fn();
   const { gl } = await showViewer({ onPick, covered: { top: 100, bottom: 300 } });
-  await gesture("turn", [{ translationX: 0 }, { translationX: 20 }, { translationX: 90, translationY: 30 }]);
+  await gesture("drag", [{ translationX: 0 }, { translationX: 20 }, { translationX: 90, translationY: 30 }]);
 
   await gesture("tap", [gl.pixelOf([1, 0, -0.5])]);
 
@@ -80,7 +80,11 @@ test("the model follows two fingers", async () => {
   const { gl } = await showViewer();
   const before = gl.pixelOf([0, 0, 0]);
 
-  await gesture("pan", [{ translationX: 0 }, { translationX: 0 }, { translationX: 40, translationY: -25 }]);
+  await gesture("drag", [
+    { translationX: 0 },
+    { translationX: 0 },
+    { translationX: 40, translationY: -25, numberOfPointers: 2 },
+  ]);
 
   expect(gl.pixelOf([0, 0, 0])).toEqual({ x: expect.closeTo(before.x + 40), y: expect.closeTo(before.y - 25) });
 });
@@ -114,11 +118,12 @@ test("leaving frees every buffer", async () => {
   expect([held > 0, gl.state.bufferCount]).toEqual([true, 0]);
 });
 
-test("a picture is drawn once it has loaded", async () => {
+test("a picture is loaded once, however often the screen renders", async () => {
   const textured = { ...scan, uvs: new Float32Array((2 * scan.positions.length) / 3) };
-  const { gl } = await showViewer({ layers: [{ scan: textured, picturePath: "wall.jpg" }] });
+  const { gl, renderAgain } = await showViewer({ layers: [{ scan: textured, picturePath: "wall.jpg" }] });
 
-  await waitFor(() => expect(gl.state.frameCount).toBeGreaterThan(0));
+  renderAgain();
+  await nextFrames();
 
   expect(gl.loadTexture.mock.calls).toEqual([["wall.jpg"]]);
 });
