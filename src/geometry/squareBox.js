@@ -1,4 +1,4 @@
-import { extent, range, sum } from "d3-array";
+import { extent, sum } from "d3-array";
 import { intoBox } from "./box.js";
 import { faceCountOf, isMesh, vertexCountOf } from "./mesh.js";
 import { spreadIndices } from "./robustFit.js";

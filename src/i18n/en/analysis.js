@@ -2,7 +2,7 @@ export const analysis = {
   showMap: "Show the map",
   remark: "Remark",
   remarksTitle: "Remarks",
-  scales: { height: "Height", flatness: "Hollow – hump", cutFill: "Cut – fill" },
+  scales: { depth: "Depth of cut", height: "Height", flatness: "Hollow – hump", cutFill: "Cut – fill" },
   remarks: {
     inferred: "It rests in part on surface that was patched or not seen.",
     fitted: "The base is fitted to the ground along the outline.",

@@ -2,7 +2,7 @@ export const analysis = {
   showMap: "Visa kartan",
   remark: "Anmärkning",
   remarksTitle: "Anmärkningar",
-  scales: { height: "Höjd", flatness: "Svacka – bula", cutFill: "Schakt – fyll" },
+  scales: { depth: "Schaktdjup", height: "Höjd", flatness: "Svacka – bula", cutFill: "Schakt – fyll" },
   remarks: {
     inferred: "Värdet bygger delvis på yta som är lagad eller inte skannad.",
     fitted: "Basen är anpassad till marken längs konturen.",
