@@ -1,11 +1,12 @@
 import { greatest, least } from "d3-array";
 import { crossingOfLines, distanceToSegment } from "../../../geometry/lines.js";
+import { growRing } from "../../../geometry/offset.js";
 import { edgesOf, signedAreaOf } from "../../../geometry/polygon.js";
-import { subtractShape, weldRings } from "../../../geometry/shapes.js";
+import { subtractShape, uniteShapes } from "../../../geometry/shapes.js";
 import { distance2 } from "../../../geometry/vector2.js";
 import { Refusal } from "../../../utils/refusal.js";
 import { distanceAlong } from "../../plans/neighbours.js";
-import { ceilingsAlong } from "../ceilings.js";
+import { ceilingsAlong, SEAM_M } from "../ceilings.js";
 import { centreOfOpening, outlineOf, wallLengthM, wallOf } from "../room.js";
 import { keepCorrectedHeights } from "./ceilings.js";
 import { lineOfWall, makeCorner, requireOutline, SHORTEST_WALL_M } from "./walls.js";
@@ -52,7 +53,8 @@ function rehome(opening, room, walls) {
 /** The ceiling that ended at the wall runs on over the floor that lay behind it. */
 function ceilingsOver(outline, room, wall) {
   const { ceiling } = greatest(ceilingsAlong(room, [wall.start, wall.end]), ({ start, end }) => distance2(start, end));
-  const ring = greatest(weldRings([ceiling.ring, ...subtractShape([outline], [outlineOf(room)])]), signedAreaOf);
+  const gained = subtractShape([outline], [outlineOf(room)]).flatMap((piece) => growRing(piece, SEAM_M));
+  const ring = greatest(uniteShapes([ceiling.ring], gained), signedAreaOf);
   return room.ceilings.map((each) => (each === ceiling ? { ...each, ring } : each));
 }
 
