@@ -75,6 +75,11 @@ export default function PlanScreen({ navigation, route }) {
             <ToolButton icon="pencil" label={t("plans.edit")} onPress={edit} />
             <ToolButton icon="add-circle-outline" label={t("plans.addRoom")} onPress={addRoom} />
             <ToolButton
+              icon="cube-outline"
+              label={t("photoModel.open")}
+              onPress={() => navigation.navigate("RoomModel", { captureId })}
+            />
+            <ToolButton
               icon="list"
               label={t("plans.tables")}
               onPress={() => navigation.navigate("Results", { captureId })}

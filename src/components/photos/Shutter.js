@@ -11,6 +11,7 @@ export default function Shutter({ isAimed, onPress }) {
   return (
     <Touchable
       label={t("photos.take")}
+      disabled={!onPress}
       onPress={onPress}
       className="h-20 w-20 rounded-full border-4 bg-white p-1"
       style={[{ borderColor: tone.DEFAULT }, shadows.glow(tone.DEFAULT)]}

@@ -1,1 +1,7 @@
-export const photoModel = {};
+export const photoModel = {
+  open: "3D",
+  look: "Photo",
+  takePhotos: "Take photos",
+  rebuild: "Rebuild",
+  building: "Building the photo model…",
+};

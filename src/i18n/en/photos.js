@@ -9,6 +9,8 @@ export const photos = {
   notFreeFloor: "A capture point must lie on scanned, free floor. Tap inside the blue area.",
   standOnFreeFloor: "Photos are taken from scanned, free floor. Step into the blue area.",
   noFreeFloor: "The scan has no free floor to take photos from. Make a new scan that takes in the floor.",
+  placeNotFound:
+    "The scanned place was not recognised, so no photos can be added yet. Stand where you scanned, in similar light, and try again.",
   build: "Build model",
   standHere: "Stand here",
   suggested: { one: "%{count} more suggested", other: "%{count} more suggested" },

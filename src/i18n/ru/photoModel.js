@@ -1,1 +1,7 @@
-export const photoModel = {};
+export const photoModel = {
+  open: "3D",
+  look: "Фото",
+  takePhotos: "Фотосъёмка",
+  rebuild: "Пересобрать",
+  building: "Собираем фотомодель…",
+};

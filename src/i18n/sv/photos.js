@@ -9,6 +9,8 @@ export const photos = {
   notFreeFloor: "En fotopunkt måste ligga på skannad, fri golvyta. Tryck inom det blå området.",
   standOnFreeFloor: "Foton tas från skannad, fri golvyta. Ställ dig i det blå området.",
   noFreeFloor: "Skanningen har ingen fri golvyta att fotografera från. Gör en ny skanning där golvet kommer med.",
+  placeNotFound:
+    "Platsen kändes inte igen, så det går inte att lägga till foton än. Ställ dig där du skannade, i liknande ljus, och försök igen.",
   build: "Bygg modell",
   standHere: "Stå här",
   suggested: { one: "%{count} förslag kvar", other: "%{count} förslag kvar" },

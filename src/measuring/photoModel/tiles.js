@@ -6,7 +6,7 @@ import { inChunks, stage } from "../../utils/jobs.js";
 
 const TILE_M = 0.2;
 const FACES_PER_CHUNK = 5000;
-const FACES_PER_VISIT = 1000;
+const FACES_PER_VISIT = 300;
 
 function widenRadii({ positions, faces }, { centres, radiiM, tileOf }, start, end) {
   for (let face = start; face < end; face++) {

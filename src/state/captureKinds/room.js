@@ -3,6 +3,7 @@ import { roomAmounts } from "../../exports/rooms/roomAmounts.js";
 import { roomFiles, roomSections } from "../../exports/rooms/roomDocuments.js";
 import { floorAreaM2 } from "../../measuring/rooms/room.js";
 import { roomsOf } from "../../measuring/rooms/roomRows.js";
+import { withPhotoModel } from "../photos/photoModel.js";
 import { discardUnfinishedScan, findNewRoom } from "../rooms/newRoom.js";
 
 const hasRooms = (record) => record.rooms.length > 0;
@@ -12,7 +13,7 @@ function summary(record, { t, show }) {
   return `${t("rooms.count", { count: record.rooms.length })} · ${show("area", sum(roomsOf(record), floorAreaM2))}`;
 }
 
-export const room = {
+export const room = withPhotoModel({
   type: "room",
   screenFor: (record) => (hasRooms(record) ? "Plan" : "Room"),
   summary,
@@ -23,4 +24,4 @@ export const room = {
   sections: roomSections,
   files: roomFiles,
   amounts: roomAmounts,
-};
+});

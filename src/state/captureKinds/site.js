@@ -1,3 +1,4 @@
+import { withPhotoModel } from "../photos/photoModel.js";
 import { surveyedKind } from "../viewer/surveys.js";
 
-export const site = { ...surveyedKind, subType: "site" };
+export const site = withPhotoModel({ ...surveyedKind, subType: "site" });

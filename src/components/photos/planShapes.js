@@ -1,0 +1,39 @@
+import { range } from "d3-array";
+import { transformPoint } from "../../geometry/transform.js";
+import { fromPlan, rotate2 } from "../../geometry/vector2.js";
+import { add, moveAlong } from "../../geometry/vector3.js";
+import { colours } from "../../utils/theme.js";
+
+const POINT_RADIUS_M = 0.2;
+const RING_SIDES = 20;
+// From this far off, a direction's dot lies the same way wherever the user stands.
+const HORIZON_M = 200;
+
+const ringAround = (point) =>
+  range(RING_SIDES + 1).map((side) =>
+    add(point, fromPlan(rotate2([POINT_RADIUS_M, 0], (2 * Math.PI * side) / RING_SIDES), 0)),
+  );
+
+/** The free floor, the capture points that are in use, and the next shot's point or direction, as shapes in the world. */
+export function planShapes({ plan, toWorld }, next, { t }) {
+  if (!plan || !toWorld) return [];
+  const inWorld = (point) => transformPoint(toWorld, point);
+  const points = new Set([...plan.ownPoints, ...plan.shots.map((shot) => shot.point)]);
+  const colour = colours.violet.DEFAULT;
+
+  function nextShape({ shot, isThere }) {
+    if (isThere) return { colour, dots: [inWorld(moveAlong(shot.point, shot.direction, HORIZON_M))] };
+    return { colour, labels: [{ point: inWorld(shot.point), text: t("photos.standHere") }] };
+  }
+
+  return [
+    ...plan.survey.outlines.map((line) => ({ colour: colours.blue.DEFAULT, filled: true, line: line.map(inWorld) })),
+    ...[...points].map((point) => ({
+      colour,
+      filled: true,
+      line: ringAround(point).map(inWorld),
+      dots: [inWorld(point)],
+    })),
+    ...(next ? [nextShape(next)] : []),
+  ];
+}
