@@ -1,0 +1,31 @@
+import { chipOf } from "../../../dev/sensor/optics.js";
+import { toRadians } from "../../../src/geometry/angles.js";
+import { compose, turnAndShift } from "../../../src/geometry/transform.js";
+import { facingOf, isOnTarget, wayTo } from "../../../src/measuring/stakeout/guidance.js";
+import { expectPlaces } from "./sites.js";
+
+const NORTH = [0, -1];
+
+test("an error of exactly 2 cm is green", () => {
+  expect(isOnTarget(wayTo([1.02, 0], [1, 0], NORTH).distanceM)).toBe(true);
+});
+
+test("an error of 21 mm is not green", () => {
+  expect(isOnTarget(0.021)).toBe(false);
+});
+
+test("facing north, a target to the north-east is ahead and to the right", () => {
+  expect(wayTo([3, -4], [0, 0], NORTH)).toMatchObject({ forwardM: 4, rightM: 3, distanceM: 5 });
+});
+
+test("a target behind and to the left has a bearing of −135°", () => {
+  expect(wayTo([-1, 1], [0, 0], NORTH).bearingDeg).toBeCloseTo(-135);
+});
+
+test.each([-45, 0, 45, 89, 90, 91, 110])("forward stays east with the phone tipped %d° down", (pitchDeg) => {
+  const level = chipOf({ at: [0, 1.4, 0], towards: [1, 1.4, 0] });
+  // The camera's own y runs across the screen, so a turn about it tips the phone.
+  const tipped = compose(level, turnAndShift(toRadians(-pitchDeg), [0, 0, 0]));
+
+  expectPlaces([facingOf(tipped)], [[1, 0]]);
+});
