@@ -1,17 +1,14 @@
-import { useMemo } from "react";
 import AppText from "../components/AppText.js";
 import Banner from "../components/Banner.js";
-import Card from "../components/Card.js";
 import ChoiceRow from "../components/ChoiceRow.js";
-import DrawingView from "../components/drawings/DrawingView.js";
 import ExportButton from "../components/exporting/ExportButton.js";
 import Page from "../components/Page.js";
 import { useLayouts, useSite } from "../components/stakeout/hooks.js";
+import SitePlan from "../components/stakeout/SitePlan.js";
 import SpansCard from "../components/stakeout/SpansCard.js";
 import { targetChoice } from "../components/stakeout/targetChoice.js";
 import { useLayoutSteps } from "../components/stakeout/useLayoutSteps.js";
 import UnitToggle from "../components/UnitToggle.js";
-import { siteDrawing } from "../exports/stakeout/siteDrawing.js";
 import { doubtsAbout } from "../exports/stakeout/stakeoutSections.js";
 import { useFormat } from "../state/hooks.js";
 
@@ -20,10 +17,8 @@ export default function StakeoutComparisonScreen({ route }) {
   const format = useFormat();
   const { t } = format;
   const site = useSite(captureId);
-  const lines = site.referenceLines;
   const layout = useLayouts(site).find(({ id }) => id === layoutId);
   const steps = useLayoutSteps(captureId, layoutId);
-  const drawing = useMemo(() => siteDrawing({ lines, layouts: [layout] }, format), [lines, layout, format]);
   const doubts = doubtsAbout(site, layout, format);
 
   const footer = <ExportButton captureId={captureId} className="flex-1" />;
@@ -31,10 +26,8 @@ export default function StakeoutComparisonScreen({ route }) {
   return (
     <Page title={t("stakeout.comparison.title")} tools={<UnitToggle />} footer={footer}>
       {doubts.length > 0 && <Banner text={doubts.join(" ")} />}
-      <SpansCard captureId={captureId} layout={layout} lines={lines} />
-      <Card className="p-1.5">
-        <DrawingView drawing={drawing} className="aspect-[4/3]" />
-      </Card>
+      <SpansCard captureId={captureId} layout={layout} lines={site.referenceLines} />
+      <SitePlan site={site} layoutId={layoutId} />
       <AppText variant="label" role="heading" className="px-1 pt-1 text-ink-quiet">
         {t("stakeout.comparison.points")}
       </AppText>

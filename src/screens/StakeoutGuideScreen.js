@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import { useAim } from "../components/camera/hooks.js";
@@ -5,7 +6,6 @@ import AccuracyBadge from "../components/stakeout/AccuracyBadge.js";
 import GuideArrow from "../components/stakeout/GuideArrow.js";
 import GuidePanel from "../components/stakeout/GuidePanel.js";
 import GuideReadout from "../components/stakeout/GuideReadout.js";
-import GuideWarnings from "../components/stakeout/GuideWarnings.js";
 import { useGroundPlacer, useLayouts, useSite } from "../components/stakeout/hooks.js";
 import SiteStage from "../components/stakeout/SiteStage.js";
 import { useNewPins } from "../components/stakeout/useNewPins.js";
@@ -18,6 +18,7 @@ export default function StakeoutGuideScreen({ route }) {
   const { captureId, layoutId } = route.params;
   const app = useApp();
   const format = useFormat();
+  const isFocused = useIsFocused();
   const aim = useAim({ snaps: false });
   const newPins = useNewPins(captureId);
   const site = useSite(captureId);
@@ -26,7 +27,7 @@ export default function StakeoutGuideScreen({ route }) {
   const onGround = useGroundPlacer(site);
 
   const guidance = useMemo(() => createGuidance(app, captureId, aim, target?.designPos), [app, captureId, aim, target]);
-  useEffect(() => guidance.start(), [guidance]);
+  useEffect(() => (isFocused ? guidance.start() : undefined), [guidance, isFocused]);
   const isOnTarget = useStore(guidance.status, (status) => status.isOnTarget);
   const heightM = useStore(guidance.status, (status) => status.heightM);
 
@@ -42,11 +43,10 @@ export default function StakeoutGuideScreen({ route }) {
       newPins={newPins}
       shapes={shapes}
       tipsKey="stakeout.guide.tips"
-      badge={<AccuracyBadge site={site} />}
+      badge={<AccuracyBadge site={site} target={target} />}
       legend={target && <GuideReadout key={target.id} guidance={guidance} target={target} />}
       overlay={target && <GuideArrow guidance={guidance} />}
     >
-      {target && <GuideWarnings site={site} target={target} />}
       <GuidePanel
         captureId={captureId}
         layout={layout}

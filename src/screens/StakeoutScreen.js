@@ -1,8 +1,5 @@
-import { useMemo } from "react";
 import Button from "../components/Button.js";
-import Card from "../components/Card.js";
 import ChoiceRow from "../components/ChoiceRow.js";
-import DrawingView from "../components/drawings/DrawingView.js";
 import ExportButton from "../components/exporting/ExportButton.js";
 import Message from "../components/Message.js";
 import Page from "../components/Page.js";
@@ -10,9 +7,10 @@ import SectionCard from "../components/SectionCard.js";
 import CameraKeeper from "../components/stakeout/CameraKeeper.js";
 import { useLayouts, useSite } from "../components/stakeout/hooks.js";
 import LayoutCard from "../components/stakeout/LayoutCard.js";
+import SitePlan from "../components/stakeout/SitePlan.js";
 import UnitToggle from "../components/UnitToggle.js";
-import { drawingOfRecord } from "../exports/stakeout/siteDrawing.js";
 import { accuracySection } from "../exports/stakeout/stakeoutSections.js";
+import { arePinned } from "../measuring/stakeout/referenceLines.js";
 import { useFormat, useRecord } from "../state/hooks.js";
 
 /** A stake-out's plan and layouts. It needs no camera, so layouts can be typed and exported away from the site. */
@@ -23,7 +21,8 @@ export default function StakeoutScreen({ navigation, route }) {
   const { capture } = useRecord(captureId);
   const site = useSite(captureId);
   const layouts = useLayouts(site);
-  const drawing = useMemo(() => drawingOfRecord(site, format), [site, format]);
+  // A pin can be undone for as long as there is no layout.
+  const hasLines = arePinned(site.referenceLines);
 
   const footer = (
     <>
@@ -38,12 +37,10 @@ export default function StakeoutScreen({ navigation, route }) {
   );
 
   return (
-    <Page title={capture.name} tools={<UnitToggle />} footer={footer}>
+    <Page title={capture.name} tools={<UnitToggle />} footer={hasLines && footer}>
       <CameraKeeper captureId={captureId} />
-      <Card className="p-1.5">
-        <DrawingView drawing={drawing} className="aspect-[4/3]" />
-      </Card>
-      {layouts.length === 0 && (
+      {hasLines ? <SitePlan site={site} /> : <Message icon="pin-outline" title={t("stakeout.notPinnedYet")} />}
+      {hasLines && layouts.length === 0 && (
         <Message icon="shapes-outline" title={t("stakeout.noLayoutYet")} text={t("stakeout.addLayout")} />
       )}
       {layouts.map((layout) => (
@@ -55,7 +52,7 @@ export default function StakeoutScreen({ navigation, route }) {
         {...t("stakeout.references")}
         onPress={() => navigation.navigate("StakeoutSetup", { captureId })}
       />
-      <SectionCard section={accuracySection(site, format)} />
+      {hasLines && <SectionCard section={accuracySection(site, format)} />}
     </Page>
   );
 }

@@ -20,7 +20,7 @@ function AngleBadge({ lines }) {
 }
 
 export default function StakeoutSetupScreen({ route }) {
-  const { captureId } = route.params;
+  const { captureId, scansGround = false } = route.params;
   const format = useFormat();
   const aim = useAim({ snaps: false });
   const newPins = useNewPins(captureId);
@@ -29,7 +29,7 @@ export default function StakeoutSetupScreen({ route }) {
   const onGround = useGroundPlacer(site);
   const frame = useFrame(siteAnchorId(captureId));
   const lines = site.referenceLines;
-  const isScanningGround = useIsForDigging(captureId) && arePinned(lines);
+  const isForDigging = useIsForDigging(captureId) || scansGround;
 
   const shapes = useMemo(
     () => [...referenceShapes(site, format), ...layouts.map((layout) => layoutShape(layout, onGround))],
@@ -42,13 +42,13 @@ export default function StakeoutSetupScreen({ route }) {
       aim={aim}
       newPins={newPins}
       shapes={shapes}
-      showMesh={isScanningGround}
+      showMesh={isForDigging && arePinned(lines)}
       tipsKey="stakeout.setup.tips"
       badge={arePinned(lines) ? <AngleBadge lines={lines} /> : null}
       legend={<ControlLegend captureId={captureId} />}
       overlay={<PinGap aim={aim} lines={lines} frame={frame} />}
     >
-      <SetupPanel captureId={captureId} onPinAgain={newPins.askToBegin} />
+      <SetupPanel captureId={captureId} isForDigging={isForDigging} onPinAgain={newPins.askToBegin} />
     </SiteStage>
   );
 }

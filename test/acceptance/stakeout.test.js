@@ -175,7 +175,8 @@ test("when the place is not recognised another day, pinning the kerbs again carr
   await restart(device);
   device.simulator.standAt([3, 1.6, 2.5]);
 
-  for (const label of ["Project 1", "Stake-out 1", "Stake out", "Stop looking", "Pin the lines again"]) await press(label);
+  for (const label of ["Project 1", "Stake-out 1", "Stake out", "Stop looking", "Pin the lines again"])
+    await press(label);
   await pinKerbs(device, kerbPlaces(YARD.kerbAngleDeg, [6, 2], [4.5, 0.5]));
   await press("Yes, carry on");
   await aimAtGround(device, TRUE_CORNERS[1]);

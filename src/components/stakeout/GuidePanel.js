@@ -1,12 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { canMeasure } from "../../ar/session.js";
 import { progressOf } from "../../exports/stakeout/stakeoutSections.js";
+import { warningsFor } from "../../measuring/stakeout/accuracy.js";
 import { guidedTargetOf } from "../../measuring/stakeout/layouts.js";
 import { useApp, useArStatus, useFormat, useRecord } from "../../state/hooks.js";
 import { takeSitePicture } from "../../state/stakeout/sitePicture.js";
 import { guideTo, markTarget, proposeMark, skipTarget } from "../../state/stakeout/targets.js";
 import { amount } from "../../utils/units.js";
+import AppText from "../AppText.js";
 import Button from "../Button.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import MenuModal from "../modals/MenuModal.js";
@@ -16,6 +17,7 @@ import ToolPanel from "../stage/ToolPanel.js";
 import AddControlButton from "./AddControlButton.js";
 import CheckButton from "./CheckButton.js";
 import { targetChoice } from "./targetChoice.js";
+import { useLayoutSteps } from "./useLayoutSteps.js";
 
 function MarkingActions({ captureId, aim, target, isOnTarget }) {
   const app = useApp();
@@ -74,17 +76,32 @@ function FinishingActions({ captureId, onCompare }) {
   );
 }
 
+/** A warning takes the place of the progress, since a taller panel would hide the arrow on a small phone. */
+function hintFor(record, layout, format) {
+  const target = guidedTargetOf(layout);
+  const progress = progressOf(layout.targets, format);
+  if (!target) return record.controlPoints.length > 0 ? format.t("stakeout.guide.lastCheck", { progress }) : progress;
+
+  const warnings = warningsFor(record, [target.designPos]);
+  if (warnings.length === 0) return progress;
+  return (
+    <AppText variant="label" className="text-orange-deep">
+      {warnings.map(({ key, values }) => format.t(key, values)).join(" ")}
+    </AppText>
+  );
+}
+
 export default function GuidePanel({ captureId, layout, aim, isOnTarget, onPinAgain }) {
   const app = useApp();
   const format = useFormat();
   const { t } = format;
-  const navigation = useNavigation();
   const showModal = useModal();
   const isTracking = useArStatus(canMeasure);
-  const hasControl = useRecord(captureId).controlPoints.length > 0;
+  const record = useRecord(captureId);
+  const { compare } = useLayoutSteps(captureId, layout.id);
+  const hasControl = record.controlPoints.length > 0;
   const target = guidedTargetOf(layout);
 
-  const compare = () => navigation.navigate("StakeoutComparison", { captureId, layoutId: layout.id });
   const chooseTarget = () =>
     showModal(MenuModal, {
       title: t("stakeout.guide.points"),
@@ -94,8 +111,6 @@ export default function GuidePanel({ captureId, layout, aim, isOnTarget, onPinAg
       })),
     });
 
-  const progress = progressOf(layout.targets, format);
-  const hint = !target && hasControl ? t("stakeout.guide.lastCheck", { progress }) : progress;
   const actions = target ? (
     <MarkingActions captureId={captureId} aim={aim} target={target} isOnTarget={isOnTarget} />
   ) : (
@@ -103,7 +118,7 @@ export default function GuidePanel({ captureId, layout, aim, isOnTarget, onPinAg
   );
 
   return (
-    <ToolPanel hint={isTracking ? hint : t("ar.notTracking")} actions={actions}>
+    <ToolPanel hint={isTracking ? hintFor(record, layout, format) : t("ar.notTracking")} actions={actions}>
       <View className="flex-row gap-1 px-1 pt-1">
         {hasControl ? <CheckButton captureId={captureId} /> : <AddControlButton captureId={captureId} />}
         <ToolButton icon="flag-outline" label={t("stakeout.guide.points")} onPress={chooseTarget} />

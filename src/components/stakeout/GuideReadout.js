@@ -1,14 +1,13 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useFormat } from "../../state/hooks.js";
-import { mergeClasses } from "../../utils/mergeClasses.js";
-import { shadows } from "../../utils/theme.js";
+import { colours, shadows } from "../../utils/theme.js";
 import AppText from "../AppText.js";
 import { useFrameSample } from "../camera/hooks.js";
 import { useViewSize } from "../useViewSize.js";
 
 const LARGEST_FONT = 56;
-const MEAN_CHARACTER_EM = 0.56;
+const MEAN_CHARACTER_EM = 0.58;
 
 function wayAsText({ forwardM, rightM }, format) {
   // The unit of metres stands in the caption, which leaves more room for the figures.
@@ -35,11 +34,8 @@ export default function GuideReadout({ guidance, target }) {
       accessible
       testID="guide-readout"
       onLayout={onLayout}
-      className={mergeClasses(
-        "w-full max-w-panel items-center self-center rounded-panel pt-2",
-        isOnTarget ? "bg-green-deep" : "bg-ink",
-      )}
-      style={shadows.floating}
+      className="-mr-2 max-w-panel items-center self-stretch rounded-panel pt-2"
+      style={[shadows.floating, { backgroundColor: isOnTarget ? colours.green.deep : colours.ink.DEFAULT }]}
     >
       <AppText variant="strong" className="text-white">
         {format.t(caption, { number: target.number })}

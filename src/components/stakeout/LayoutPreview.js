@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { View } from "react-native";
-import { siteDrawing } from "../../exports/stakeout/siteDrawing.js";
+import { drawingOfSketch } from "../../exports/stakeout/siteDrawing.js";
 import { useFormat } from "../../state/hooks.js";
 import { shadows } from "../../utils/theme.js";
 import DrawingView from "../drawings/DrawingView.js";
@@ -14,11 +14,10 @@ export default function LayoutPreview({ lines, sketch, firstNumber, standpoint, 
   const format = useFormat();
   // Every render of the form brings a new sketch, and only one that differs should load the drawing again.
   const sketchText = JSON.stringify(sketch);
-  const drawing = useMemo(() => {
-    const layout = JSON.parse(sketchText);
-    const targets = layout.points.map((_, index) => ({ number: firstNumber + index, markedPos: null }));
-    return siteDrawing({ lines, standpoint, layouts: targets.length > 0 ? [{ ...layout, targets }] : [] }, format);
-  }, [lines, sketchText, firstNumber, standpoint, format]);
+  const drawing = useMemo(
+    () => drawingOfSketch({ lines, sketch: JSON.parse(sketchText), firstNumber, standpoint }, format),
+    [lines, sketchText, firstNumber, standpoint, format],
+  );
 
   return (
     <View className="flex-1 flex-row rounded-card bg-white p-1.5" style={shadows.card}>

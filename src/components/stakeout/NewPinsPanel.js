@@ -1,4 +1,5 @@
 import { canMeasure } from "../../ar/session.js";
+import { turnOfLinesDeg } from "../../measuring/stakeout/referenceLines.js";
 import { useArStatus, useFormat } from "../../state/hooks.js";
 import Banner from "../Banner.js";
 import Button from "../Button.js";
@@ -6,10 +7,22 @@ import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import PinningPanel from "./PinningPanel.js";
 
-export default function NewPinsPanel({ newPins: { lines, match, pin, undo, turnAround, accept } }) {
+export default function NewPinsPanel({ savedLines, newPins: { lines, match, pin, undo, turnAround, accept } }) {
   const { t } = useFormat();
   const isTracking = useArStatus(canMeasure);
-  if (!match) return <PinningPanel lines={lines} hintsKey="stakeout.resume.hints" onPin={pin} onUndo={undo} canUndo />;
+  if (!match) {
+    const whereAIs = t(turnOfLinesDeg(savedLines) > 0 ? "stakeout.resume.aIsRight" : "stakeout.resume.aIsLeft");
+    return (
+      <PinningPanel
+        lines={lines}
+        hintsKey="stakeout.resume.hints"
+        advice={lines.length === 0 && whereAIs}
+        onPin={pin}
+        onUndo={undo}
+        canUndo
+      />
+    );
+  }
 
   const actions = (
     <>

@@ -8,8 +8,8 @@ import ToolPanel from "../stage/ToolPanel.js";
 import { useVisit } from "./hooks.js";
 import PinSteps from "./PinSteps.js";
 
-/** Leads through the four pins. `hintsKey` names the hint for each. */
-export default function PinningPanel({ lines, hintsKey, canUndo, onPin, onUndo, children }) {
+/** Leads through the four pins. `hintsKey` names the hint for each, and `advice` goes before it. */
+export default function PinningPanel({ lines, hintsKey, advice, canUndo, onPin, onUndo, children }) {
   const { t } = useFormat();
   const isTracking = useArStatus(canMeasure);
   const isAveraging = useVisit((visit) => visit.isAveraging);
@@ -35,7 +35,7 @@ export default function PinningPanel({ lines, hintsKey, canUndo, onPin, onUndo, 
     </>
   );
   return (
-    <ToolPanel hint={isTracking ? hint : t("ar.notTracking")} actions={actions}>
+    <ToolPanel hint={isTracking ? [advice, hint].filter(Boolean).join(" ") : t("ar.notTracking")} actions={actions}>
       <PinSteps lines={lines} />
       {children}
     </ToolPanel>

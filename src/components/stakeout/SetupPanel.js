@@ -6,7 +6,6 @@ import { arePinned } from "../../measuring/stakeout/referenceLines.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { canUndoPin, pinLine, undoPin } from "../../state/stakeout/setup.js";
 import { isDriftChecked } from "../../state/stakeout/visit.js";
-import Banner from "../Banner.js";
 import Button from "../Button.js";
 import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
@@ -14,16 +13,15 @@ import UnitToggle from "../UnitToggle.js";
 import AddControlButton from "./AddControlButton.js";
 import CheckButton from "./CheckButton.js";
 import ControlFirstPanel from "./ControlFirstPanel.js";
-import { useIsForDigging, useSite, useVisit } from "./hooks.js";
+import { useSite, useVisit } from "./hooks.js";
 import PinningPanel from "./PinningPanel.js";
 import PinSteps from "./PinSteps.js";
 
-export default function SetupPanel({ captureId, onPinAgain }) {
+export default function SetupPanel({ captureId, isForDigging, onPinAgain }) {
   const app = useApp();
   const { t } = useFormat();
   const navigation = useNavigation();
   const site = useSite(captureId);
-  const isForDigging = useIsForDigging(captureId);
   const saveGround = useVisit((visit) => visit.saveGround);
   const isChecked = useVisit(isDriftChecked);
   const [skipsControl, setSkipsControl] = useState(isForDigging);
@@ -48,11 +46,11 @@ export default function SetupPanel({ captureId, onPinAgain }) {
       <PinningPanel
         lines={lines}
         hintsKey="stakeout.setup.hints"
+        advice={asksForCheck && t("stakeout.control.checkBetweenLines")}
         canUndo={canUndoPin(site)}
         onPin={() => pinLine(app, captureId)}
         onUndo={undo}
       >
-        {asksForCheck && <Banner tone="blue" text={t("stakeout.control.checkBetweenLines")} />}
         {tools}
       </PinningPanel>
     );

@@ -52,7 +52,7 @@ export default function SiteStage({ captureId, aim, newPins, shapes, overlay, ch
       overlay={withHoldStill(<PinGap aim={aim} lines={newPins.lines ?? []} frame={newPins.frame} />)}
     >
       {newPins.lines ? (
-        <NewPinsPanel newPins={newPins} />
+        <NewPinsPanel savedLines={site.referenceLines} newPins={newPins} />
       ) : (
         <LostCard captureId={captureId} onPinAgain={newPins.begin} />
       )}

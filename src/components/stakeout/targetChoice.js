@@ -12,6 +12,6 @@ export function targetChoice(target, { t }) {
 
   const figures = { error: amount("joinery", errorM), drift: amount("joinery", driftM) };
   const explanation = t(driftM === null ? "stakeout.guide.markedUnchecked" : "stakeout.guide.markedChecked", figures);
-  const isSound = isOnTarget(errorM) && !hasDrifted(target);
-  return { name, icon: isSound ? "flag" : "warning", tone: isSound ? "green" : "orange", explanation };
+  if (!isOnTarget(errorM) || hasDrifted(target)) return { name, icon: "warning", tone: "orange", explanation };
+  return { name, icon: "flag", tone: driftM === null ? "blue" : "green", explanation };
 }

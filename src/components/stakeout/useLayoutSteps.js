@@ -7,7 +7,7 @@ export function useLayoutSteps(captureId, layoutId) {
   const app = useApp();
   const navigation = useNavigation();
   return {
-    compare: () => navigation.navigate("StakeoutComparison", { captureId, layoutId }),
+    compare: () => navigation.navigate("StakeoutComparison", { captureId, layoutId }, { pop: true }),
     async guide(target) {
       await guideTo(app, captureId, target);
       navigation.navigate("StakeoutGuide", { captureId, layoutId }, { pop: true });

@@ -9,9 +9,10 @@ import {
 import { compose } from "../../geometry/transform.js";
 import { layoutsOf } from "../../measuring/stakeout/layouts.js";
 import { withoutLastPin } from "../../measuring/stakeout/referenceLines.js";
-import { useApp, useFormat } from "../../state/hooks.js";
+import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import {
   acceptNewPins,
+  lookAgain,
   NEW_PINS_ANCHOR,
   pinLineAgain,
   startProvisionalSession,
@@ -35,6 +36,7 @@ export function useNewPins(captureId) {
   const app = useApp();
   const format = useFormat();
   const showModal = useModal();
+  const { capture } = useRecord(captureId);
   const site = useSite(captureId);
   const frame = useFrame(NEW_PINS_ANCHOR);
   const [{ lines, match }, setPinned] = useState(NOT_BEGUN);
@@ -51,6 +53,11 @@ export function useNewPins(captureId) {
     await startProvisionalSession(app, captureId);
   }
 
+  async function giveUp() {
+    if (capture.worldMapPath) await lookAgain(app, capture);
+    setPinned(NOT_BEGUN);
+  }
+
   return {
     lines,
     match,
@@ -59,7 +66,7 @@ export function useNewPins(captureId) {
     begin,
     askToBegin: () => showModal(ConfirmModal, { ...format.t("stakeout.resume.ask"), onConfirm: begin }),
     pin: async () => setPinned(await pinLineAgain(app, captureId, lines)),
-    undo: () => setPinned(lines.length > 0 ? { lines: withoutLastPin(lines), match: null } : NOT_BEGUN),
+    undo: () => (lines.length > 0 ? setPinned({ lines: withoutLastPin(lines), match: null }) : giveUp()),
     turnAround: () => setPinned({ lines, match: { ...match, fits: [...match.fits].reverse() } }),
     async accept() {
       await acceptNewPins(app, captureId, fit);

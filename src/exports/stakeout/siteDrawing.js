@@ -16,6 +16,7 @@ import { LINE_TONES } from "./siteShapes.js";
 
 const LINE_OVERRUN_M = 0.5;
 const MOST_DIMENSIONED_BAYS = 8;
+const MOST_NUMBERED_TARGETS = 25;
 const UP_RIGHT = normalize2([1, 1]);
 
 /** The drawing has the lines' crossing at its origin, line A level, and line B rising from it. */
@@ -55,7 +56,7 @@ function sizesOf({ points, isClosed, template }) {
     return template === "rect_offsets" ? [...sides, [points[0], points[2], 0]] : sides;
   }
   const stretches = pairs(points).map((stretch) => [...stretch, 1]);
-  if (template !== "divide_line" || stretches.length < 2) return stretches;
+  if (stretches.length < 2) return stretches;
   const bays = stretches.length > MOST_DIMENSIONED_BAYS ? stretches.slice(0, 1) : stretches;
   return [...bays, [points[0], points.at(-1), 2]];
 }
@@ -75,17 +76,18 @@ function numberSideOf({ points, isClosed }, index) {
   return isClosed && signedAreaOf(points) < 0 ? [-y, x] : [y, -x];
 }
 
+/** A long row has a number only at every few posts. */
 function targetItems(layout) {
-  return layout.points.flatMap((point, index) => [
-    mark(point, "ring"),
-    label(point, [], { heading: String(layout.targets[index].number), towards: numberSideOf(layout, index) }),
-  ]);
+  const stride = Math.ceil(layout.points.length / MOST_NUMBERED_TARGETS);
+  return layout.points.flatMap((point, index) => {
+    const number = { heading: String(layout.targets[index].number), towards: numberSideOf(layout, index) };
+    return index % stride === 0 ? [mark(point, "ring"), label(point, [], number)] : [mark(point, "ring")];
+  });
 }
 
 const namedMark = (point, symbol, text) => [mark(point, symbol), label(point, text, { towards: UP_RIGHT })];
 
-/** The plan of `lines`, with any `layouts`, `controlPoints`, and the user's `standpoint` in plan. */
-export function siteDrawing({ lines, layouts, controlPoints = [], standpoint }, format) {
+function siteDrawing({ lines, layouts, controlPoints = [], standpoint, isDimensioned }, format) {
   const toDrawing = siteToDrawing(lines);
   const axes = axesOf(lines, toDrawing);
   const drawn = layouts.map((layout) => ({ ...layout, points: layout.points.map(toDrawing) }));
@@ -108,7 +110,7 @@ export function siteDrawing({ lines, layouts, controlPoints = [], standpoint }, 
   const layers = [
     ...lines.flatMap((each, index) => lineLayers(each, stretchOf(each).map(toDrawing), axes[index], allPoints)),
     { name: "LAYOUT", tone: "blue", stroke: "medium", fill: "tint", items: drawn.flatMap(figureOf) },
-    { name: "DIMENSIONS", items: [angle, ...dimensions] },
+    { name: "DIMENSIONS", items: isDimensioned ? [angle, ...dimensions] : [angle] },
     { name: "CONTROL_POINTS", tone: "pink", items: [...controls, ...user] },
     { name: "TARGETS", tone: "blue", items: drawn.flatMap(targetItems) },
     { name: "MARKS", tone: "green", items: marks },
@@ -118,5 +120,11 @@ export function siteDrawing({ lines, layouts, controlPoints = [], standpoint }, 
 
 export function drawingOfRecord(record, format) {
   const { referenceLines: lines, controlPoints } = record;
-  return siteDrawing({ lines, layouts: layoutsOf(record), controlPoints }, format);
+  return siteDrawing({ lines, layouts: layoutsOf(record), controlPoints, isDimensioned: true }, format);
+}
+
+/** A layout that is being typed, with the user's `standpoint` if it is known. Its sizes stand in the form beside it. */
+export function drawingOfSketch({ lines, sketch, firstNumber, standpoint }, format) {
+  const targets = sketch.points.map((_, index) => ({ number: firstNumber + index, markedPos: null }));
+  return siteDrawing({ lines, standpoint, layouts: targets.length > 0 ? [{ ...sketch, targets }] : [] }, format);
 }

@@ -57,7 +57,7 @@ export const stakeout = {
     firstHint: "Aim at a sharp mark near the work: a nail or a painted cross",
     secondHint: "Aim at a second mark, across the work from the first",
     why: "Two control points let you find and correct drift. They come before the lines.",
-    checkBetweenLines: "Check a control point before you pin line B.",
+    checkBetweenLines: "First check a control point.",
     found: "%{name} is %{deviation} off",
     shift: {
       offer: "Move the layout back onto the real mark? To turn it as well, go straight on and check a second point.",
@@ -160,7 +160,7 @@ export const stakeout = {
     poor: "The accuracy is worse than %{limit}.",
     drifted:
       "Over %{limit} of drift was found after these points were marked: %{numbers}. Tape them or mark them again.",
-    unchecked: "No control point was checked after these points were marked: %{numbers}.",
+    unchecked: "Drift is unchecked for these points: %{numbers}.",
   },
   comparison: {
     title: "Comparison",
@@ -216,8 +216,10 @@ export const stakeout = {
       text: "This sets the layouts on the same two edges afresh. Nothing changes until you accept the result.",
       confirmLabel: "Pin the lines again",
     },
+    aIsRight: "Facing the corner, A is on your right.",
+    aIsLeft: "Facing the corner, A is on your left.",
     hints: {
-      A1: "Aim at the same edge as line A had, anywhere along it",
+      A1: "Aim anywhere along that edge",
       A2: "Aim at edge A again, %{gap} or more farther on",
       B1: "Aim at the same edge as line B had, anywhere along it",
       B2: "Aim at edge B again, %{gap} or more farther on",
@@ -247,6 +249,8 @@ export const stakeout = {
     outsideAngles: "These are outside angles. Enter the inside ones: 90° at a plain corner.",
     tooManyBays: "That spacing gives more than %{limit} bays.",
     controlTooClose: "That is too near control point %{number}. Keep them at least %{least} apart.",
+    controlTooLate:
+      "You have walked too far for a new control point to be trusted. First check an earlier one, or pin the lines again.",
     noControlHere: "There is no control point here. Aim at the real mark of one, and tap Check again.",
     checkAgain: "Tracking has moved the layout since that check. Check the control point again.",
     otherLines:

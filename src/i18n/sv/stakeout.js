@@ -57,7 +57,7 @@ export const stakeout = {
     firstHint: "Sikta på ett tydligt märke nära arbetet: en spik eller ett kryss",
     secondHint: "Sikta på ett märke till, på andra sidan arbetet",
     why: "Med två kontrollpunkter kan du upptäcka och rätta drift. De tas före linjerna.",
-    checkBetweenLines: "Gör en kontroll innan du mäter in linje B.",
+    checkBetweenLines: "Gör först en kontroll.",
     found: "%{name} avviker %{deviation}",
     shift: {
       offer:
@@ -160,7 +160,7 @@ export const stakeout = {
     someFar: "Några punkter är över %{limit} från båda linjerna.",
     poor: "Noggrannheten är sämre än %{limit}.",
     drifted: "Över %{limit} drift upptäcktes efter dessa punkter: %{numbers}. Mät dem med band eller markera om dem.",
-    unchecked: "Ingen kontroll gjordes efter att dessa punkter markerades: %{numbers}.",
+    unchecked: "Driften är okänd för dessa punkter: %{numbers}.",
   },
   comparison: {
     title: "Jämförelse",
@@ -216,8 +216,10 @@ export const stakeout = {
       text: "Figurerna läggs ut på nytt från samma två kanter. Inget ändras förrän du godtar resultatet.",
       confirmLabel: "Mät in linjerna igen",
     },
+    aIsRight: "Sett mot hörnet ligger A till höger.",
+    aIsLeft: "Sett mot hörnet ligger A till vänster.",
     hints: {
-      A1: "Sikta på samma kant som linje A, var som helst längs den",
+      A1: "Sikta var som helst längs den kanten",
       A2: "Sikta på kant A igen, minst %{gap} längre bort",
       B1: "Sikta på samma kant som linje B, var som helst längs den",
       B2: "Sikta på kant B igen, minst %{gap} längre bort",
@@ -248,6 +250,8 @@ export const stakeout = {
     outsideAngles: "Det här är yttervinklar. Ange innervinklarna: 90° i ett vanligt hörn.",
     tooManyBays: "Det avståndet ger fler än %{limit} fack.",
     controlTooClose: "Det är för nära kontrollpunkt %{number}. Ha minst %{least} mellan dem.",
+    controlTooLate:
+      "Du har gått för långt för att en ny kontrollpunkt ska bli rätt. Kontrollera först en tidigare, eller mät in linjerna igen.",
     noControlHere: "Här finns ingen kontrollpunkt. Sikta på det verkliga märket och tryck på Kontroll igen.",
     checkAgain: "Spårningen har flyttat figuren sedan kontrollen. Kontrollera punkten igen.",
     otherLines:

@@ -13,8 +13,8 @@ export function accuracyOf({ referenceLines, controlPoints }) {
   return { pinRmsM, driftM, estimateM: Math.hypot(pinRmsM, driftM ?? 0) };
 }
 
-export const isFarFromLines = (lines, place) => !isAtMost(distanceToStretches(lines, place), FARTHEST_FROM_LINES_M);
-export const isPoor = ({ estimateM }) => !isAtMost(estimateM, POOREST_ESTIMATE_M);
+const isFarFromLines = (lines, place) => !isAtMost(distanceToStretches(lines, place), FARTHEST_FROM_LINES_M);
+const isPoor = ({ estimateM }) => !isAtMost(estimateM, POOREST_ESTIMATE_M);
 
 /** The `{ key, values }` of each warning that holds for staking out these places. */
 export function warningsFor(record, places) {

@@ -1,13 +1,23 @@
 import { median } from "d3-array";
-import { heightAt, isSeenAt } from "../../geometry/heightGrid.js";
+import { frameAround, heightAt, isSeenAt } from "../../geometry/heightGrid.js";
+import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
 import { keepFaces } from "../../geometry/keepFaces.js";
-import { faceCountOf, joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
+import { boundsOfScan, faceCountOf, joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
+import { toPlan } from "../../geometry/vector2.js";
 import { pointAt } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 
+const GRID_SIZE = { finestCellM: 0.1, mostCells: 250_000 };
 const FACES_PER_CHUNK = 5000;
 const VERTICES_TO_COMPARE = 1000;
 const LEAST_COMMON_VERTICES = 30;
+
+/** A height grid that is quick to make, and good enough to draw on. Null for an empty scan. */
+export function* roughGroundOf(scan) {
+  const { min, max } = yield* boundsOfScan(scan);
+  if (![...min, ...max].every(Number.isFinite)) return null;
+  return yield* heightGridOfScan(scan, frameAround({ min: toPlan(min), max: toPlan(max) }, GRID_SIZE), min[1]);
+}
 
 /** Whether a face looks upwards, and reaches over ground that has not been seen. */
 function isNewGround({ positions, faces }, face, ground) {

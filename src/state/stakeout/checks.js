@@ -8,7 +8,8 @@ import { intoFrame, requireSiteFrame, siteAnchorId } from "./siteFrame.js";
 
 const UNMOVED_WITHIN_M = 0.01;
 
-// A sighting keeps the site frame that it was made in. Once tracking has moved the site, it tells of a drift that is gone.
+// A sighting or a mark keeps the site frame that it was made in. Once tracking has moved the site, the drift that there
+// was then is gone, and a check no longer says anything about it.
 const inSession = ({ frame, seenAt }) => transformPoint(frame, seenAt);
 const holdsIn = (frame) => (sighting) =>
   distance(inSession(sighting), inSession({ ...sighting, frame })) <= UNMOVED_WITHIN_M;
@@ -25,7 +26,9 @@ export async function checkControlPoint(app, captureId) {
   const newest = await editCapture(app, captureId, (change, { controlPoints }) => {
     const sighting = { controlPoint: controlPointAt(controlPoints, seenAt), seenAt, walkedM, frame };
     change.update("controlPoints", sighting.controlPoint.id, { lastDeviationM: deviationOf(sighting) });
-    for (const id of markedSinceCheck) change.update("stakeTargets", id, { driftM: deviationOf(sighting) });
+    for (const { target } of markedSinceCheck.filter(holdsIn(frame))) {
+      change.update("stakeTargets", target.id, { driftM: deviationOf(sighting) });
+    }
     return sighting;
   });
 

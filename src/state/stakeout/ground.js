@@ -2,8 +2,7 @@ import { repeatWhileTracking } from "../../ar/whileTracking.js";
 import { joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
 import { invertRigid } from "../../geometry/transform.js";
 import { transformScan } from "../../geometry/transformScan.js";
-import { extendGround } from "../../measuring/stakeout/siteGround.js";
-import { groundOf } from "../../measuring/terrain/ground.js";
+import { extendGround, roughGroundOf } from "../../measuring/stakeout/siteGround.js";
 import { runJob } from "../../utils/jobs.js";
 import { inBackground } from "../failures.js";
 import { editCapture, readRecord } from "../records.js";
@@ -15,13 +14,10 @@ export const GROUND = "ground";
 
 const SAVE_EVERY_S = 20;
 
-// The heights for drawing are worked out anew only when the scan has grown this much, to keep the guide lively.
-const GROWTH_WORTH_NEW_HEIGHTS = 1.1;
-
 /** The stored `{ scan, ground }`. Null if there is none that can be read, since staking out can do without. */
 export async function readStoredGround(app, record) {
   const scan = await loadScan(app, record, GROUND).catch(() => null);
-  const ground = scan && (await runJob(groundOf(scan)));
+  const ground = scan && (await runJob(roughGroundOf(scan)));
   return ground && { scan, ground };
 }
 
@@ -65,19 +61,12 @@ export function keepGround(app, captureId, onGround) {
   let earlier;
   let earlierVertexCount;
   let savedRevision = 0;
-  let shownVertexCount = 0;
 
   async function readEarlier() {
     const record = await readRecord(app, captureId);
     earlierVertexCount = (record && assetOf(record, GROUND)?.vertexCount) ?? 0;
     earlier = await readStoredGround(app, record);
     if (earlier) onGround(earlier.ground);
-  }
-
-  async function showHeightsOf(scan) {
-    if (vertexCountOf(scan) < GROWTH_WORTH_NEW_HEIGHTS * shownVertexCount) return;
-    shownVertexCount = vertexCountOf(scan);
-    onGround(await runJob(groundOf(scan)));
   }
 
   async function write() {
@@ -92,7 +81,7 @@ export function keepGround(app, captureId, onGround) {
       return hasSite(record);
     });
     if (isKept) savedRevision = revision;
-    await showHeightsOf(scan);
+    onGround(await runJob(roughGroundOf(scan)));
   }
 
   const save = () => app.enqueueCameraStep(write);

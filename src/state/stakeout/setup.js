@@ -1,6 +1,7 @@
 import { max } from "d3-array";
 import { requireRoomForControlPoint } from "../../measuring/stakeout/controlPoints.js";
 import { arePinned, withoutLastPin, withPin } from "../../measuring/stakeout/referenceLines.js";
+import { Refusal } from "../../utils/refusal.js";
 import { inBackground } from "../failures.js";
 import { editCapture } from "../records.js";
 import { assetOf } from "../scanning/scanFiles.js";
@@ -8,7 +9,7 @@ import { saveWorldMap } from "../worldMap.js";
 import { GROUND } from "./ground.js";
 import { foundSite, hasSite, siteAnchorId } from "./siteFrame.js";
 import { takePin } from "./takePin.js";
-import { beginVisit } from "./visit.js";
+import { beginVisit, isTooLateForControl } from "./visit.js";
 
 export const nextNumberIn = (rows) => (max(rows, (row) => row.number) ?? 0) + 1;
 
@@ -38,6 +39,7 @@ export async function pinLine(app, captureId) {
     replaceLines(change, record, lines);
     return arePinned(lines);
   });
+  app.siteVisit.setState(({ walkedM }) => ({ pinnedAtM: walkedM }));
   // By now the map covers both lines, and is worth much more than the one saved at the first pin.
   if (wasLast) inBackground(app, saveWorldMap(app, captureId));
 }
@@ -56,10 +58,15 @@ export function undoPin(app, captureId) {
 
 export async function addControlPoint(app, captureId) {
   const { position } = await takeSitePin(app, captureId);
-  await editCapture(app, captureId, (change, { controlPoints }) => {
+  await editCapture(app, captureId, (change, { controlPoints, referenceLines }) => {
+    if (arePinned(referenceLines) && isTooLateForControl(app.siteVisit.getState())) {
+      throw new Refusal("stakeout.refusals.controlTooLate");
+    }
     requireRoomForControlPoint(controlPoints, position);
     change.insert("controlPoints", { number: nextNumberIn(controlPoints), position });
   });
+  // It cannot vouch for marks that are older than itself.
+  app.siteVisit.setState({ markedSinceCheck: [] });
 }
 
 export function deleteControlPoint(app, captureId, controlPointId) {

@@ -13,22 +13,16 @@ const DOUBLE_TAP = { withinS: 1, withinM: 0.1 };
 
 /** What marking a target at an aimed point of the session would give. Null for the second tap of a double tap. */
 export function proposeMark(app, captureId, target, aimedPoint) {
-  const point = intoFrame(requireSiteFrame(app, captureId), aimedPoint);
-  const markedPos = toPlan(point);
+  const frame = requireSiteFrame(app, captureId);
+  const seenAt = intoFrame(frame, aimedPoint);
+  const markedPos = toPlan(seenAt);
   const { timeS } = app.ar.latestFrame();
   const { lastMark } = app.siteVisit.getState();
   const isSoon = lastMark && timeS - lastMark.timeS < DOUBLE_TAP.withinS;
   if (isSoon && distance2(markedPos, lastMark.markedPos) < DOUBLE_TAP.withinM) return null;
 
   const errorM = distance2(markedPos, target.designPos);
-  return {
-    target,
-    markedPos,
-    markedHeightM: point[1],
-    errorM,
-    timeS,
-    isFarOff: !isAtMost(errorM, SURELY_MEANT_WITHIN_M),
-  };
+  return { target, frame, seenAt, markedPos, errorM, timeS, isFarOff: !isAtMost(errorM, SURELY_MEANT_WITHIN_M) };
 }
 
 /** A peg that is set anew is no longer where it was taped to. */
@@ -39,17 +33,24 @@ function tapingWithout(layout, lines, { number }) {
 
 /** Saves a proposed mark, and guides on to the next target. */
 export async function markTarget(app, captureId, mark) {
-  const { target, markedPos, markedHeightM, errorM } = mark;
+  const { target, seenAt, markedPos, errorM } = mark;
   beginVisit(app, captureId);
   await editCapture(app, captureId, (change, record) => {
     const layout = layoutOf(record, target.layoutId);
     if (guidedTargetOf(layout)?.id !== target.id) return;
-    change.update("stakeTargets", target.id, { state: "marked", markedPos, markedHeightM, errorM, driftM: null });
+    change.update("stakeTargets", target.id, {
+      state: "marked",
+      markedPos,
+      markedHeightM: seenAt[1],
+      errorM,
+      driftM: null,
+    });
     change.update("layouts", layout.id, { tapedM: tapingWithout(layout, record.referenceLines, target) });
     const next = nextTargetAfter(layout, target);
     if (next) change.update("stakeTargets", next.id, { state: "guiding" });
   });
-  app.siteVisit.setState((visit) => ({ lastMark: mark, markedSinceCheck: [...visit.markedSinceCheck, target.id] }));
+  const others = app.siteVisit.getState().markedSinceCheck.filter((earlier) => earlier.target.id !== target.id);
+  app.siteVisit.setState({ lastMark: mark, markedSinceCheck: [...others, mark] });
   app.services.haptics.success();
 }
 

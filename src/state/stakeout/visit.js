@@ -18,8 +18,9 @@ const NO_VISIT = {
   ground: null,
   saveGround: null,
   walkedM: 0,
-  // How far the user had walked at the last check of a control point.
+  // How far the user had walked at the last check of a control point, and at the last pin of a line.
   checkedAtM: null,
+  pinnedAtM: 0,
   sightings: [],
   markedSinceCheck: [],
   lastMark: null,
@@ -27,6 +28,10 @@ const NO_VISIT = {
 
 export const isDriftChecked = (visit) => Number.isFinite(visit.checkedAtM);
 export const isCheckDue = (visit) => isAtLeast(visit.walkedM - (visit.checkedAtM ?? 0), CHECK_AFTER_M);
+
+/** A control point that was added now would hide the drift so far, and make every later check look good. */
+export const isTooLateForControl = (visit) =>
+  isCheckDue(visit) && isAtLeast(visit.walkedM - visit.pinnedAtM, CHECK_AFTER_M);
 
 function countWalking({ ar, siteVisit }) {
   let lastPlace;

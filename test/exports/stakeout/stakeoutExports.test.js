@@ -51,7 +51,7 @@ test("the Swedish CSV gives a side as designed, marked and taped, with the diffe
 test("the report names the pegs that drift may have moved", () => {
   const [{ notes }] = stakeoutSections(staked, formatIn("en"));
 
-  expect(notes.join(" ")).toMatch(/drift was found after these points were marked: 1\..*No control point .*: 2\./);
+  expect(notes.join(" ")).toMatch(/drift was found after these points were marked: 1\..*Drift is unchecked .*: 2\./);
 });
 
 test("the report does not pass unchecked drift off as zero", () => {

@@ -11,7 +11,16 @@ function valuesByName(field, site) {
 test("a rectangle is compared by its sides, its diagonals and its first corner's offsets", () => {
   const designed = valuesByName("designedM", siteWith("rect_offsets", SLAB));
 
-  expect(designed).toEqual({ "1–2": 4, "2–3": 3, "3–4": 4, "4–1": 3, "1–3": 5, "2–4": 5, "1–A": 2, "1–B": expect.closeTo(1) });
+  expect(designed).toEqual({
+    "1–2": 4,
+    "2–3": 3,
+    "3–4": 4,
+    "4–1": 3,
+    "1–3": 5,
+    "2–4": 5,
+    "1–A": 2,
+    "1–B": expect.closeTo(1),
+  });
 });
 
 test("a row of posts on line A is compared by its bays and its whole length", () => {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { transformPoint, turnAndShift } from "../../../src/geometry/transform.js";
 import { distance } from "../../../src/geometry/vector3.js";
 import { matchLines, moveLines } from "../../../src/measuring/stakeout/matchLines.js";

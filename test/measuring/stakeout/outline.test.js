@@ -2,7 +2,8 @@ import { areaOf } from "../../../src/geometry/polygon.js";
 import { closingSideAfter } from "../../../src/measuring/stakeout/outline.js";
 import { design, expectPlaces, refusal } from "./sites.js";
 
-const sidesOf = (lengthsM, anglesDeg) => lengthsM.map((lengthM, index) => ({ lengthM, angleDeg: anglesDeg[index - 1] }));
+const sidesOf = (lengthsM, anglesDeg) =>
+  lengthsM.map((lengthM, index) => ({ lengthM, angleDeg: anglesDeg[index - 1] }));
 const outline = (lengthsM, anglesDeg) => design("outline", { sides: sidesOf(lengthsM, anglesDeg) });
 
 test("an L has 270° in its notch", () => {
@@ -33,5 +34,8 @@ test("outside angles are refused, since they would put the outline across line A
 });
 
 test("sides of 4 and 3 m at a right angle are closed by 5 m at 53.13°", () => {
-  expect(closingSideAfter(sidesOf([4, 3], [90]))).toEqual({ lengthM: expect.closeTo(5), angleDeg: expect.closeTo(53.13) });
+  expect(closingSideAfter(sidesOf([4, 3], [90]))).toEqual({
+    lengthM: expect.closeTo(5),
+    angleDeg: expect.closeTo(53.13),
+  });
 });

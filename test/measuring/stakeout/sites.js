@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { toRadians } from "../../../src/geometry/angles.js";
 import { distance2, fromPlan, rotate2 } from "../../../src/geometry/vector2.js";
 import { quadrantAt } from "../../../src/measuring/stakeout/quadrant.js";

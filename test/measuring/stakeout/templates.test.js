@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { toRadians } from "../../../src/geometry/angles.js";
 import { add2, distance2, length2, rotate2 } from "../../../src/geometry/vector2.js";
 import { flipAcross, pointAtOffsets, quadrantAt } from "../../../src/measuring/stakeout/quadrant.js";

@@ -2,6 +2,7 @@ import { CONTROL_PLACES, simulateDrift, TRUE_CORNERS } from "../../../dev/drift/
 import { add2, distance2 } from "../../../src/geometry/vector2.js";
 import { accuracyOf } from "../../../src/measuring/stakeout/accuracy.js";
 import { checkControlPoint, correctSite } from "../../../src/state/stakeout/checks.js";
+import { addControlPoint } from "../../../src/state/stakeout/setup.js";
 import { isCheckDue, isDriftChecked } from "../../../src/state/stakeout/visit.js";
 import { expectPlaces, refusal } from "../../measuring/stakeout/sites.js";
 import { tick } from "../../support/testApp.js";
@@ -95,6 +96,23 @@ test("a mark gets the drift that the next check finds, and not that of later one
   await worker.sight(CONTROL_PLACES[0], checkControlPoint);
 
   expect(record().stakeTargets.map((target) => target.driftM)).toEqual([expect.closeTo(0.05, 2), null, null, null]);
+});
+
+test("a check after a pose jump does not vouch for a mark from before it", async () => {
+  const { worker, layoutId, simulator, record } = await withSlab();
+  await worker.setPeg(layoutId);
+  simulator.jumpPose();
+
+  await worker.sight(CONTROL_PLACES[0], checkControlPoint);
+
+  expect(record().stakeTargets[0].driftM).toBeNull();
+});
+
+test("a control point is refused after a long unchecked walk, whose drift it would hide", async () => {
+  const site = await withSlab();
+  gatherDrift(site);
+
+  await expect(site.worker.sight([3, 5], addControlPoint)).rejects.toThrow(refusal("controlTooLate"));
 });
 
 test.each([

@@ -27,7 +27,8 @@ async function comeBack(site) {
 async function pinAgain({ app, captureId, worker }) {
   await startProvisionalSession(app, captureId);
   let pinned = { lines: [] };
-  for (const place of OTHER_STRETCHES) pinned = await worker.sight(place, () => pinLineAgain(app, captureId, pinned.lines));
+  for (const place of OTHER_STRETCHES)
+    pinned = await worker.sight(place, () => pinLineAgain(app, captureId, pinned.lines));
   return pinned.match.fits[0];
 }
 
@@ -41,7 +42,10 @@ async function driftAndCorrect(site) {
 /** How far the stored ground lies above the real one at a place in the yard. NaN where it has none. */
 async function groundErrorAt({ app, captureId, simulator }, place) {
   const ground = finishJob(groundOf(await loadGround(app, captureId)));
-  const [x, y, z] = intoFrame(siteFrameOf(app, captureId), simulator.toSession(fromPlan(place, YARD.heightAt(...place))));
+  const [x, y, z] = intoFrame(
+    siteFrameOf(app, captureId),
+    simulator.toSession(fromPlan(place, YARD.heightAt(...place))),
+  );
   return isSeenAt(ground, x, z) ? heightAt(ground, x, z) - y : NaN;
 }
 

@@ -22,7 +22,8 @@ export async function withSlab() {
 
 /** Where in the yard the app now shows the targets. */
 export function shownCorners({ app, captureId, simulator, record }) {
-  const inYardPlan = (place) => toPlan(simulator.toScene(transformPoint(siteFrameOf(app, captureId), fromPlan(place, 0))));
+  const inYardPlan = (place) =>
+    toPlan(simulator.toScene(transformPoint(siteFrameOf(app, captureId), fromPlan(place, 0))));
   return record().stakeTargets.map((target) => inYardPlan(target.designPos));
 }
 
