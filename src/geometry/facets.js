@@ -5,6 +5,8 @@ import { inChunks } from "../utils/jobs.js";
 // Wide enough for noise, and narrow enough to keep a tread apart from its riser.
 const SAME_SIDE_COSINE = 0.7;
 const CELLS_ACROSS = 4096;
+// Added before truncating, so that negative positions round down too.
+const FAR_CELLS = 2 ** 20;
 const SAMPLES_PER_CHUNK = 5000;
 
 export const NO_FACET = -1;
@@ -18,7 +20,6 @@ export const NEARBY_CELLS = STEPS.flatMap((x) => STEPS.flatMap((y) => STEPS.map(
 function addSamples(surface, facets, cellM, start, end) {
   const { positions, normals, weights } = surface;
   const { positions: positionSums, normals: normalSums, weights: areas, firstInCell, nextInCell, ofSample } = facets;
-  const floor = Math.floor;
   for (let sample = start; sample < end; sample++) {
     const weight = weights[sample];
     if (weight === 0) {
@@ -32,7 +33,10 @@ function addSamples(surface, facets, cellM, start, end) {
     const nx = normals[at];
     const ny = normals[at + 1];
     const nz = normals[at + 2];
-    const key = keyOfCell(floor(x / cellM), floor(y / cellM), floor(z / cellM));
+    // This is keyOfCell written out, to spare the loop four calls.
+    const layer = ((y / cellM + FAR_CELLS) | 0) - FAR_CELLS;
+    const row = ((z / cellM + FAR_CELLS) | 0) - FAR_CELLS;
+    const key = (layer * CELLS_ACROSS + row) * CELLS_ACROSS + ((x / cellM + FAR_CELLS) | 0);
     const first = firstInCell.get(key) ?? NO_FACET;
 
     let facet = first;

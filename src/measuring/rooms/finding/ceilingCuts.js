@@ -2,6 +2,7 @@
 import { greatest, max, sum } from "d3-array";
 import { dot2, length2, perpendicular2, scale2 } from "../../../geometry/vector2.js";
 import { levelOfPlaneAt } from "../ceilings.js";
+import { PARALLEL_COSINE, quarterTurnsOf } from "./stretches.js";
 
 const STRIP_M = 0.02;
 // A cut must set at least about this much ceiling right.
@@ -9,6 +10,8 @@ const LEAST_GAIN_M2 = 0.02;
 const LEAST_STRAY_M2 = 0.12;
 // Two planes that meet do so on one exact line, which is taken even if another parts the spots a little better.
 const CREASE_PREFERENCE = 1.15;
+// A slanting cut can lop much off round a box without following any of its sides.
+const OBLIQUE_PREFERENCE = 0.7;
 const LEAST_CREASE_GRADIENT = 0.04;
 
 /** The area that each plane has among the spots. */
@@ -82,7 +85,9 @@ export function* bestCut(spots, planes, directions) {
   const cuts = [];
   for (const direction of directions) {
     yield;
-    cuts.push(bestCutAlong(direction, spots, whole));
+    const cut = bestCutAlong(direction, spots, whole);
+    const isSquare = quarterTurnsOf(directions[0]).some((turn) => dot2(turn, direction) > PARALLEL_COSINE);
+    cuts.push(isSquare ? cut : { ...cut, gainM2: OBLIQUE_PREFERENCE * cut.gainM2 });
   }
   const present = planes.filter((_, index) => whole[index] >= LEAST_STRAY_M2);
   const creases = present.flatMap((plane, index) => present.slice(0, index).map((other) => creaseOf(plane, other)));

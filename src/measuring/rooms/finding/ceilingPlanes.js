@@ -13,6 +13,8 @@ import { isOnStorey } from "./planView.js";
 import { thinned } from "./thinning.js";
 
 const STEEPEST_NORMAL_Y = -Math.cos(toRadians(70));
+const NEARLY_SQUARE_COSINE = Math.cos(toRadians(1.5));
+const ROUGHLY_LEVEL_NORMAL_Y = -Math.cos(toRadians(14));
 const LEVEL_SINE = Math.sin(toRadians(3));
 // Its rounded edges tilt a narrow soffit by more than 3°, but lift one side by less than this.
 const LEAST_RISE_M = 0.06;
@@ -23,7 +25,7 @@ const NARROWEST_SLOPE_M = 0.4;
 const LEAST_AREA_M2 = 0.2;
 
 const SAME_PLANE = { offM: 0.05, tiltCosine: Math.cos(toRadians(4)) };
-// A small patch that strays a little further is a light fitting, or a lump in the mesh.
+// A small patch that strays a little further from the main ceiling is a light fitting, or a lump in the mesh.
 const LUMP = { offM: 0.1, tiltCosine: Math.cos(toRadians(12)) };
 const LARGEST_LUMP_M2 = 1.5;
 
@@ -32,6 +34,7 @@ const SPOTS_PER_CHUNK = 1500;
 const SPOTS_PER_M2 = 100;
 const MOST_SPOTS = 2500;
 
+export const isLevel = (plane) => plane.normal[1] === -1;
 const widthOf = (fit) => Math.sqrt(12) * fit.widthRmsM;
 
 /** Level if it nearly is. A slope is made to fall straight towards a wall if it nearly does. */
@@ -41,7 +44,7 @@ function tidyPlane(fit, directions) {
   if (tiltSine < LEVEL_SINE || tiltSine * widthOf(fit) < LEAST_RISE_M)
     return { ...levelCeilingPlane(0), centre: fit.centre };
   const nearest = greatest(directions, (direction) => dot2(direction, fall));
-  const [x, z] = dot2(nearest, fall) > SAME_PLANE.tiltCosine * tiltSine ? scale2(nearest, tiltSine) : fall;
+  const [x, z] = dot2(nearest, fall) > NEARLY_SQUARE_COSINE * tiltSine ? scale2(nearest, tiltSine) : fall;
   return { normal: [x, fit.normal[1], z], centre: fit.centre };
 }
 
@@ -57,18 +60,22 @@ function* patchOver({ surface, floorY }, outline, directions, { members, areaM2 
   const fit = yield* fitPlaneToSamples(surface, samples);
   const plane = tidyPlane(fit, directions);
   const heightM = plane.centre[1] - floorY;
-  const isCeiling =
-    plane.normal[1] === -1
-      ? heightM > LOWEST_LEVEL_CEILING_M && fit.normal[1] < -0.97
-      : heightM > LOWEST_SLOPE_MIDDLE_M && widthOf(fit) > NARROWEST_SLOPE_M;
+  const isCeiling = isLevel(plane)
+    ? heightM > LOWEST_LEVEL_CEILING_M && fit.normal[1] < ROUGHLY_LEVEL_NORMAL_Y
+    : heightM > LOWEST_SLOPE_MIDDLE_M && widthOf(fit) > NARROWEST_SLOPE_M;
   return isCeiling ? { plane, samples, spotM2, areaM2: samples.length * spotM2 } : null;
 }
 
-function belongsTo(plane, patch) {
-  const { offM, tiltCosine } = patch.areaM2 < LARGEST_LUMP_M2 ? LUMP : SAME_PLANE;
-  return (
-    dot(plane.normal, patch.plane.normal) > tiltCosine && Math.abs(heightAbovePlane(patch.plane.centre, plane)) < offM
-  );
+function liesIn(plane, { normal, centre }, { offM, tiltCosine }) {
+  return dot(plane.normal, normal) > tiltCosine && Math.abs(heightAbovePlane(centre, plane)) < offM;
+}
+
+/** The index of a patch's plane among the known ones, to which it is added if it is new. */
+function enrolPlane(planes, patch) {
+  const same = planes.findIndex((known) => liesIn(known, patch.plane, SAME_PLANE));
+  if (same >= 0) return same;
+  const isLump = planes.length > 0 && patch.areaM2 < LARGEST_LUMP_M2 && liesIn(planes[0], patch.plane, LUMP);
+  return isLump ? 0 : planes.push(patch.plane) - 1;
 }
 
 /** A mesh may keep the ceiling above a soffit. Of two planes over one place, the room has the lower. */
@@ -96,7 +103,7 @@ function* withoutHidden(spots, planes, outline) {
   return shown;
 }
 
-/** Gives `{ planes, spots }`. A spot is `{ x, z, areaM2, plane }`, with the index of its plane. */
+/** Gives `{ planes, spots }`. A spot is `{ x, y, z, areaM2, plane }`, with the index of its plane. */
 export function* findCeilingPlanes(plan, outline, directions, allPlanes) {
   const patches = [];
   for (const plane of allPlanes.filter(
@@ -109,10 +116,11 @@ export function* findCeilingPlanes(plan, outline, directions, allPlanes) {
   const planes = [];
   const spots = [];
   for (const patch of patches.filter(Boolean).sort((a, b) => b.areaM2 - a.areaM2)) {
-    if (!planes.some((known) => belongsTo(known, patch))) planes.push(patch.plane);
-    const plane = planes.findIndex((known) => belongsTo(known, patch));
-    for (const sample of patch.samples)
-      spots.push({ x: positions[3 * sample], z: positions[3 * sample + 2], areaM2: patch.spotM2, plane });
+    const plane = enrolPlane(planes, patch);
+    for (const sample of patch.samples) {
+      const at = 3 * sample;
+      spots.push({ x: positions[at], y: positions[at + 1], z: positions[at + 2], areaM2: patch.spotM2, plane });
+    }
     yield;
   }
   return { planes, spots: planes.length > 1 ? yield* withoutHidden(spots, planes, outline) : spots };

@@ -1,146 +1,69 @@
-// Shares the room out among its ceilings, by cutting it along straight lines until each piece lies under one plane.
-import { greatestIndex, groups, leastIndex, min, sum } from "d3-array";
-import { toRadians } from "../../../geometry/angles.js";
+import { groups, median, sum } from "d3-array";
 import { growRing } from "../../../geometry/offset.js";
-import { areaOf, perimeterOf, signedAreaOf } from "../../../geometry/polygon.js";
-import { samplesWhere } from "../../../geometry/samples.js";
+import { areaOf, perimeterOf, ringContains, signedAreaOf } from "../../../geometry/polygon.js";
 import { areaOfShape, overlapOfShapes } from "../../../geometry/shapes.js";
-import { cross2, moveAlong2, perpendicular2 } from "../../../geometry/vector2.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { levelCeilingPlane, levelOfPlaneAt, SEAM_M, shapeOfCeiling, soffitEdgesOfCeiling } from "../ceilings.js";
-import { directionOfWall, outlineOf, wallLengthM } from "../room.js";
-import { areasByPlane, bestCut, partSpots } from "./ceilingCuts.js";
-import { findCeilingPlanes } from "./ceilingPlanes.js";
-import { REACH_M, samplesWithin } from "./planView.js";
-import { steepestPart } from "./reveals.js";
-import {
-  alongLine,
-  bandAround,
-  inFrontOfLine,
-  lineOf,
-  pointOnLine,
-  quarterTurnsOf,
-  stretchOfLine,
-} from "./stretches.js";
-import { placesOf } from "./wallView.js";
+import { levelCeilingPlane, SEAM_M, shapeOfCeiling, soffitEdgesOfCeiling } from "../ceilings.js";
+import { outlineOf } from "../room.js";
+import { cutIntoPieces, directionsOf } from "./ceilingPieces.js";
+import { findCeilingPlanes, isLevel } from "./ceilingPlanes.js";
+import { mapInSteps } from "./steps.js";
+import { quarterTurnsOf } from "./stretches.js";
+import { thinned } from "./thinning.js";
 
-const PARALLEL_SINE = Math.sin(toRadians(1.5));
-const MOST_DIRECTIONS = 6;
 // Less than this may be the underside of a cupboard or a lamp.
 const LEAST_SEEN_SHARE = 0.1;
-const MOST_CUTS_DEEP = 8;
-const BESIDE_CUT_M = 0.3;
-const MOST_PLACES = 2500;
-const LEAST_RISER_M = 0.008;
-const ROUNDED_EDGE_M = 0.04;
-const IN_LINE_WITH_WALL_M = 0.05;
+const WELL_SEEN_SHARE = 0.3;
+const LEAST_CEILING_M2 = 0.15;
+const MOST_SPOTS = 1000;
 // A lowered ceiling is a soffit while its area is under this many times its perimeter: a strip about 1.2 m wide.
 const WIDEST_SOFFIT_M = 0.45;
 
-/** Ceilings are built along the walls and square to them. */
-function directionsOf(walls) {
-  const directions = [];
-  for (const wall of [...walls].sort((a, b) => wallLengthM(b) - wallLengthM(a))) {
-    const direction = directionOfWall(wall);
-    const isNew = directions.every((known) => Math.abs(cross2(known, direction)) > PARALLEL_SINE);
-    if (isNew) directions.push(direction, perpendicular2(direction));
-  }
-  return directions.slice(0, MOST_DIRECTIONS);
-}
-
-function stretchAcross(shape, line) {
-  const alongsM = shape.flat().map((corner) => alongLine(line, corner));
-  return stretchOfLine(line, Math.min(...alongsM) - 0.01, Math.max(...alongsM) + 0.01);
-}
-
-const shifted = (line, inFrontM) => ({
-  ...line,
-  point: moveAlong2(line.point, perpendicular2(line.direction), inFrontM),
-});
-
-/** The planes that a cut parts: the one in front of it, and the one behind. */
-function planesBeside(cut, spots, planes) {
-  const [inFront, behind] = partSpots(spots, cut);
-  const frontAreas = areasByPlane(partSpots(inFront, shifted(cut, BESIDE_CUT_M))[1], planes.length);
-  const backAreas = areasByPlane(partSpots(behind, shifted(cut, -BESIDE_CUT_M))[0], planes.length);
-  const leads = frontAreas.map((areaM2, plane) => areaM2 - backAreas[plane]);
-  return [planes[greatestIndex(leads)], planes[leastIndex(leads)]];
-}
-
-/** Moves a cut onto the upright side of the step. */
-function* settleOnStep({ plan, planes }, shape, spots, cut) {
-  const stretch = stretchAcross(shape, cut);
-  const middle = pointOnLine(lineOf(stretch), wallLengthM(stretch) / 2);
-  const [frontM, backM] = planesBeside(cut, spots, planes).map((plane) => levelOfPlaneAt(plane, middle) - plan.floorY);
-  const way = Math.sign(frontM - backM);
-  const { positions } = plan.surface;
-  const isHalfwayUp = (sample) =>
-    Math.abs(positions[3 * sample + 1] - plan.floorY - (frontM + backM) / 2) < Math.abs(frontM - backM) / 3;
-  const samples = yield* samplesWhere(
-    plan.surface,
-    isHalfwayUp,
-    yield* samplesWithin(plan, bandAround(stretch, BESIDE_CUT_M, BESIDE_CUT_M)),
+/** The rings `{ ring, plane }` round pieces that touch and share a plane. One that lies in another comes after it. */
+function* joinPieces(pieces, outline) {
+  const joined = yield* mapInSteps(
+    groups(pieces, (piece) => piece.plane),
+    ([plane, own]) => {
+      const grown = own.flatMap((piece) => piece.shape).flatMap((ring) => growRing(ring, SEAM_M));
+      const outerRings = overlapOfShapes([outline], grown).filter((ring) => signedAreaOf(ring) > LEAST_CEILING_M2);
+      return outerRings.map((ring) => ({ ring, plane }));
+    },
   );
-  const marks = (yield* placesOf(plan, stretch, samples, MOST_PLACES))
-    .filter((place) => way * place.facesIn > 0.3)
-    .map((place) => ({ atM: place.inFrontM, turn: way * place.facesIn, areaM2: place.areaM2 }));
-  if (sum(marks, (mark) => mark.areaM2) > LEAST_RISER_M * wallLengthM(stretch))
-    return shifted(cut, steepestPart(marks));
-
-  // Seen from its low side, a step hides a strip of the higher ceiling. It lies where the lower one ends.
-  const lowSpots = partSpots(spots, cut)[way > 0 ? 1 : 0];
-  const gapM = min(lowSpots, (spot) => Math.abs(inFrontOfLine(cut, [spot.x, spot.z])));
-  return shifted(cut, -way * Math.max(0, gapM - ROUNDED_EDGE_M));
+  return joined.flat().sort((a, b) => areaOf(b.ring) - areaOf(a.ring));
 }
 
-/** A step that carries on the line of a wall is put exactly on it, so that no sliver is left along that wall. */
-function alignWithWall(cut, walls) {
-  const wall = walls.find(({ start, end }) =>
-    [start, end].every((point) => Math.abs(inFrontOfLine(cut, point)) < IN_LINE_WITH_WALL_M),
-  );
-  return wall && Math.abs(cross2(directionOfWall(wall), cut.direction)) < PARALLEL_SINE ? lineOf(wall) : cut;
-}
-
-/** Gives pieces `{ shape, plane }`, with the index of the plane. */
-function* cutIntoPieces(scene, shape, spots, depth) {
-  if (shape.length === 0) return [];
-  const rough = depth < MOST_CUTS_DEEP && (yield* bestCut(spots, scene.planes, scene.directions));
-  if (!rough) return [{ shape, plane: greatestIndex(areasByPlane(spots, scene.planes.length)) }];
-
-  const cut = rough.isCrease ? rough : alignWithWall(yield* settleOnStep(scene, shape, spots, rough), scene.walls);
-  const stretch = stretchAcross(shape, cut);
-  const halves = [bandAround(stretch, 0, 4 * REACH_M), bandAround(stretch, 4 * REACH_M, 0)];
-  const pieces = [];
-  for (const [side, sideSpots] of partSpots(spots, cut).entries()) {
-    pieces.push(...(yield* cutIntoPieces(scene, overlapOfShapes(shape, [halves[side]]), sideSpots, depth + 1)));
-  }
-  return pieces;
-}
-
-function* joinPieces(pieces, planes, outline) {
-  const ceilings = [];
-  for (const [plane, own] of groups(pieces, (piece) => piece.plane)) {
-    const grown = own.flatMap((piece) => piece.shape).flatMap((ring) => growRing(ring, SEAM_M));
-    const outerRings = overlapOfShapes([outline], grown).filter((ring) => signedAreaOf(ring) > 0);
-    ceilings.push(...outerRings.map((ring) => ({ ring, plane: planes[plane], inferred: false })));
-    yield;
-  }
-  // A ceiling that lies within another comes after it, and so makes its hole.
-  return ceilings.sort((a, b) => areaOf(b.ring) - areaOf(a.ring));
-}
-
-function* nameCeilings(walls, found) {
-  const room = {
-    walls,
-    ceilings: found.map((ceiling, index) => ({ id: `ceiling-${index + 1}`, kind: "ceiling", ...ceiling })),
+/** How much of a ring's ceiling was seen, and at what level. */
+function seenWithin({ ring, plane }, spots) {
+  const ofPlane = spots.filter((spot) => spot.plane === plane);
+  const chosen = thinned(ofPlane, MOST_SPOTS);
+  const inside = chosen.filter((spot) => ringContains(ring, spot.x, spot.z));
+  return {
+    areaM2: (sum(inside, (spot) => spot.areaM2) * ofPlane.length) / chosen.length,
+    y: median(inside, (spot) => spot.y),
   };
-  for (const ceiling of room.ceilings) {
+}
+
+function* describeCeilings(walls, rings, { planes, spots }) {
+  const seen = yield* mapInSteps(rings, (ring) => seenWithin(ring, spots));
+  const ceilings = rings.map(({ ring, plane }, index) => {
+    // Two soffits that share a plane may still differ by a few centimetres.
+    const hasOwnLevel =
+      isLevel(planes[plane]) && seen[index].areaM2 > 0 && rings.filter((other) => other.plane === plane).length > 1;
+    return { id: `ceiling-${index + 1}`, ring, plane: hasOwnLevel ? levelCeilingPlane(seen[index].y) : planes[plane] };
+  });
+
+  const room = { walls, ceilings };
+  return yield* mapInSteps(ceilings.entries(), ([index, ceiling]) => {
     const shape = shapeOfCeiling(room, ceiling);
-    const isNarrow = areaOfShape(shape) < WIDEST_SOFFIT_M * sum(shape, perimeterOf);
-    if (isNarrow && soffitEdgesOfCeiling(room, ceiling).length > 0) ceiling.kind = "soffit";
-    yield;
-  }
-  return room.ceilings;
+    const areaM2 = areaOfShape(shape);
+    const isSoffit =
+      areaM2 < WIDEST_SOFFIT_M * sum(shape, perimeterOf) && soffitEdgesOfCeiling(room, ceiling).length > 0;
+    return {
+      ...ceiling,
+      kind: isSoffit ? "soffit" : "ceiling",
+      inferred: seen[index].areaM2 < WELL_SEEN_SHARE * areaM2,
+    };
+  });
 }
 
 /** With no ceiling scanned, the room gets an inferred one at `seenHeightM`, as high as its walls were seen. */
@@ -150,10 +73,9 @@ export function* findCeilings(plan, allPlanes, walls, seenHeightM) {
   const { planes, spots } = yield* findCeilingPlanes(plan, outline, directions.flatMap(quarterTurnsOf), allPlanes);
   if (sum(spots, (spot) => spot.areaM2) < LEAST_SEEN_SHARE * areaOf(outline)) {
     if (seenHeightM === undefined) throw new Refusal("roomFinding.noHeight");
-    return yield* nameCeilings(walls, [
-      { ring: outline, plane: levelCeilingPlane(plan.floorY + seenHeightM), inferred: true },
-    ]);
+    const plane = levelCeilingPlane(plan.floorY + seenHeightM);
+    return [{ id: "ceiling-1", kind: "ceiling", ring: outline, plane, inferred: true }];
   }
-  const pieces = yield* cutIntoPieces({ plan, planes, walls, directions }, [outline], spots, 0);
-  return yield* nameCeilings(walls, yield* joinPieces(pieces, planes, outline));
+  const pieces = yield* cutIntoPieces({ plan, planes, walls, directions }, [outline], spots);
+  return yield* describeCeilings(walls, yield* joinPieces(pieces, outline), { planes, spots });
 }

@@ -21,9 +21,15 @@ import { findWallLines } from "./wallLines.js";
 import { wallsOfSides } from "./walls.js";
 
 const LEAST_FLOOR_M2 = 0.5;
+const LOWEST_SEAT_M = 0.25;
 const SAME_CORNER_M = 0.05;
 // With less of its outline on scanned walls, a room would be more guess than measurement.
 const LEAST_SEEN_SHARE = 0.55;
+
+/** If most walls go on below it, what was taken for the floor is a table or a bed. */
+function reachBelowFloor(faces) {
+  return sum(faces, (face) => (face.bottomM < -LOWEST_SEAT_M ? face.areaM2 : -face.areaM2)) > 0;
+}
 
 function* surveyOf(scan, standpoint) {
   const surface = yield* stage(0, 0.2, fineSurfaceOf(scan));
@@ -33,7 +39,9 @@ function* surveyOf(scan, standpoint) {
   const nextFloorY = yield* stage(0.75, 0.75, floorAbove(standpoint, planes, surface, floorY));
   const bounds = yield* stage(0.75, 0.8, boundsOfScan(scan));
   const plan = yield* stage(0.8, 0.9, planViewOf(surface, bounds, standpoint, { floorY, nextFloorY }));
-  return { plan, planes, faces: yield* stage(0.9, 1, findFaces(plan, planes)) };
+  const faces = yield* stage(0.9, 1, findFaces(plan, planes));
+  if (reachBelowFloor(faces)) throw new Refusal("roomFinding.noFloor");
+  return { plan, planes, faces };
 }
 
 function* sidesAround(standpoint, { plan, faces }) {

@@ -1,10 +1,10 @@
 // Doors and windows are found by their reveals. The sensor's labels only add those that lie flush with the wall.
 import { FACE_CLASS } from "../../../geometry/mesh.js";
 import { wallLengthM } from "../room.js";
-import { WIDEST_DOOR_M } from "./faces.js";
+import { WIDEST_DOOR_M } from "./buildingSizes.js";
 import { depthOfJambs, depthToFilling, placesAround, revealsOf } from "./reveals.js";
 import { boxesAround, shareOfBox, widenToWall } from "./wallBoxes.js";
-import { isOpen, isSolid, mapWall } from "./wallMap.js";
+import { isOpen, isSolid, mapWall, solidAreaM2 } from "./wallMap.js";
 import { placesOf } from "./wallView.js";
 
 const LEAST_SIZES = { door: { widthM: 0.5, heightM: 1.5 }, window: { widthM: 0.3, heightM: 0.3 } };
@@ -15,6 +15,8 @@ const LOWEST_DOOR_HEAD_M = 1.8;
 const LOWEST_WINDOW_HEAD_M = 1;
 const LEAST_LABELLED_M = 0.5;
 const LEAST_LABELLED_SHARE = 0.7;
+const AGREEING_SHARE = 0.3;
+const HARDLY_ANY_SHARE = 0.1;
 const MOST_PLACES = 6000;
 
 const labelledShare = (map, box, kind) => shareOfBox(map, box, (cell) => map.labels[cell] === FACE_CLASS[kind]);
@@ -30,9 +32,9 @@ function kindOf(map, box, reveals) {
   if (box.bottomM < HIGHEST_THRESHOLD_M) return "door";
   const isFootHidden =
     reveals.bottomM === null &&
-    shareOfBox(map, { ...box, bottomM: 0, topM: box.bottomM }, (cell) => isSolid(map, cell)) < 0.1;
+    shareOfBox(map, { ...box, bottomM: 0, topM: box.bottomM }, (cell) => isSolid(map, cell)) < HARDLY_ANY_SHARE;
   const isDoorSized = box.rightM - box.leftM < WIDEST_DOOR_M && box.topM > LOWEST_DOOR_HEAD_M;
-  return isFootHidden && isDoorSized && labelledShare(map, box, "window") < 0.1 ? "door" : "window";
+  return isFootHidden && isDoorSized && labelledShare(map, box, "window") < HARDLY_ANY_SHARE ? "door" : "window";
 }
 
 /** A door needs two of its three reveals and a window three of its four, or one fewer where the labels agree. */
@@ -42,7 +44,8 @@ function isBelievable(map, box, reveals, { kind, widthM, heightM, sillM }) {
   const leastHeightM = kind === "door" && reveals.topM === null ? LEAST_SEEN_DOORWAY_M : LEAST_SIZES[kind].heightM;
   const isLargeEnough =
     widthM >= LEAST_SIZES[kind].widthM && heightM >= leastHeightM && sillM + heightM > LOWEST_WINDOW_HEAD_M;
-  return isLargeEnough && unseenCount <= (labelledShare(map, box, kind) > 0.3 ? 2 : 1);
+  const hasWallAround = widthM <= WIDEST_DOOR_M || solidAreaM2(map) > HARDLY_ANY_SHARE * widthM * heightM;
+  return isLargeEnough && hasWallAround && unseenCount <= (labelledShare(map, box, kind) > AGREEING_SHARE ? 2 : 1);
 }
 
 /** A missed patch on a reveal cuts a rough box short, so an edge with no reveal looks on as far as the wall. */

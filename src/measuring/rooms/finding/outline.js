@@ -4,8 +4,10 @@ import { extent, max, min, pairs } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
 import { crossingOfLines } from "../../../geometry/lines.js";
 import { distance2, dot2 } from "../../../geometry/vector2.js";
+import { CORNER_REACH_M } from "./buildingSizes.js";
 import { cheapestLoop } from "./cheapestLoop.js";
 import { cellsAlong } from "./planView.js";
+import { mapInSteps } from "./steps.js";
 import { alongLine, stretchOfLine } from "./stretches.js";
 
 const COST_PER_M = {
@@ -24,8 +26,8 @@ const HIDDEN_CORNER_COST = 0.25;
 const OBLIQUE_CORNER_COST = 0.2;
 
 const STEP_M = 0.05;
-const ROUNDED_CORNER_M = 0.1;
-const CORNER_REACH_M = 0.3;
+// Where to look for free space: behind a line, just in front of it, and further in.
+const PROBES_M = [-0.15, 0.12, 0.4];
 const FARTHEST_HIDDEN_CORNER_M = 1;
 const NEARLY_SQUARE_COSINE = Math.cos(toRadians(80));
 const GENTLEST_TURN_COSINE = Math.cos(toRadians(4));
@@ -37,9 +39,7 @@ const spansOf = (line) =>
 /** Gives `costTo(alongM)`: the cost of following the line from `fromM` to there. */
 function costsAlong(plan, { isFree }, line, [fromM, toM]) {
   const stretch = stretchOfLine(line, fromM, toM + 2 * STEP_M);
-  const [behind, justInFront, inFront] = [-0.15, 0.12, 0.4].map((inwardM) =>
-    cellsAlong(plan, stretch, inwardM, STEP_M),
-  );
+  const [behind, justInFront, inFront] = PROBES_M.map((inwardM) => cellsAlong(plan, stretch, inwardM, STEP_M));
   const costs = new Float32Array(behind.length).fill(line.spans.length > 0 ? COST_PER_M.unseen : COST_PER_M.guessed);
   const stepAt = (alongM) => Math.max(0, Math.round((alongM - fromM) / STEP_M));
   const solid = line.spans.filter((span) => span.kind !== "doubtful");
@@ -50,7 +50,7 @@ function costsAlong(plan, { isFree }, line, [fromM, toM]) {
   };
   const dearestFirst = [...line.spans].sort((a, b) => COST_PER_M[b.kind] - COST_PER_M[a.kind]);
   for (const span of solid.length > 0 ? [between, ...dearestFirst] : dearestFirst) {
-    costs.fill(COST_PER_M[span.kind], stepAt(span.fromM - ROUNDED_CORNER_M), stepAt(span.toM + ROUNDED_CORNER_M));
+    costs.fill(COST_PER_M[span.kind], stepAt(span.fromM - STEP_M), stepAt(span.toM + STEP_M));
   }
 
   const totals = new Float64Array(costs.length + 1);
@@ -114,10 +114,7 @@ export function* traceOutline(plan, space, wallLines) {
     lines.slice(0, index).forEach((earlier) => addCorner({ centre, reachM }, nodes, earlier, line));
     yield;
   }
-  for (const line of lines) {
-    linkAlong(plan, space, line);
-    yield;
-  }
+  yield* mapInSteps(lines, (line) => linkAlong(plan, space, line));
   const loop = yield* cheapestLoop(nodes, centre);
   const corners = loop.filter((node, index) => node.line !== loop.at(index - 1).line);
   return corners.map(({ point, line }, index) => ({

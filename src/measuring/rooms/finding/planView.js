@@ -13,9 +13,11 @@ import { clamp } from "../../../utils/limits.js";
 export const PLAN_CELL_M = 0.05;
 /** A room reaches at most this far from the standpoint, along either axis. */
 export const REACH_M = 20;
-/** What faces up within this height of the floor's level is floor. */
-export const FLOOR_BAND_M = 0.12;
 
+// What faces up within this height of the floor's level is floor.
+const FLOOR_BAND_M = 0.12;
+// Samples lie about a cell apart, so even a surface that was scanned whole leaves many cells empty.
+const SEEN_SHARE = 0.4;
 const MARGIN_M = 0.5;
 const NO_SAMPLE = -1;
 const FACES_UP = 0.8;
@@ -71,7 +73,6 @@ export function* planViewOf(surface, bounds, standpoint, { floorY, nextFloorY })
 }
 
 export const isOnStorey = (plan, [, y]) => y > plan.floorY && y < plan.nextFloorY;
-export const showsFloor = (plan, cell) => plan.underfootM[cell] < FLOOR_BAND_M;
 
 /** The cells along a stretch `{ start, end }`, `inwardM` to the side where a wall has its room. */
 export function cellsAlong(plan, { start, end }, inwardM, stepM = PLAN_CELL_M) {
@@ -85,6 +86,17 @@ export function cellsAlong(plan, { start, end }, inwardM, stepM = PLAN_CELL_M) {
 export function shareAlong(plan, stretch, inwardM, isCounted) {
   const cells = cellsAlong(plan, stretch, inwardM);
   return cells.filter(isCounted).length / Math.max(1, cells.length);
+}
+
+/** Whether something hangs between two heights along much of a stretch, `inwardM` in front of it. */
+export function isOverheadAt(plan, stretch, inwardM, leastM, mostM = Infinity) {
+  const isCounted = (cell) => plan.overheadM[cell] > Math.max(0, leastM) && plan.overheadM[cell] < mostM;
+  return shareAlong(plan, stretch, inwardM, isCounted) > SEEN_SHARE;
+}
+
+/** Whether floor was seen along much of a stretch, `inwardM` in front of it. */
+export function isFloorAt(plan, stretch, inwardM) {
+  return shareAlong(plan, stretch, inwardM, (cell) => plan.underfootM[cell] < FLOOR_BAND_M) > SEEN_SHARE;
 }
 
 /** The columns that a convex ring covers at the middle of a row. */

@@ -3,7 +3,7 @@ import { median, sum } from "d3-array";
 import { WAVINESS_M } from "./wallMap.js";
 
 const SEARCH_M = 0.17;
-const ROUNDED_EDGE_M = 0.07;
+const SAME_REVEAL_M = 0.07;
 const DEEPEST_REVEAL_M = 0.2;
 const TURNED_SINE = 0.2;
 // A reveal counts as seen if it shows this much depth, on average, over the edge's length.
@@ -20,7 +20,7 @@ export function steepestPart(marks) {
   const sorted = [...marks].sort((a, b) => a.atM - b.atM);
   let untilHalf = sum(marks, weightOf) / 2;
   const middle = sorted.find((mark) => (untilHalf -= weightOf(mark)) <= 0);
-  const near = marks.filter((mark) => Math.abs(mark.atM - middle.atM) < ROUNDED_EDGE_M);
+  const near = marks.filter((mark) => Math.abs(mark.atM - middle.atM) < SAME_REVEAL_M);
   return sum(near, (mark) => weightOf(mark) * mark.atM) / sum(near, weightOf);
 }
 
@@ -83,7 +83,7 @@ export function depthOfJambs(places, { leftM, rightM }) {
     [rightM, -1],
   ].map(([jambM, way]) => {
     const jamb = places.filter(
-      (place) => way * place.facesRight > FACING_COSINE && Math.abs(place.alongM - jambM) < ROUNDED_EDGE_M,
+      (place) => way * place.facesRight > FACING_COSINE && Math.abs(place.alongM - jambM) < SAME_REVEAL_M,
     );
     return median(jamb, (place) => -place.inFrontM);
   });

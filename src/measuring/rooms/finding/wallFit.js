@@ -4,12 +4,12 @@ import { toRadians } from "../../../geometry/angles.js";
 import { crossingOfLines } from "../../../geometry/lines.js";
 import { cross2, distance2, dot2, moveAlong2, normalize2, perpendicular2 } from "../../../geometry/vector2.js";
 import { wallLengthM } from "../room.js";
+import { ROUNDED_EDGE_M } from "./buildingSizes.js";
 import { samplesWithin } from "./planView.js";
 import { bandAround, lineOf, pointOnLine, quarterTurnsOf } from "./stretches.js";
 import { placesOf } from "./wallView.js";
 
 const BAND_M = 0.17;
-const ROUNDED_CORNER_M = 0.1;
 const MOST_SAMPLES = 1200;
 const LEAST_SAMPLES = 20;
 const FACING_COSINE = 0.8;
@@ -21,6 +21,7 @@ const REACH_STEP_M = 0.15;
 
 // A wall is made square to a longer one only if the scan cannot tell the difference: its ends move by less than this.
 const UNNOTICEABLE_M = 0.015;
+const LEAST_GUIDE_M = 1.2;
 const SHORT_WALL_M = 0.6;
 const SHORT_WALL_SINE = Math.sin(toRadians(12));
 const MOST_CORNER_SHIFT_M = 0.4;
@@ -63,7 +64,7 @@ function refit(places, fit) {
 function* fitLine(plan, side) {
   const line = lineOf(side);
   const lengthM = wallLengthM(side);
-  const marginM = Math.min(ROUNDED_CORNER_M, lengthM / 3);
+  const marginM = Math.min(ROUNDED_EDGE_M, lengthM / 3);
   const samples = yield* samplesWithin(plan, bandAround(side, BAND_M, BAND_M));
   const places = (yield* placesOf(plan, side, samples, MOST_SAMPLES)).filter(
     ({ facesIn, alongM }) => facesIn > FACING_COSINE && alongM > marginM && alongM < lengthM - marginM,
@@ -97,7 +98,7 @@ function squareWhereInDoubt(lines) {
       (known) => dot2(known, line.direction) > 0 && Math.abs(cross2(known, line.direction)) < doubtSine,
     );
     if (square) line.direction = square;
-    else directions.push(...quarterTurnsOf(line.direction));
+    else if (line.seenLengthM > LEAST_GUIDE_M) directions.push(...quarterTurnsOf(line.direction));
   }
 }
 

@@ -4,7 +4,9 @@ import { cross, greatest, quantile, sum } from "d3-array";
 import { distanceToSegment } from "../../../geometry/lines.js";
 import { distance2, dot2, midpoint2, perpendicular2, scale2 } from "../../../geometry/vector2.js";
 import { directionOfWall, inwardOf, wallLengthM } from "../room.js";
+import { CORNER_REACH_M } from "./buildingSizes.js";
 import { PLAN_CELL_M, shareAlong } from "./planView.js";
+import { mapInSteps } from "./steps.js";
 import {
   alongLine,
   inFrontOfLine,
@@ -20,13 +22,18 @@ import {
 const MOST_SEEN_LINES = 60;
 const MOST_LOOSE_ENDS = 10;
 
-const CORNER_REACH_M = 0.3;
+// A face borders on the room if there is some free space at one of these distances in front of it.
+const PROBES_M = [0.15, 0.5, 1];
+const LEAST_FREE_SHARE = 0.1;
+
 const DEEPEST_RETURN_M = 0.45;
 const LEAST_WALL_M = 0.3;
+const STRAY_SHARE = 0.002;
+const DOUBTFUL_WORTH = 0.25;
 const SAME_TOP_M = 0.15;
 
 function bordersOn(plan, { isFree }, face) {
-  return [0.15, 0.5, 1].some((inwardM) => shareAlong(plan, face, inwardM, (cell) => isFree[cell]) > 0.1);
+  return PROBES_M.some((inwardM) => shareAlong(plan, face, inwardM, (cell) => isFree[cell]) > LEAST_FREE_SHARE);
 }
 
 function* linesThrough(faces) {
@@ -78,29 +85,22 @@ function* linesAcrossLooseEnds(walls, faces) {
 function linesAroundSpace({ points }, mainDirection) {
   return quarterTurnsOf(mainDirection).map((direction) => {
     const inward = perpendicular2(direction);
-    const offsetM = quantile(points, 0.002, (point) => dot2(point, inward)) - PLAN_CELL_M / 2;
+    const offsetM = quantile(points, STRAY_SHARE, (point) => dot2(point, inward)) - PLAN_CELL_M / 2;
     return { point: scale2(inward, offsetM), direction, faces: [] };
   });
 }
 
 export function* findWallLines(plan, allFaces, space) {
-  const faces = [];
-  for (const face of allFaces) {
-    if (bordersOn(plan, space, face)) faces.push(face);
-    yield;
-  }
-  const worthOf = (face) => (face.kind === "doubtful" ? face.areaM2 / 4 : face.areaM2);
+  const borders = yield* mapInSteps(allFaces, (face) => bordersOn(plan, space, face));
+  const faces = allFaces.filter((_, index) => borders[index]);
+  const worthOf = (face) => (face.kind === "doubtful" ? DOUBTFUL_WORTH * face.areaM2 : face.areaM2);
   faces.sort((a, b) => worthOf(b) - worthOf(a));
   const walls = faces.filter((face) => face.kind === "wall" && wallLengthM(face) > LEAST_WALL_M);
   if (walls.length === 0) return [];
 
-  const returns = [];
   const wallParts = faces.filter((face) => walls.includes(face) || (face.kind !== "doubtful" && !face.isWholePlane));
-  for (const first of wallParts) {
-    returns.push(...wallParts.flatMap((second) => returnBetween(first, second)));
-    yield;
-  }
-  const seenLines = yield* linesThrough([...faces, ...returns]);
+  const returns = yield* mapInSteps(wallParts, (first) => wallParts.flatMap((second) => returnBetween(first, second)));
+  const seenLines = yield* linesThrough([...faces, ...returns.flat()]);
   const mainLine = greatest(seenLines, (line) => sum(line.faces, worthOf));
   return [...seenLines, ...(yield* linesAcrossLooseEnds(walls, faces)), ...linesAroundSpace(space, mainLine.direction)];
 }

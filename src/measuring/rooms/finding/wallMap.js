@@ -9,14 +9,15 @@ import { bandAround } from "./stretches.js";
 export const WALL_CELL_M = 0.08;
 /** A scanned wall wanders this far from its plane. */
 export const WAVINESS_M = 0.032;
-export const DEEPEST_RECESS_M = 0.5;
 
+const DEEPEST_RECESS_M = 0.5;
 const HIGHEST_OPENING_M = 4;
 const TRIM_M = 0.06;
 // Any deeper, and what looks like a reveal may be the floor or a wall of the next room.
 const THINNEST_WALL_M = 0.11;
 const TURNED_SINE = 0.3;
 const FACING_COSINE = 0.85;
+const FLAT_COSINE = 0.97;
 const SAMPLES_PER_CHUNK = 6000;
 
 // The ways in which a cell looks across an opening.
@@ -51,7 +52,7 @@ function addSamples({ surface, floorY }, wall, map, samples, start, end) {
     const facesIn = dx * normals[at + 2] - dz * normals[at];
     if (facesIn < -TURNED_SINE) continue;
     if (classes) labels[cell] = classes[sample];
-    if (depthM > WAVINESS_M || (depthM > 0 && facesIn < 0.97)) setBack.push(sample);
+    if (depthM > WAVINESS_M || (depthM > 0 && facesIn < FLAT_COSINE)) setBack.push(sample);
     if (depthM <= WAVINESS_M) {
       if (facesIn > TURNED_SINE) solidM2[cell] += weights[sample] * facesIn;
     } else if (facesIn > FACING_COSINE) {
@@ -101,6 +102,8 @@ export function* mapWall(plan, wall) {
 }
 
 export const isSolid = (map, cell) => map.solidM2[cell] > 0;
+
+export const solidAreaM2 = (map) => map.solidM2.filter((areaM2) => areaM2 > 0).length * WALL_CELL_M ** 2;
 
 export function isOpen({ solidM2, ways }, cell) {
   return solidM2[cell] <= 0 && (ways[cell] & (RIGHT | LEFT)) > 0 && (ways[cell] & (UP | DOWN)) > 0;

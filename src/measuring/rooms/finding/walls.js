@@ -1,13 +1,15 @@
 // Turns the sides of an outline into a room's walls: seen, inferred or open.
 import { pairs, sum } from "d3-array";
 import { wallLengthM } from "../room.js";
-import { WIDEST_DOOR_M } from "./faces.js";
-import { shareAlong, showsFloor } from "./planView.js";
+import { WIDEST_DOOR_M } from "./buildingSizes.js";
+import { isFloorAt } from "./planView.js";
+import { mapInSteps } from "./steps.js";
 import { alongLine, lineOf, pointOnLine, stretchOfLine } from "./stretches.js";
 
 const LEAST_SEEN_SHARE = 0.3;
 const LEAST_STUB_M = 0.25;
-const PAST_WALL_M = 0.35;
+// Floor at both these depths behind a side runs on across it. The next room's floor would show only at the second.
+const THRESHOLD_DEPTHS_M = [0.05, 0.35];
 
 /** The parts `[fromM, toM]` of a side along which no wall stands or hangs. */
 function gapsIn(side) {
@@ -28,8 +30,7 @@ function gapsIn(side) {
 function wallsOfSide(plan, side) {
   const line = lineOf(side);
   const lengthM = wallLengthM(side);
-  const floorRunsOn = (stretch) =>
-    [0.05, PAST_WALL_M].every((behindM) => shareAlong(plan, stretch, -behindM, (cell) => showsFloor(plan, cell)) > 0.5);
+  const floorRunsOn = (stretch) => THRESHOLD_DEPTHS_M.every((behindM) => isFloorAt(plan, stretch, -behindM));
   const gaps = gapsIn(side);
   const passages = gaps.filter(
     ([fromM, toM]) => toM - fromM > WIDEST_DOOR_M && floorRunsOn(stretchOfLine(line, fromM, toM)),
@@ -47,10 +48,6 @@ function wallsOfSide(plan, side) {
 }
 
 export function* wallsOfSides(plan, sides) {
-  const walls = [];
-  for (const side of sides) {
-    walls.push(...wallsOfSide(plan, side));
-    yield;
-  }
-  return walls.map((wall, index) => ({ id: `wall-${index + 1}`, ...wall }));
+  const walls = yield* mapInSteps(sides, (side) => wallsOfSide(plan, side));
+  return walls.flat().map((wall, index) => ({ id: `wall-${index + 1}`, ...wall }));
 }

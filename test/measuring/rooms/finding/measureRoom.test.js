@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { flat } from "../../../../dev/scenes/flat.js";
+import { box } from "../../../../dev/scenes/shapes.js";
 import { transformPoint, turnAndShift } from "../../../../src/geometry/transform.js";
 import { transformScan } from "../../../../src/geometry/transformScan.js";
 import { fromPlan } from "../../../../src/geometry/vector2.js";
@@ -56,6 +57,12 @@ describe("a faulty scan", () => {
 
   test("is refused when it shows no floor", () => {
     expect(measuring(([, y]) => y < 0.5)).toThrow("roomFinding.noFloor");
+  });
+
+  test("is refused when a table is the lowest thing that it shows", () => {
+    const scan = scanOf([...shellOf(), ...box([1, 0, 1], [3, 0.75, 2])], { isMissed: ([, y]) => y < 0.3 });
+
+    expect(() => roomIn(scan)).toThrow("roomFinding.noFloor");
   });
 
   test("is refused when it shows one wall of four", () => {
