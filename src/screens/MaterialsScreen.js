@@ -1,24 +1,16 @@
-import { useMemo } from "react";
+import { useCallback } from "react";
 import AppText from "../components/AppText.js";
 import ChoiceRow from "../components/ChoiceRow.js";
+import { useJobResult } from "../components/drawings/useJobResult.js";
 import ExportButton from "../components/exporting/ExportButton.js";
 import EstimateCard from "../components/materials/EstimateCard.js";
 import { MATERIAL_LOOKS } from "../components/materials/materialLooks.js";
 import Page from "../components/Page.js";
 import SectionCard from "../components/SectionCard.js";
 import UnitToggle from "../components/UnitToggle.js";
-import { suggestedAmounts } from "../measuring/materials/amounts.js";
 import { MATERIALS } from "../measuring/materials/materials.js";
 import { useApp, useFormat, useProjects } from "../state/hooks.js";
-import {
-  amountsOf,
-  estimatesOf,
-  newEstimate,
-  projectShoppingSection,
-  saveFirstEstimates,
-} from "../state/materials/estimates.js";
-
-const ROOM_MATERIALS = ["paint", "flooring", "skirting"];
+import { estimateRooms, estimatesOf, projectShoppingSection } from "../state/materials/estimates.js";
 
 export default function MaterialsScreen({ navigation, route }) {
   const { captureId } = route.params;
@@ -27,28 +19,24 @@ export default function MaterialsScreen({ navigation, route }) {
   const { t } = format;
   const records = useProjects((state) => state.records);
   const record = records[captureId];
-  const estimates = useMemo(() => estimatesOf(record, format), [record, format]);
-  const projectSection = useMemo(() => projectShoppingSection(Object.values(records), format), [records, format]);
-  const openForm = (params) => navigation.navigate("Estimate", { captureId, ...params });
-
-  function estimateAllRooms() {
-    const amounts = amountsOf(record, format);
-    const usual = ROOM_MATERIALS.map((material) => newEstimate(app, material, suggestedAmounts(material, amounts)));
-    const measured = usual.filter(({ sources }) => sources.length > 0);
-    return saveFirstEstimates(app, captureId, measured);
-  }
+  const hasEstimates = record.materialEstimates.length > 0;
+  const estimates = useJobResult(useCallback(() => estimatesOf(record, format), [record, format]));
+  const projectSection = useJobResult(
+    useCallback(() => projectShoppingSection(Object.values(records), format), [records, format]),
+  );
+  const openForm = (material, estimateId) => navigation.navigate("Estimate", { captureId, material, estimateId });
 
   return (
     <Page
       title={t("materials.title")}
       tools={<UnitToggle />}
-      footer={estimates.length > 0 && <ExportButton captureId={captureId} className="flex-1" />}
+      footer={hasEstimates && <ExportButton captureId={captureId} className="flex-1" />}
     >
-      {estimates.length === 0 && record.rooms.length > 0 && (
-        <ChoiceRow icon="room" {...t("materials.allRooms")} onPress={estimateAllRooms} />
+      {!hasEstimates && record.rooms.length > 0 && (
+        <ChoiceRow icon="room" {...t("materials.allRooms")} onPress={() => estimateRooms(app, record, format)} />
       )}
-      {estimates.map((estimate) => (
-        <EstimateCard key={estimate.id} estimate={estimate} onOpen={() => openForm({ estimateId: estimate.id })} />
+      {estimates?.map((estimate) => (
+        <EstimateCard key={estimate.id} estimate={estimate} onOpen={() => openForm(estimate.material, estimate.id)} />
       ))}
       <AppText variant="label" role="heading" className="px-1 pt-2">
         {t("materials.newEstimate")}
@@ -59,7 +47,7 @@ export default function MaterialsScreen({ navigation, route }) {
           {...MATERIAL_LOOKS[material]}
           name={t(`materials.names.${material}`)}
           explanation={t(`materials.explanations.${material}`)}
-          onPress={() => openForm({ material })}
+          onPress={() => openForm(material)}
         />
       ))}
       {projectSection && <SectionCard section={projectSection} />}

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useFormat, useRecord } from "../../state/hooks.js";
 import { amountsOf } from "../../state/materials/estimates.js";
 import Button from "../Button.js";
+import { useJobResult } from "../drawings/useJobResult.js";
 import { MATERIALS_LOOK } from "./materialLooks.js";
 
 /**
@@ -12,7 +14,8 @@ export default function MaterialsButton({ captureId, sourceKey, onLeave, ...prop
   const format = useFormat();
   const navigation = useNavigation();
   const record = useRecord(captureId);
-  if (sourceKey && !amountsOf(record, format).some(({ key }) => key === sourceKey)) return null;
+  const amounts = useJobResult(useCallback(() => amountsOf(record, format), [record, format]));
+  if (sourceKey && !amounts?.some(({ key }) => key === sourceKey)) return null;
 
   function open() {
     const saved = record.materialEstimates.some(({ sources }) => sources.some(({ key }) => key === sourceKey));

@@ -17,18 +17,23 @@ const SURFACES = {
   skirting: { material: "skirting", quantity: "length", sizeOf: skirtingLengthM, restsOn: solidWallsOf },
 };
 
-/** What Materials can start from in a room capture. */
-export function roomAmounts(record, { t }) {
+/** A job: what Materials can start from in a room capture. */
+export function* roomAmounts(record, { t }) {
   const rooms = withSharedSizes(roomsOf(record));
-  return Object.entries(SURFACES).flatMap(([surface, { material, quantity, sizeOf, restsOn }]) =>
-    rooms.map((room) => ({
-      key: `${room.id}/${surface}`,
-      group: t(`materials.surfaces.${surface}`),
-      name: room.name,
-      quantity,
-      value: sizeOf(room),
-      materials: [material],
-      isInferred: restsOn(room).some((element) => element.inferred && !element.open),
-    })),
-  );
+  const amounts = [];
+  for (const [surface, { material, quantity, sizeOf, restsOn }] of Object.entries(SURFACES)) {
+    for (const room of rooms) {
+      yield;
+      amounts.push({
+        key: `${room.id}/${surface}`,
+        group: t(`materials.surfaces.${surface}`),
+        name: room.name,
+        quantity,
+        value: sizeOf(room),
+        materials: [material],
+        isInferred: restsOn(room).some((element) => element.inferred && !element.open),
+      });
+    }
+  }
+  return amounts;
 }

@@ -2,6 +2,7 @@ import { estimatesSection } from "../../exports/materials/materialSections.js";
 import { itemSections, shapesInSnapshot, snapshotFigure } from "../../exports/measurements/itemSections.js";
 import { itemsOf } from "../../measuring/tools/items.js";
 import { usefulSnapshots } from "../../measuring/tools/snapshots.js";
+import { runJob } from "../../utils/jobs.js";
 import { kindOf } from "../captureKinds/index.js";
 import { estimatesOf } from "../materials/estimates.js";
 
@@ -29,7 +30,7 @@ async function pictureSections(app, record, format) {
 
 /** A capture's part of a report or CSV. */
 export async function captureSections(app, record, format, { withPictures }) {
-  const estimates = estimatesOf(record, format);
+  const estimates = await runJob(estimatesOf(record, format));
   return [
     ...((await kindOf(record.capture).sections?.(app, record, format, { withPictures })) ?? []),
     ...(withPictures ? await pictureSections(app, record, format) : []),

@@ -78,6 +78,7 @@ export async function shareProjectReport(app, format) {
   const { project, records: recordsById } = app.projects.getState();
   const records = [];
   for (const captureId of Object.keys(recordsById)) records.push(await recordWithDraftKept(app, captureId));
-  const content = await writeReport(app, project, records, format, projectShoppingSection(records, format));
+  const shopping = await runJob(projectShoppingSection(records, format));
+  const content = await writeReport(app, project, records, format, shopping);
   await keepAndShare(app, { project, formatName: "pdf", extension: "pdf", content });
 }

@@ -140,5 +140,5 @@ test("a door corrected in one room changes the skirting of the other too", () =>
   const { Hall, Kitchen } = twoRooms();
   const record = recordOfRooms({ Hall, Kitchen: withCorrectedOpening(Kitchen, { widthM: 1 }) });
 
-  expect(roomAmounts(record, metric).find(({ key }) => key === "Hall/skirting").value).toBeCloseTo(13);
+  expect(finishJob(roomAmounts(record, metric)).find(({ key }) => key === "Hall/skirting").value).toBeCloseTo(13);
 });

@@ -1,7 +1,8 @@
 import { createCapture } from "../../../src/state/captures.js";
 import { shareCapture, shareProjectReport } from "../../../src/state/exporting/sharing.js";
-import { amountsOf, newEstimate, saveEstimate, saveFirstEstimates } from "../../../src/state/materials/estimates.js";
+import { amountsOf, estimateRooms, newEstimate, saveEstimate } from "../../../src/state/materials/estimates.js";
 import { editCapture } from "../../../src/state/records.js";
+import { finishJob } from "../../../src/utils/jobs.js";
 import { appWithCapture, english } from "../../support/testApp.js";
 
 const FLOOR = { id: "floor", number: 1, kind: "area_surface", points: [], value: 12, extras: { perimeter: 14 } };
@@ -10,7 +11,7 @@ async function withMeasuredFloor() {
   const context = await appWithCapture("measure");
   const { app, captureId, record } = context;
   await editCapture(app, captureId, (change) => change.insert("measurements", FLOOR));
-  return { ...context, estimate: newEstimate(app, "flooring", amountsOf(record(), english).slice(0, 1)) };
+  return { ...context, estimate: newEstimate(app, "flooring", finishJob(amountsOf(record(), english)).slice(0, 1)) };
 }
 
 async function withFlooringInTwoCaptures() {
@@ -25,7 +26,7 @@ async function withFlooringInTwoCaptures() {
 test("a measured area offers its surface and its perimeter", async () => {
   const { record } = await withMeasuredFloor();
 
-  expect(amountsOf(record(), english)).toMatchObject([
+  expect(finishJob(amountsOf(record(), english))).toMatchObject([
     { name: "1. Surface area", value: 12 },
     { name: "1. Perimeter", value: 14 },
   ]);
@@ -47,13 +48,12 @@ test("saving twice at once gives one estimate", async () => {
   expect(record().materialEstimates).toHaveLength(1);
 });
 
-test("the first estimates of a capture are added only once", async () => {
-  const { app, captureId, record, estimate } = await withMeasuredFloor();
-  const addFirst = () => saveFirstEstimates(app, captureId, [newEstimate(app, "paint", estimate.sources)]);
+test("paint, flooring and skirting are added only once", async () => {
+  const { app, record } = await withMeasuredFloor();
 
-  await Promise.all([addFirst(), addFirst()]);
+  await Promise.all([estimateRooms(app, record(), english), estimateRooms(app, record(), english)]);
 
-  expect(record().materialEstimates).toHaveLength(1);
+  expect(record().materialEstimates.map(({ material }) => material)).toEqual(["paint", "flooring", "skirting"]);
 });
 
 test("the CSV has an estimate's numbers with their units", async () => {

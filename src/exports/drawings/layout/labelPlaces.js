@@ -15,6 +15,8 @@ const SLIDES = [0, 0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
 const TURNS_DEG = [0, 45, -45, 90, -90, 135, -135, 180];
 const LEADER_TURNS_DEG = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150, 180];
 const LEADER_LENGTHS_PT = [16, 26, 40, 60];
+// A room must have its name, even if that lies outside the house.
+const HEADING_LEADER_LENGTHS_PT = [...LEADER_LENGTHS_PT, 90, 130, 180];
 
 function boxOf({ point, angleDeg = 0 }, { widthM, heightM }) {
   return { centre: point, direction: readableDirection(rotate2(RIGHT, toRadians(angleDeg))), widthM, heightM };
@@ -53,7 +55,8 @@ export function* farPlacesOf(label, block) {
   const { widthM, heightM, metresPerPt } = block;
   const centred = boxOf(label, block);
   const { direction } = centred;
-  for (const [lengthPt, turnDeg] of cross(LEADER_LENGTHS_PT, LEADER_TURNS_DEG)) {
+  const lengthsPt = label.heading ? HEADING_LEADER_LENGTHS_PT : LEADER_LENGTHS_PT;
+  for (const [lengthPt, turnDeg] of cross(lengthsPt, LEADER_TURNS_DEG)) {
     const way = turned(towards ?? UP, turnDeg);
     const leader = [towards ? SYMBOL_RADIUS_PT : 0, lengthPt].map((pt) => moveAlong2(point, way, pt * metresPerPt));
     const toEdgeM = Math.min(widthM / Math.abs(dot2(way, direction)), heightM / Math.abs(cross2(way, direction))) / 2;
