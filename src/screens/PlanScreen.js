@@ -13,6 +13,7 @@ import Segments from "../components/Segments.js";
 import ToolButton from "../components/stage/ToolButton.js";
 import TipsButton from "../components/TipsButton.js";
 import UnitToggle from "../components/UnitToggle.js";
+import { facesOf } from "../exports/rooms/elevation.js";
 import { planOf } from "../measuring/plans/plan.js";
 import { useFormat, useRecord } from "../state/hooks.js";
 import { mergeClasses } from "../utils/mergeClasses.js";
@@ -42,6 +43,8 @@ export default function PlanScreen({ navigation, route }) {
   }
 
   const isLandscape = width > height;
+  // A room whose sides are all open has no elevations.
+  const Drawings = view === "elevations" && facesOf(plan?.rooms ?? []).length > 0 ? Elevations : FloorPlan;
   const tools = (
     <>
       <UnitToggle />
@@ -52,9 +55,8 @@ export default function PlanScreen({ navigation, route }) {
   return (
     <Page title={capture.name} tools={tools} scrolls={false}>
       <View className={mergeClasses("flex-1 gap-2 px-3 pb-2", isLandscape && "flex-row")}>
-        {!plan?.mainWall && <ActivityIndicator className="flex-1" />}
-        {plan?.mainWall && view === "plan" && <FloorPlan plan={plan} showsCeilings={showsCeilings} onPick={edit} />}
-        {plan?.mainWall && view === "elevations" && <Elevations plan={plan} onPick={edit} />}
+        {!plan?.rooms.length && <ActivityIndicator className="flex-1" />}
+        {plan?.rooms.length > 0 && <Drawings plan={plan} showsCeilings={showsCeilings} onPick={edit} />}
         <View
           className={mergeClasses("justify-end gap-2", isLandscape ? "w-[300px]" : "w-full max-w-page self-center")}
         >
@@ -64,7 +66,7 @@ export default function PlanScreen({ navigation, route }) {
             value={view}
             onChange={setView}
           />
-          <View className="flex-row">
+          <View className="flex-row flex-wrap">
             <ToolButton
               icon="layers-outline"
               label={t("plans.planes")}

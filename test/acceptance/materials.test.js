@@ -68,7 +68,7 @@ test("a saved estimate can be changed", async () => {
   type("Coats", "3");
   await press("Save");
 
-  expect(screen.getByText("5.50 L")).toBeOnTheScreen();
+  expect(await see("5.50 L")).toBeOnTheScreen();
   expect(screen.getAllByLabelText("Change Paint")).toHaveLength(1);
 });
 
@@ -101,5 +101,13 @@ test("a new estimate starts from the measured area", async () => {
 
   await press("Flooring");
 
-  expect(screen.getByText("2.00 m² + 10.0 % waste")).toBeOnTheScreen();
+  expect(await see("2.00 m² + 10.0 % waste")).toBeOnTheScreen();
+});
+
+test("a measurement's details lead straight to an estimate for it", async () => {
+  await measureWallPatch();
+
+  for (const label of ["List", /^1\. Area/, "Materials", "Flooring", "Save"]) await press(label);
+
+  expect(await see(/^packs? of 2\.20\sm²$/)).toBeOnTheScreen();
 });

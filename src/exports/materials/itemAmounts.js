@@ -8,7 +8,7 @@ const MATERIALS_OF_READING = {
   pipe: ["pipe"],
 };
 
-function amountsOfItem({ id, number, label, tool, readings }, { t }) {
+function amountsOfItem({ id, number, label, tool, readings, isInferred }, { t }) {
   return readings
     .filter(({ name }) => name in MATERIALS_OF_READING)
     .map(({ name, quantity, value }, index) => ({
@@ -18,6 +18,7 @@ function amountsOfItem({ id, number, label, tool, readings }, { t }) {
       quantity,
       value,
       materials: MATERIALS_OF_READING[name],
+      isInferred,
     }));
 }
 

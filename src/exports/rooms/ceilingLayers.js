@@ -9,6 +9,8 @@ import { nameInRoom } from "./elementNames.js";
 import { layer, PRIORITY } from "./layerStyles.js";
 import { marked, provenanceOf } from "./provenance.js";
 
+const SMALL_CEILING_M2 = 4;
+
 const longestOf = (segments) => greatest(segments, (segment) => distance2(...segment));
 const angleOf = ([start, end]) => toDegrees(Math.atan2(end[1] - start[1], end[0] - start[0]));
 
@@ -32,7 +34,8 @@ function ceilingItems(room, ceiling, view) {
 
   const lines = [nameInRoom(room, ceiling, view.format), ceilingHeightText(room, ceiling, view)];
   const angleDeg = angleOf(longestOf(rings.flatMap(edgesOf)));
-  const options = { id, angleDeg, isSmall: true, isDetail: true, priority: PRIORITY.ceiling };
+  const isDetail = ceiling.sizes.planAreaM2 < SMALL_CEILING_M2;
+  const options = { id, angleDeg, isSmall: true, isDetail, priority: PRIORITY.ceiling };
   // Most soffits are too narrow for two lines.
   const text = ceiling.kind === "soffit" ? lines.join(": ") : lines;
   return [...outline, label(view.toDrawing(ceiling.middle), text, options)];

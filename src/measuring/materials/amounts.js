@@ -11,6 +11,7 @@
 //   materials      the names of those that it is for. Otherwise it is for all that are measured as its quantity
 //   needsBulking   for a volume that still lies in the ground. A pile is loose already
 //   isInferred     it rests on surface that was not scanned
+//   inputs         what a new estimate starts with in place of the usual, such as an excavation's truck capacity
 import { MATERIALS } from "./materials.js";
 
 export function materialsFor({ quantity, materials }) {

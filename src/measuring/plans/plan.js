@@ -74,6 +74,11 @@ function* describeRoom(room, wallsOfStorey) {
   };
 }
 
+/** The first room's longest wall as it was scanned, so that neither a correction nor another room turns the plan. */
+export function mainWallOf(rooms) {
+  return greatest(rooms[0]?.walls ?? [], (wall) => (wall.open || wall.inferred ? 0 : wall.scanned.lengthM));
+}
+
 /** A job. */
 export function* planOf(record) {
   const saved = withSharedSizes(roomsOf(record));
@@ -90,8 +95,5 @@ export function* planOf(record) {
     const storeyOpenings = openings.filter(({ sides }) => storeyRooms.includes(sides[0].room));
     storeys.push({ rooms: storeyRooms, ...(yield* wallBodiesOf(storeyRooms, storeyOpenings)) });
   }
-
-  // By its scanned length and in the first room, so that neither a correction nor another room turns the plan.
-  const mainWall = greatest(rooms[0]?.walls ?? [], (wall) => (wall.open || wall.inferred ? 0 : wall.scanned.lengthM));
-  return { rooms, openings, storeys, mainWall };
+  return { rooms, openings, storeys, mainWall: mainWallOf(rooms) };
 }

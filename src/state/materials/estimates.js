@@ -40,7 +40,7 @@ export function* projectShoppingSection(allRecords, format) {
 export function newEstimate(app, material, sources) {
   const { unitSystem } = app.projects.getState().project;
   const inputs = startingInputs(material, { ...app.settings.getState(), unitSystem });
-  return { id: app.store.newId(), material, label: "", sources, ...inputs };
+  return { id: app.store.newId(), material, label: "", sources, ...inputs, ...sources[0]?.inputs };
 }
 
 const suggestedEstimate = (app, material, amounts) => newEstimate(app, material, suggestedAmounts(material, amounts));

@@ -40,6 +40,12 @@ test("an earthworks estimate is stored with its quantity and truckloads", async 
   expect(record().materialEstimates).toMatchObject([{ wastePct: 0, quantity: 37.917, truckloads: 4 }]);
 });
 
+test("an amount's own truck capacity goes before the one in Settings", async () => {
+  const { app } = await appWithCapture("measure");
+
+  expect(newEstimate(app, "earthworks", [{ value: 30, inputs: { truckCapacityM3: 7 } }]).truckCapacityM3).toBe(7);
+});
+
 test("saving twice at once gives one estimate", async () => {
   const { app, captureId, record, estimate } = await withMeasuredFloor();
 
