@@ -1,5 +1,6 @@
 import AppText from "../components/AppText.js";
 import Banner from "../components/Banner.js";
+import Button from "../components/Button.js";
 import ChoiceRow from "../components/ChoiceRow.js";
 import ExportButton from "../components/exporting/ExportButton.js";
 import Page from "../components/Page.js";
@@ -21,7 +22,14 @@ export default function StakeoutComparisonScreen({ route }) {
   const steps = useLayoutSteps(captureId, layoutId);
   const doubts = doubtsAbout(site, layout, format);
 
-  const footer = <ExportButton captureId={captureId} className="flex-1" />;
+  const footer = (
+    <>
+      {layout.isClosed && (
+        <Button icon="pit" label={t("stakeout.excavate")} tone="tinted" onPress={steps.excavate} className="flex-1" />
+      )}
+      <ExportButton captureId={captureId} className="flex-1" />
+    </>
+  );
 
   return (
     <Page title={t("stakeout.comparison.title")} tools={<UnitToggle />} footer={footer}>

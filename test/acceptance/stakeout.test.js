@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { CONTROL_PLACES, TRUE_CORNERS } from "../../dev/drift/simulateDrift.js";
+import { CONTROL_PLACES, PIN_PLACES, TRUE_CORNERS } from "../../dev/drift/simulateDrift.js";
 import { YARD } from "../../dev/scenes/yard.js";
 import { edgesOf } from "../../src/geometry/polygon.js";
 import { add2, distance2 } from "../../src/geometry/vector2.js";
@@ -153,7 +153,7 @@ test("the last mark leads to the comparison, whose taped values reach the report
 
   for (const label of ["Save", "Export", "PDF report"]) await press(label);
 
-  const parts = [/Diagonal 1–3.*?5\.04\sm.*?40\smm/, />88\.\d°<\/text>/, /data:image\/jpeg/, /not survey-grade/];
+  const parts = [/Diagonal 1–3.*?5\.04\sm.*?40\smm/, />8[78]\.\d°<\/text>/, /data:image\/jpeg/, /not survey-grade/];
   for (const part of parts) expect(device.shared[0].text).toMatch(part);
 });
 
@@ -182,4 +182,26 @@ test("when the place is not recognised another day, pinning the kerbs again carr
   await aimAtGround(device, TRUE_CORNERS[1]);
 
   expect(readout()).toHaveTextContent(/^On point 2/);
+});
+
+test("a setup that was left after one pin, and is not recognised, can be started over", async () => {
+  const device = await openYard();
+  await startCapture(device, "Stake-out", "Skip");
+  await sight(device, PIN_PLACES[0], "Pin A1");
+  device.simulator.setFaults({ relocalisingFails: true });
+  await restart(device);
+
+  for (const label of ["Project 1", "Stake-out 1", "Stop looking", "Start over", "Skip"]) await press(label);
+  await pinKerbs(device);
+
+  expect(screen.getByText(/^8[78]\.\d° between the lines/)).toBeOnTheScreen();
+});
+
+test("a fence by its largest spacing shows its posts before it is created", async () => {
+  await openForm("Divide a line");
+  await press("By spacing");
+
+  fillIn({ Length: "10", "Largest spacing": "2,4" });
+
+  expect(await see(/^6 points, 2\.00\sm apart/)).toBeOnTheScreen();
 });

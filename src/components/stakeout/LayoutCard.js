@@ -42,6 +42,9 @@ export default function LayoutCard({ captureId, layout }) {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button label={t("stakeout.comparison.open")} tone="tinted" onPress={steps.compare} className="grow" />
+        {layout.isClosed && (
+          <Button label={t("stakeout.excavate")} tone="tinted" onPress={steps.excavate} className="grow" />
+        )}
         {nextTarget && (
           <Button label={t("stakeout.stakeOut")} onPress={() => steps.guide(nextTarget)} className="grow" />
         )}
