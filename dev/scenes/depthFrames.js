@@ -1,3 +1,5 @@
+import { createDensePoints } from "../../src/measuring/densePoints/createDensePoints.js";
+import { finishJob } from "../../src/utils/jobs.js";
 import { createSimulator } from "../sensor/createSimulator.js";
 import { chipOf } from "../sensor/optics.js";
 
@@ -13,4 +15,11 @@ export async function depthFramesOf(shape, poses, { seed = 1, noiseM = 0.005 } =
     frames.push({ ...(await phone.sensor.readDepth()), camera: chipOf(pose) });
   }
   return frames;
+}
+
+/** The dense points that a walk gathers of a shape. Unlike `pointsOfShape`, they hold only what the camera saw. */
+export async function pointsOfWalk(shape, poses) {
+  const densePoints = createDensePoints();
+  for (const frame of await depthFramesOf(shape, poses)) finishJob(densePoints.addFrame(frame));
+  return finishJob(densePoints.readPoints());
 }

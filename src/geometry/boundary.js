@@ -42,7 +42,7 @@ export function firstBreakIn(spread, fromM, breakM) {
  * How far `body` reaches in a direction: `{ atM, endM, isFace }`, or null if it has no samples. Its own samples stop at
  * `endM`. `atM` is the face that it ends in, if the samples `near` show one, and is otherwise the same.
  */
-export function* boundaryOf(surface, direction, body, near = body) {
+export function* boundaryOf(surface, direction, body, near) {
   if (body.length === 0) return null;
   const endM = freeEndOf(yield* spreadAlong(surface, body, direction));
   const atTheEnd = between(direction, endM - DEEPEST_FACE_M, endM + FARTHEST_FACE_M);

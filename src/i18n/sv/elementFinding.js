@@ -6,4 +6,6 @@ export const elementFinding = {
     "Ingen trappa hittades. Skanna minst två steg och golvet nedanför, och rikta kameran ned mot planstegen medan du går upp.",
   noFloor: "Golvet hittades inte, och höjden mäts från det. Skanna även golvet runt möbeln.",
   noPiece: "Ingen möbel hittades där du tryckte. Tryck på ovansidan eller framsidan och gå runt möbeln.",
+  pieceTooLarge:
+    "Möbeln, eller något som den står emot, når mer än %{reach} från där du tryckte. Flytta den från möblerna intill och tryck närmare mitten.",
 };

@@ -1,14 +1,15 @@
 import { heightAbovePlane } from "../../geometry/plane.js";
 import { findPlanes } from "../../geometry/planeFinder.js";
-import { samplesNear } from "../../geometry/samples.js";
+import { partOfSurface, samplesNear } from "../../geometry/samples.js";
 import { between, samplesThatAre } from "../../geometry/slabs.js";
 import { medianOf, spreadAlong } from "../../geometry/spread.js";
 import { surfaceOf } from "../../geometry/surface.js";
 import { cross, moveAlong, UP } from "../../geometry/vector3.js";
-import { inChunks, stage } from "../../utils/jobs.js";
+import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
+import { amount } from "../../utils/units.js";
 import { CLEARANCE_M, isolatePiece } from "./isolatePiece.js";
-import { floorAmong } from "./surroundings.js";
+import { findFloor, isOnWall } from "./surroundings.js";
 import { reachOf, spansOfPiece } from "./turnedBox.js";
 
 /** Only what lies this near to the picked point is measured, so no more need be gathered. */
@@ -20,23 +21,10 @@ const GAP_M = 0.015;
 const SMALLEST_SIZE_M = 0.05;
 const FEWEST_SAMPLES = 50;
 const FLOOR_AROUND_M = 0.4;
-const SAMPLES_PER_CHUNK = 8000;
+const PICK_REACH_M = 0.25;
+const RIM_M = 0.05;
 
 const noPiece = () => new Refusal("elementFinding.noPiece");
-
-function* pointsOf(surface, samples) {
-  const positions = new Float32Array(3 * samples.length);
-  const normals = new Float32Array(3 * samples.length);
-  yield* inChunks(samples.length, SAMPLES_PER_CHUNK, (start, end) => {
-    for (let index = start; index < end; index++) {
-      for (let axis = 0; axis < 3; axis++) {
-        positions[3 * index + axis] = surface.positions[3 * samples[index] + axis];
-        normals[3 * index + axis] = surface.normals[3 * samples[index] + axis];
-      }
-    }
-  });
-  return { positions, normals };
-}
 
 /** The floor's height just round the piece, since no floor is quite level. */
 function* floorHeightAt(surface, floor, spans) {
@@ -76,8 +64,19 @@ function* boxOf(surface, piece, floor) {
   };
 }
 
+function* checkPiece(surface, piece, planes, picked) {
+  const atPick = yield* samplesNear(surface, picked, PICK_REACH_M, piece);
+  if (atPick.length === 0 || piece.length < FEWEST_SAMPLES) throw noPiece();
+  if (yield* isOnWall(surface, piece, planes, picked)) throw noPiece();
+
+  const withinRim = yield* samplesNear(surface, picked, FURNITURE_RADIUS_M - RIM_M, piece);
+  if (withinRim.length < piece.length) {
+    throw new Refusal("elementFinding.pieceTooLarge", { reach: amount("length", FURNITURE_RADIUS_M) });
+  }
+}
+
 /**
- * Measures the piece of furniture that `picked` lies on, and gives `{ box, points }`. `points` are its own dense points.
+ * Measures the piece that `picked` lies on, and gives `{ box, points }`. `points` are its own dense points.
  * `box` is `{ widthM, depthM, heightM, corners, unseen }`, where width is the longer side. The corners are four on the
  * floor and the four over them; the first two span the width, and the second and third the depth. `unseen` names the
  * sizes that end at a side which the scan does not show, such as a back against the wall.
@@ -86,15 +85,16 @@ export function* measureFurniture(scan, picked) {
   const surface = yield* stage(0, 0.05, surfaceOf(scan));
   const samples = yield* stage(0.05, 0.1, samplesNear(surface, picked, FURNITURE_RADIUS_M));
   const planes = yield* stage(0.1, 0.4, findPlanes(surface, PLANE_OPTIONS));
-  const floor = floorAmong(planes);
+  const floor = yield* stage(0.4, 0.4, findFloor(surface, samples, planes));
   if (!floor) throw new Refusal("elementFinding.noFloor");
   if (heightAbovePlane(picked, floor) < CLEARANCE_M) throw noPiece();
 
   const gapM = GAP_M + Math.sqrt(floor.areaM2 / floor.members.length);
   const piece = yield* stage(0.4, 0.8, isolatePiece(surface, samples, { planes, floor, picked, gapM }));
-  if (piece.length < FEWEST_SAMPLES) throw noPiece();
+  yield* stage(0.8, 0.8, checkPiece(surface, piece, planes, picked));
 
   const box = yield* stage(0.8, 0.9, boxOf(surface, piece, floor));
   if (box.depthM < SMALLEST_SIZE_M) throw noPiece();
-  return { box, points: yield* stage(0.95, 1, pointsOf(surface, piece)) };
+  const { positions, normals } = yield* stage(0.9, 1, partOfSurface(surface, piece));
+  return { box, points: { positions, normals } };
 }

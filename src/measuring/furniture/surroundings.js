@@ -2,8 +2,9 @@
 import { least } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { axesOfPlane, heightAbovePlane } from "../../geometry/plane.js";
+import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
 import { quantileOf, spreadAlong } from "../../geometry/spread.js";
-import { UP } from "../../geometry/vector3.js";
+import { dot, UP } from "../../geometry/vector3.js";
 
 const LEVEL_COSINE = Math.cos(toRadians(10));
 const UPRIGHT_SINE = Math.sin(toRadians(10));
@@ -13,18 +14,27 @@ const MOST_BACKDROPS = 12;
 const LOWEST_CEILING_M = 2;
 const SAME_FLOOR_M = 0.05;
 const IN_FRONT_M = 0.03;
+const BEHIND_M = 0.05;
+const MOST_SHARE_BELOW_FLOOR = 0.25;
+// A tall face is a wall unless sides run back from it, as they do from a wardrobe's front.
+const LOWEST_WALL_M = 1.4;
+const LEAST_SHARE_OF_SIDES = 0.15;
 const STRAY_SHARE = 0.002;
 // A wall runs on past the piece, to the side or upwards. A backrest or a headboard does not.
 const WALL_BEYOND_SIDE_M = 0.25;
 const WALL_BEYOND_TOP_M = 0.3;
 
-export const isUpright = (plane) => Math.abs(plane.normal[1]) <= UPRIGHT_SINE;
+const isUpright = (plane) => Math.abs(plane.normal[1]) <= UPRIGHT_SINE;
+const behind = ({ normal, centre }) => between(normal, -Infinity, dot(centre, normal) - BEHIND_M);
 
-/** The largest of the lowest level planes, or undefined. */
-export function floorAmong(planes) {
+/** The largest of the lowest level planes. Null if there is none, or if much lies below it, as under a seat. */
+export function* findFloor(surface, samples, planes) {
   const levels = planes.filter((plane) => plane.normal[1] >= LEVEL_COSINE && plane.areaM2 >= LEAST_FLOOR_M2);
   const lowest = least(levels, (plane) => plane.centre[1]);
-  return levels.find((plane) => plane.centre[1] - lowest.centre[1] <= SAME_FLOOR_M);
+  const floor = levels.find((plane) => plane.centre[1] - lowest.centre[1] <= SAME_FLOOR_M);
+  if (!floor) return null;
+  const below = yield* samplesThatAre(surface, samples, behind(floor));
+  return below.length <= MOST_SHARE_BELOW_FLOOR * floor.members.length ? floor : null;
 }
 
 export function ceilingAmong(planes, floor) {
@@ -39,15 +49,30 @@ export function* extentAlong(surface, samples, direction) {
   return [quantileOf(spread, STRAY_SHARE), quantileOf(spread, 1 - STRAY_SHARE)];
 }
 
-/** Adds where an upright plane lies: from `leftM` to `rightM` along its own `right`, and up to `topM`. */
-export function* withOutline(surface, plane) {
+/** Adds where an upright plane lies: from `leftM` to `rightM` along its own `right`, and from `bottomM` to `topM`. */
+function* withOutline(surface, plane) {
   const [right] = axesOfPlane(plane);
   const [leftM, rightM] = yield* extentAlong(surface, plane.members, right);
-  const [, topM] = yield* extentAlong(surface, plane.members, UP);
-  return { ...plane, right, leftM, rightM, topM };
+  const [bottomM, topM] = yield* extentAlong(surface, plane.members, UP);
+  return { ...plane, right, leftM, rightM, bottomM, topM };
 }
 
-/** The upright planes that face the picked point. Walls are among them, with neighbours' sides and a sofa's backrest. */
+export function* isOnWall(surface, piece, planes, picked) {
+  const throughPicked = (plane) => isUpright(plane) && Math.abs(heightAbovePlane(picked, plane)) < IN_FRONT_M;
+  for (const plane of planes.filter(throughPicked)) {
+    const { right, leftM, rightM, bottomM, topM } = yield* withOutline(surface, plane);
+    if (topM - bottomM < LOWEST_WALL_M || dot(picked, right) < leftM || dot(picked, right) > rightM) continue;
+    const sides = yield* samplesThatAreNot(
+      surface,
+      yield* samplesThatAre(surface, piece, behind(plane)),
+      facing(plane.normal),
+    );
+    return sides.length < LEAST_SHARE_OF_SIDES * plane.members.length;
+  }
+  return false;
+}
+
+/** The upright planes that face the picked point: walls, neighbours' sides, and perhaps a backrest. */
 export function* backdropsAmong(surface, planes, picked) {
   const facingPicked = planes.filter(
     (plane) => isUpright(plane) && plane.areaM2 >= LEAST_BACKDROP_M2 && heightAbovePlane(picked, plane) >= IN_FRONT_M,

@@ -17,18 +17,19 @@ const NARROWEST_DOOR_M = 0.5;
 const WIDEST_DOOR_M = 1.1;
 
 // What a flaw counts for against an opening, as metres of distance from the user.
-const UNSEEN_EDGE_COST_M = 0.7;
+// An edge outweighs a wardrobe's depth, so that a window wins over the alcove that it lies in.
+const UNSEEN_EDGE_COST_M = 0.8;
 const SET_BACK_JAMB_COST_M = 0.2;
 const ASIDE_COST = 2;
 
 const isPlain = (jamb) => jamb.hasWallBeside && jamb.areaM2 >= PLAIN_JAMB_DEPTH_M * (jamb.topM - jamb.bottomM);
 
-function isCredible({ left, right }, { leftM, rightM, bottomM, topM, hasSill, hasHead }) {
+function isCredible({ left, right }, { leftM, rightM, bottomM, topM, hasSill, hasHead, hasLintel }) {
   const widthM = rightM - leftM;
   const isTall = topM - bottomM >= TALL_M;
   const isAsWideAsDoor = widthM >= NARROWEST_DOOR_M && widthM <= WIDEST_DOOR_M;
   const hasPlainJambs = isPlain(left) && isPlain(right);
-  if (hasSill && hasHead) return hasPlainJambs || isTall;
+  if (hasSill && hasHead && hasLintel) return hasPlainJambs || isTall;
   return (hasSill || hasHead) && (hasPlainJambs || (isTall && isAsWideAsDoor));
 }
 
@@ -45,7 +46,7 @@ function* openingsInLip(surface, wall, standpoint) {
 
     const edges = yield* edgesOfGap(surface, gap);
     const flawsM =
-      UNSEEN_EDGE_COST_M * countFalse(edges.hasSill, edges.hasHead) +
+      UNSEEN_EDGE_COST_M * countFalse(edges.hasSill, edges.hasHead && edges.hasLintel) +
       SET_BACK_JAMB_COST_M * countFalse(left.meetsFace, right.meetsFace);
     if (isCredible(gap, edges)) openings.push({ wall, edges, costM: distanceM + ASIDE_COST * asideM + flawsM });
   }

@@ -19,6 +19,8 @@ const LEDGE_BEYOND_JAMB_END_M = 0.5;
 const WALL_BEYOND_JAMB_END_M = 0.2;
 // Scattered strays can span a gap too, but amount to a thinner strip than this.
 const LEAST_WALL_STRIP_M = 0.04;
+// Deeper than the top of a frame.
+const LEAST_LINTEL_M = 0.1;
 
 /** Moves a rough edge on to the flat of its reveal, since a rounded lip lies outside it. `outwards` leaves the gap. */
 function* settleOnReveal(surface, wall, outwards, roughM, alongEdge) {
@@ -38,9 +40,9 @@ function* spansGap(surface, { wall, left, right }, samples) {
   return coverOf(yield* spreadAlong(surface, samples, wall.right), left.atM, right.atM, COVER_STEP_M) >= LEAST_COVER;
 }
 
-function* isWalledAcross(surface, gap, face) {
+function* isWalledAcross(surface, gap, face, stripM = LEAST_WALL_STRIP_M) {
   const { areaM2 } = yield* spreadAlong(surface, face, UP);
-  return areaM2 >= LEAST_WALL_STRIP_M * (gap.right.atM - gap.left.atM) && (yield* spansGap(surface, gap, face));
+  return areaM2 >= stripM * (gap.right.atM - gap.left.atM) && (yield* spansGap(surface, gap, face));
 }
 
 /** The height of the sill (−1) or head (1), or null if it was not seen. */
@@ -68,8 +70,8 @@ function* levelEdgeOf(surface, gap, sign) {
 }
 
 /**
- * Gives `{ leftM, rightM, bottomM, topM, hasSill, hasHead }`. Where the sill or head was not seen, the opening ends
- * where its jambs do.
+ * Gives `{ leftM, rightM, bottomM, topM, hasSill, hasHead, hasLintel }`. Where the sill or head was not seen, the
+ * opening ends where its jambs do. A ceiling can be a head, but only wall over the opening is a lintel.
  */
 export function* edgesOfGap(surface, gap) {
   const { wall, left, right } = gap;
@@ -77,6 +79,12 @@ export function* edgesOfGap(surface, gap) {
   const headM = yield* levelEdgeOf(surface, gap, 1);
   const bottomM = sillM ?? Math.min(left.bottomM, right.bottomM);
   const topM = headM ?? Math.min(left.topM, right.topM);
+  const overhead = yield* samplesThatAre(
+    surface,
+    wall.face,
+    between(UP, topM, Infinity),
+    between(wall.right, left.atM, right.atM),
+  );
   const alongJamb = between(UP, bottomM, topM);
   return {
     leftM: -(yield* settleOnReveal(surface, wall, scale(wall.right, -1), -left.atM, alongJamb)),
@@ -85,5 +93,6 @@ export function* edgesOfGap(surface, gap) {
     topM,
     hasSill: sillM !== null,
     hasHead: headM !== null,
+    hasLintel: yield* isWalledAcross(surface, gap, overhead, LEAST_LINTEL_M),
   };
 }
