@@ -1,10 +1,10 @@
 // The piece is what hangs together with the picked point once the floor, the ceiling and the walls are taken away.
 import { firstBreakIn } from "../../geometry/boundary.js";
-import { floodFrom } from "../../geometry/flood.js";
 import { between, facing, joinSamples, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
 import { spreadAlong } from "../../geometry/spread.js";
 import { dot, scale, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
+import { floodUnderTops } from "./floodUnderTops.js";
 import { backdropsAmong, ceilingAmong, extentAlong, wallsAmong } from "./surroundings.js";
 
 /** What lies this near to the floor, a wall or the ceiling is taken away with it, as a skirting board must be. */
@@ -30,13 +30,12 @@ const inFrontOf = ({ normal, centre }, leastM, mostM = Infinity) =>
   between(normal, dot(centre, normal) + leastM, dot(centre, normal) + mostM);
 
 /** The piece without any upright face that could be a wall. Its tops and outer sides still hold it together. */
-function* coreOf(surface, samples, { backdrops, floor, picked, gapM }) {
-  const lowestM = Math.min(HIGHEST_SKIRTING_M, (picked[1] - floor.centre[1]) / 2);
-  let rest = yield* samplesThatAre(surface, samples, inFrontOf(floor, lowestM));
+function* coreOf(surface, samples, backdrops, search) {
+  let rest = yield* samplesThatAre(surface, samples, search.overSkirting);
   for (const backdrop of backdrops) {
     rest = yield* samplesThatAreNot(surface, rest, ...onPlane(backdrop), facing(backdrop.normal, WALL_LIKE_COSINE));
   }
-  return yield* floodFrom(surface, rest, picked, gapM);
+  return yield* floodUnderTops(surface, rest, search);
 }
 
 /** The last bit of a piece's top and sides, where they ran into the clearance of a wall. */
@@ -61,7 +60,7 @@ function* cutOffBy(surface, samples, wall, piece) {
   return yield* samplesThatAre(surface, cutOff, between(towardsWall, -Infinity, endM + spread.spacingM / 2));
 }
 
-function* clearOfWalls(surface, samples, { walls, floor, picked, gapM }) {
+function* clearOfWalls(surface, samples, walls, search) {
   let rest = samples;
   const beforeEachCut = [];
   for (const wall of walls) {
@@ -69,8 +68,8 @@ function* clearOfWalls(surface, samples, { walls, floor, picked, gapM }) {
     rest = yield* samplesThatAreNot(surface, rest, ...onPlane(wall));
   }
 
-  let piece = yield* floodFrom(surface, rest, picked, gapM);
-  const overSkirting = yield* samplesThatAre(surface, piece, inFrontOf(floor, HIGHEST_SKIRTING_M));
+  let piece = yield* floodUnderTops(surface, rest, search);
+  const overSkirting = yield* samplesThatAre(surface, piece, search.overSkirting);
   for (const [index, wall] of walls.entries()) {
     piece = joinSamples(piece, yield* cutOffBy(surface, beforeEachCut[index], wall, overSkirting));
   }
@@ -79,11 +78,13 @@ function* clearOfWalls(surface, samples, { walls, floor, picked, gapM }) {
 
 /** The samples of the piece at `picked`. Parts nearer to each other than `gapM` hang together. */
 export function* isolatePiece(surface, samples, { planes, floor, picked, gapM }) {
+  const skirtingM = Math.min(HIGHEST_SKIRTING_M, (picked[1] - floor.centre[1]) / 2);
+  const search = { picked, gapM, overSkirting: inFrontOf(floor, skirtingM) };
   const levels = [floor, ceilingAmong(planes, floor)].filter(Boolean);
   const clearOfLevels = levels.map((plane) => inFrontOf(plane, CLEARANCE_M));
   const standing = yield* stage(0, 0, samplesThatAre(surface, samples, ...clearOfLevels));
   const backdrops = yield* stage(0.1, 0.1, backdropsAmong(surface, planes, picked));
-  const core = yield* stage(0.2, 0.3, coreOf(surface, standing, { backdrops, floor, picked, gapM }));
+  const core = yield* stage(0.2, 0.3, coreOf(surface, standing, backdrops, search));
   const walls = yield* stage(0.5, 0.5, wallsAmong(surface, backdrops, core));
-  return yield* stage(0.6, 0.8, clearOfWalls(surface, standing, { walls, floor, picked, gapM }));
+  return yield* stage(0.6, 0.8, clearOfWalls(surface, standing, walls, search));
 }

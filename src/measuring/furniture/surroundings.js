@@ -23,6 +23,8 @@ const STRAY_SHARE = 0.002;
 // A wall runs on past the piece, to the side or upwards. A backrest or a headboard does not.
 const WALL_BEYOND_SIDE_M = 0.25;
 const WALL_BEYOND_TOP_M = 0.3;
+// Wider than the side of a bookcase, which also rises past the last shelf that was seen.
+const NARROWEST_WALL_M = 0.7;
 
 const isUpright = (plane) => Math.abs(plane.normal[1]) <= UPRIGHT_SINE;
 const behind = ({ normal, centre }) => between(normal, -Infinity, dot(centre, normal) - BEHIND_M);
@@ -89,7 +91,8 @@ export function* wallsAmong(surface, backdrops, core) {
   for (const backdrop of backdrops) {
     const [leftM, rightM] = yield* extentAlong(surface, core, backdrop.right);
     const beyondSideM = Math.max(leftM - backdrop.leftM, backdrop.rightM - rightM);
-    if (beyondSideM >= WALL_BEYOND_SIDE_M || backdrop.topM - topM >= WALL_BEYOND_TOP_M) walls.push(backdrop);
+    const risesPast = backdrop.topM - topM >= WALL_BEYOND_TOP_M && backdrop.rightM - backdrop.leftM >= NARROWEST_WALL_M;
+    if (beyondSideM >= WALL_BEYOND_SIDE_M || risesPast) walls.push(backdrop);
   }
   return walls;
 }

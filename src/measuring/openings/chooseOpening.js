@@ -10,11 +10,13 @@ import { wallIn, withLip } from "./walls.js";
 const MOST_ASIDE_PER_M = 0.5;
 // Reveals are looked for deeper in only where none are found near the face: one side of a door may be set back.
 const LIP_DEPTHS_M = [0.07, 0.18];
-// Clutter is full of gaps. One without two plain jambs must be tall, and if seen only in part, as wide as a door too.
+// Clutter is full of gaps. One without two plain jambs must be tall, and if seen only in part, be like a door too.
 const PLAIN_JAMB_DEPTH_M = 0.025;
 const TALL_M = 0.6;
 const NARROWEST_DOOR_M = 0.5;
 const WIDEST_DOOR_M = 1.1;
+// Higher than a table or a worktop.
+const LOWEST_DOOR_WALL_M = 1;
 
 // What a flaw counts for against an opening, as metres of distance from the user.
 // An edge outweighs a wardrobe's depth, so that a window wins over the alcove that it lies in.
@@ -28,9 +30,10 @@ function isCredible({ left, right }, { leftM, rightM, bottomM, topM, hasSill, ha
   const widthM = rightM - leftM;
   const isTall = topM - bottomM >= TALL_M;
   const isAsWideAsDoor = widthM >= NARROWEST_DOOR_M && widthM <= WIDEST_DOOR_M;
+  const isInWall = Math.max(left.wallHeightM, right.wallHeightM) >= LOWEST_DOOR_WALL_M;
   const hasPlainJambs = isPlain(left) && isPlain(right);
   if (hasSill && hasHead && hasLintel) return hasPlainJambs || isTall;
-  return (hasSill || hasHead) && (hasPlainJambs || (isTall && isAsWideAsDoor));
+  return (hasSill || hasHead) && (hasPlainJambs || (isTall && isAsWideAsDoor && isInWall));
 }
 
 const countFalse = (...facts) => facts.filter((holds) => !holds).length;

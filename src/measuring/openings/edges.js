@@ -1,5 +1,5 @@
 // Places the four edges of a gap.
-import { extent } from "d3-array";
+import { max, min } from "d3-array";
 import { freeEndOf } from "../../geometry/boundary.js";
 import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
 import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/spread.js";
@@ -49,7 +49,13 @@ function* isWalledAcross(surface, gap, face, stripM = LEAST_WALL_STRIP_M) {
 function* levelEdgeOf(surface, gap, sign) {
   const { wall, left, right } = gap;
   const outwards = scale(UP, sign);
-  const [firstEndM, lastEndM] = extent([left, right], (jamb) => (sign > 0 ? jamb.topM : -jamb.bottomM));
+  const endOf = (jamb) => (sign > 0 ? jamb.topM : -jamb.bottomM);
+  const firstEndM = min([left, right], endOf);
+  // A side wall that serves as a jamb runs up to the ceiling, wherever the opening ends.
+  const lastEndM = max(
+    [left, right].filter((jamb) => sign < 0 || jamb.hasWallBeside),
+    endOf,
+  );
   const inGap = between(wall.right, left.atM + REVEAL_REACH_M, right.atM - REVEAL_REACH_M);
   const fromJambEnd = between(outwards, firstEndM - BEFORE_JAMB_END_M, lastEndM + LEDGE_BEYOND_JAMB_END_M);
 

@@ -39,9 +39,10 @@ function* findJambs(surface, wall, sign) {
     const beside = between(scale(wall.right, sign), sign * atM, sign * atM + BESIDE_JAMB_M);
     const wallHeights = yield* spreadAlong(surface, yield* samplesThatAre(surface, wall.face, beside), UP);
     const hasWallBeside = coverOf(wallHeights, bottomM, topM, COVER_STEP_M) >= LEAST_WALL_COVER;
+    const wallHeightM = hasWallBeside ? wallHeights.endM - wallHeights.startM : 0;
     const depths = yield* spreadAlong(surface, members, wall.out);
     const meetsFace = wall.faceM - quantileOf(depths, 1 - STRAY_SHARE) <= MEETING_M + depths.spacingM;
-    jambs.push({ atM, areaM2, bottomM, topM, hasWallBeside, meetsFace });
+    jambs.push({ atM, areaM2, bottomM, topM, hasWallBeside, wallHeightM, meetsFace });
   }
   return jambs;
 }

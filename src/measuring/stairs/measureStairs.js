@@ -13,7 +13,7 @@ import { goingBetween, rightOf } from "./stepAxes.js";
 import { deepestTreadOf, measureTreads } from "./treads.js";
 
 const FEWEST_STEPS = 2;
-const SHORTEST_GOING_M = 0.1;
+const SHORTEST_GOING_M = 0.14;
 const LONGEST_GOING_M = 1;
 const SHARPEST_WINDER_DEG = 60;
 

@@ -1,6 +1,6 @@
 // Measures each tread behind its nosing: its height, its depth and its two sides.
 import { median, sort } from "d3-array";
-import { boundaryOf, freeEndOf } from "../../geometry/boundary.js";
+import { boundaryOf, firstBreakIn, freeEndOf } from "../../geometry/boundary.js";
 import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
 import { medianOf, spreadAlong } from "../../geometry/spread.js";
 import { scale, UP } from "../../geometry/vector3.js";
@@ -16,6 +16,7 @@ const SHALLOWER_SHARE = 0.25;
 // A floor or landing is measured where the foot comes down, since further off it may slope.
 const FOOT_LENGTH_M = 0.3;
 const SIDE_REACH_M = 0.3;
+const BREAK_M = 0.08;
 const LEAST_WALL_M2 = 0.006;
 const WALL_WINDOW_M = [-0.04, 0.08];
 const SAME_SIDE_M = 0.02;
@@ -40,13 +41,21 @@ function* levelAt(surface, step, level, sign) {
   };
 }
 
+/** Leaves out what lies at a tread's height beyond its end: a shelf, or its own image in a mirror. */
+function* upToFirstBreak(surface, samples, outwards) {
+  const spread = yield* spreadAlong(surface, samples, outwards);
+  const breakM = firstBreakIn(spread, medianOf(spread), BREAK_M);
+  return yield* samplesThatAre(surface, samples, between(outwards, -Infinity, breakM + BREAK_M));
+}
+
 /** How far a tread reaches to its left (−1) or right (1): to a wall or string that stands on it, or to its own end. */
 function* sideOf(surface, step, sign) {
   const outwards = scale(rightOf(step.direction), sign);
   const [leftM, rightM] = spanOf(step);
   const behindNosing = between(step.direction, step.frontM, step.frontM + Math.min(step.depthM, FOOT_LENGTH_M));
   const nearSpan = between(rightOf(step.direction), leftM - SIDE_REACH_M, rightM + SIDE_REACH_M);
-  const tread = yield* samplesThatAre(surface, step.upper.members, behindNosing, nearSpan);
+  const level = yield* samplesThatAre(surface, step.upper.members, behindNosing, nearSpan);
+  const tread = yield* upToFirstBreak(surface, level, outwards);
   const end = yield* boundaryOf(surface, outwards, tread, yield* samplesThatAre(surface, step.under, behindNosing));
   if (!end) return { atM: sign > 0 ? rightM : -leftM, isFace: false };
 

@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { pointsOfWalk } from "../../../dev/scenes/depthFrames.js";
 import { sofa, table } from "../../../dev/scenes/furniture.js";
 import { room, ROOM } from "../../../dev/scenes/room.js";
@@ -88,6 +89,22 @@ test("a neighbour 10 cm away is left out", () => {
   const shape = [...FLOOR, ...CHEST, ...box([1.3, 0, 0], [1.6, 0.5, 0.4])];
 
   expect(measure(shape, ON_CHEST).box).toMatchObject(sizesOf(CHEST_SIZES));
+});
+
+test("a curtain that touches the piece adds no more than a fold", () => {
+  const foldAt = (fold) => [0.8 + 0.08 * fold, -0.07 * (fold % 2)];
+  const curtain = range(12).flatMap((fold) =>
+    wall({ left: foldAt(fold), right: foldAt(fold + 1), heightM: 2, openings: [] }),
+  );
+
+  expect(measure([...FLOOR, ...CHEST, ...curtain], ON_CHEST).box).toMatchObject(sizesOf(CHEST_SIZES, 80));
+});
+
+test("a bookcase whose top was not seen is as high as its sides", () => {
+  const sides = [0, 0.8].flatMap((x) => wall({ left: [x, 0], right: [x, 0.3], heightM: 2, openings: [] }));
+  const shelves = [0.4, 0.8, 1.2].flatMap((y) => box([0, y - 0.02, 0], [0.8, y, 0.3]));
+
+  expect(measure([...FLOOR, ...sides, ...shelves], [0.4, 0.8, 0.15]).box.heightM).toEqual(withinMm(10, 2));
 });
 
 test("the box stands round the piece, with its width along its first edge", () => {

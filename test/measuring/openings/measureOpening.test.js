@@ -1,6 +1,7 @@
 import { pointsOfWalk } from "../../../dev/scenes/depthFrames.js";
+import { table } from "../../../dev/scenes/furniture.js";
 import { room, ROOM } from "../../../dev/scenes/room.js";
-import { wall } from "../../../dev/scenes/roomShapes.js";
+import { emptyRoom, wall } from "../../../dev/scenes/roomShapes.js";
 import { meshOfShape, pointsOfShape } from "../../../dev/scenes/sampling.js";
 import { box, facing, rectangle, transformShape } from "../../../dev/scenes/shapes.js";
 import { transformPoint, turnAndShift } from "../../../src/geometry/transform.js";
@@ -111,12 +112,12 @@ test("a bare wall is refused", () => {
   expect(() => measure([...FLOOR, ...wallWith()])).toThrow("elementFinding.noOpening");
 });
 
-test("the space between a wardrobe and the side wall is not a door", () => {
-  const { facets } = room();
-  const sealedRoom = [...facets, ...box([3.999, 0, 0], [4, 2.5, 3])];
-  const mesh = meshOfShape(sealedRoom, { edgeM: 0.06 });
+test("the gaps between furniture and walls are not doors", () => {
+  const bareRoom = emptyRoom({ outline: rectangle([0, 0], [4, 3]), heightM: 2.5, openings: [] });
+  const furniture = [...table(ROOM.table), ...box(ROOM.wardrobe.min, ROOM.wardrobe.max)];
+  const mesh = meshOfShape([...bareRoom, ...furniture], { edgeM: 0.06 });
 
-  expect(() => finishJob(measureOpening(mesh, [2.4, 1.4, 0.3]))).toThrow("elementFinding.noOpening");
+  expect(() => finishJob(measureOpening(mesh, [2, 1.4, 0.4]))).toThrow("elementFinding.noOpening");
 });
 
 test("a patch that the sensor missed is not a window", () => {

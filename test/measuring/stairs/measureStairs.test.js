@@ -124,6 +124,15 @@ test("the step on to a wide upper floor is as wide as the flight", () => {
   expect(measure([FLOOR, ...flight(FOUR_STEPS), besideStairwell]).steps).toMatchObject(sizesOf(FOUR_STEPS));
 });
 
+test("a mirror beside the stair does not widen it", () => {
+  const reflection = [0, 1, 2].map((index) =>
+    level([1.05, 0.25 * index], [1.6, 0.25 * (index + 1)], 0.175 * (index + 1)),
+  );
+  const { steps } = measure([FLOOR, ...flight(FOUR_STEPS), ...reflection]);
+
+  expect(steps).toMatchObject(sizesOf(FOUR_STEPS));
+});
+
 test("a box on the top landing is not a step", () => {
   const parcel = box([0.3, 0.7, 1.1], [0.55, 0.88, 1.35]);
 
