@@ -1,5 +1,6 @@
 import { compose, translation } from "../geometry/transform.js";
 import { scale } from "../geometry/vector3.js";
+import { Cancelled } from "../utils/jobs.js";
 
 export const SCAN_ANCHOR = "scan";
 
@@ -16,6 +17,8 @@ export async function pinScan(session, position) {
   return async function takeBearing() {
     const anchors = await session.readAnchors();
     const anchor = anchors[SCAN_ANCHOR];
+    // Another session has started, in a frame that is not this scan's.
+    if (!anchor) throw new Cancelled();
     return {
       anchors,
       shift: compose(anchor, translation(scale(position, -1))),

@@ -5,7 +5,9 @@ import { launchOn, press, see, type } from "../support/user.js";
 
 async function openEditor() {
   await launchOn(await appWithRooms(twoRooms()));
-  for (const label of ["Villa", "Floor plan 1", "Edit"]) await press(label);
+  for (const label of ["Villa", "Floor plan 1"]) await press(label);
+  await screen.findByTestId("page", {}, { timeout: 30_000 });
+  await press("Edit");
 }
 
 async function typeSize(element, field, text) {

@@ -24,16 +24,13 @@ export default function FindingStep({ captureId, goTo }) {
           <ProcessingStatus captureId={captureId} />
         )}
         {!isWorking && (
-          <View className="flex-row gap-2">
-            <LeaveScanButton captureId={captureId} />
-            <Button
-              label={t("rooms.tapCorners")}
-              tone="tinted"
-              onPress={() => goTo("corners")}
-              className="shrink grow"
-            />
-            <Button label={t("rooms.scanMore")} onPress={() => goTo("scan")} className="shrink grow" />
-          </View>
+          <>
+            <View className="flex-row gap-2">
+              <Button label={t("rooms.tapCorners")} tone="tinted" onPress={() => goTo("corners")} className="flex-1" />
+              <LeaveScanButton captureId={captureId} />
+            </View>
+            <Button label={t("rooms.scanMore")} onPress={() => goTo("scan")} />
+          </>
         )}
       </Glass>
     </RoomStage>

@@ -1,17 +1,9 @@
-import { greatest } from "d3-array";
 import { View } from "react-native";
 import Svg, { Polygon, Polyline, Text } from "react-native-svg";
 import { boundsOf2 } from "../../geometry/polygon.js";
 import { add2, cross2, dot2, midpoint2, moveAlong2, scale2, subtract2, toPlan } from "../../geometry/vector2.js";
-import {
-  directionOfWall,
-  inwardOf,
-  outlineOf,
-  planPointOnWall,
-  solidWallsOf,
-  wallLengthM,
-  wallOf,
-} from "../../measuring/rooms/room.js";
+import { mainWallOf } from "../../measuring/plans/plan.js";
+import { directionOfWall, inwardOf, outlineOf, planPointOnWall, wallOf } from "../../measuring/rooms/room.js";
 import { colours, fonts, tintOf } from "../../utils/theme.js";
 import { ELEMENT_LOOKS } from "./elementLooks.js";
 
@@ -31,8 +23,7 @@ function fitRoom(room, mainWall, size) {
 
 /** A small plan of one room with its walls numbered. `highlight` is `{ rings, colour }`, with the rings in space. */
 export default function RoomKey({ rooms, room, size, highlight }) {
-  const mainWall = greatest(rooms.flatMap(solidWallsOf), wallLengthM);
-  const { scale, place, pointsOf } = fitRoom(room, mainWall, size);
+  const { scale, place, pointsOf } = fitRoom(room, mainWallOf(rooms), size);
   const spanOf = (opening) =>
     [0, opening.widthM].map((alongM) => planPointOnWall(wallOf(room, opening), opening.offsetM + alongM));
 
