@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import ModalHost from "../components/modals/ModalHost.js";
 import { useApp } from "../state/hooks.js";
+import { closeProject } from "../state/projects.js";
 import { noteShownCaptures } from "../state/shownCaptures.js";
 import { SCREENS } from "./flows/index.js";
 
@@ -14,6 +15,7 @@ export default function Navigator() {
     const { orientation } = app.services;
     if (SCREENS[routes.at(-1).name].turns) orientation.allowTurning();
     else orientation.lockUpright();
+    if (!routes.some((route) => route.name === "Project")) closeProject(app);
     noteShownCaptures(app, routes.map((route) => route.params?.captureId).filter(Boolean));
   }
 

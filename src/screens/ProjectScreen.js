@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import AppText from "../components/AppText.js";
 import Button from "../components/Button.js";
 import Message from "../components/Message.js";
@@ -12,7 +11,7 @@ import RoundButton from "../components/RoundButton.js";
 import UnitToggle from "../components/UnitToggle.js";
 import { shareProjectReport } from "../state/exporting/sharing.js";
 import { useApp, useFormat, useProjects } from "../state/hooks.js";
-import { changeProject, closeProject, deleteProject } from "../state/projects.js";
+import { changeProject, deleteProject } from "../state/projects.js";
 
 const CAPTURE_TYPES = ["measure", "room", "element", "scan", "stakeout", "excavation"];
 
@@ -40,7 +39,6 @@ export default function ProjectScreen({ navigation, route }) {
   const showModal = useModal();
   const name = useProjects((state) => state.project?.name);
   const records = Object.values(useProjects((state) => state.records));
-  useEffect(() => () => closeProject(app, projectId), [app, projectId]);
 
   const rename = () =>
     showModal(NameModal, {

@@ -17,8 +17,8 @@ export function openProject(app, projectId) {
   });
 }
 
-export function closeProject(app, projectId) {
-  if (app.projects.getState().project?.id === projectId) app.projects.setState({ project: null, records: {} });
+export function closeProject(app) {
+  app.projects.setState({ project: null, records: {} });
 }
 
 /** Returns the new project's id. */
