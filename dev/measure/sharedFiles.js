@@ -1,10 +1,20 @@
 import { CAPTURE_KINDS } from "../../src/state/captureKinds/index.js";
 import { filesOf } from "../../src/state/exporting/sharing.js";
+import { prepareScanEdit, RAW_SCAN } from "../../src/state/scanning/scanFiles.js";
 import { createStore } from "../../src/storage/store.js";
 import { runJob } from "../../src/utils/jobs.js";
 import { createMemoryStorage } from "../../test/support/memoryStorage.js";
 
 const OWNER = { projectId: "project", captureId: "capture" };
+
+/** An edit that stores the capture's raw scan, and then does `edit`. */
+export function withRawScan(scan, edit) {
+  return async (change, record) => {
+    const storeScan = await prepareScanEdit(scan, { role: RAW_SCAN });
+    await storeScan(change, record);
+    await edit(change, record);
+  };
+}
 
 /**
  * Every file that the app would share for a capture, by name, with the report as HTML. The capture is kept in memory,

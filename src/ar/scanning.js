@@ -23,10 +23,11 @@ function isNewStandpoint(pose, lastPose) {
   );
 }
 
-function* inFrame(transform, { scan, standpoints, anchor }) {
+function* inFrame(transform, { scan, standpoints, centre, anchor }) {
   return {
     scan: yield* transformScan(transform, scan),
     standpoints: standpoints.map((point) => transformPoint(transform, point)),
+    centre: centre && transformPoint(transform, centre),
     anchor: compose(transform, anchor),
   };
 }
@@ -63,7 +64,13 @@ export function startMeshScan(sensor, session, mode, { frameOf, ...options } = {
 
   function* read() {
     const standpoints = poses.map((pose) => transformPoint(bearing.shift, positionOf(pose)));
-    const inWorld = { scan: yield* gatherer.readScan(bearing), standpoints, anchor: bearing.anchors[SCAN_ANCHOR] };
+    const centre = options.centre && transformPoint(bearing.shift, options.centre);
+    const inWorld = {
+      scan: yield* gatherer.readScan(bearing),
+      standpoints,
+      centre,
+      anchor: bearing.anchors[SCAN_ANCHOR],
+    };
     return frameOf ? yield* inFrame(frameOf(bearing.anchors, standpoints.at(-1)), inWorld) : inWorld;
   }
 
@@ -71,7 +78,7 @@ export function startMeshScan(sensor, session, mode, { frameOf, ...options } = {
     stop: repeatWhileTracking(session, gatherer.restS, () => inTurn(gather)),
     /** Takes in what the sensor has seen since the last round. */
     catchUp: () => inTurn(gather),
-    /** `{ scan, standpoints, anchor }` so far, once something has been gathered. */
+    /** `{ scan, standpoints, centre, anchor }` so far, once something has been gathered. */
     read: () => inTurn(() => runJob(read())),
   };
 }

@@ -3,12 +3,16 @@ import { useWindowDimensions, View } from "react-native";
 import { numericColumnsOf, rowsAsText } from "../exports/table.js";
 import { useFormat } from "../state/hooks.js";
 import { mergeClasses } from "../utils/mergeClasses.js";
+import { colours } from "../utils/theme.js";
 import AppText from "./AppText.js";
 import FactRow from "./FactRow.js";
+import Icon from "./Icon.js";
+import Touchable from "./Touchable.js";
 import { useViewSize } from "./useViewSize.js";
 
 const CHARACTER_WIDTH = 8.4;
 const COLUMN_GAP = 8;
+const PENCIL_SIZE = 16;
 
 const longestWord = (text) => max(text.split(" "), (word) => word.length);
 
@@ -25,10 +29,7 @@ function columnsToShow(table, rows, fontScale) {
 
 function GridRow({ columns, cells, isHeading }) {
   return (
-    <View
-      accessible
-      className={mergeClasses("flex-row gap-2 py-2", isHeading ? "items-end pt-0" : "border-t border-line")}
-    >
+    <View accessible className={mergeClasses("flex-row gap-2 py-2", isHeading && "items-end pt-0")}>
       {columns.map(({ index, width, isNumeric }) => (
         <AppText
           key={index}
@@ -45,7 +46,7 @@ function GridRow({ columns, cells, isHeading }) {
 
 function StackedRow({ columns, cells }) {
   return (
-    <View className="border-t border-line py-2">
+    <View className="py-2">
       {columns
         .filter(({ index }) => cells[index] !== "")
         .map(({ index, heading }) => (
@@ -55,21 +56,47 @@ function StackedRow({ columns, cells }) {
   );
 }
 
-/** A table from exports/table.js. Where its columns do not fit side by side, each row becomes a short list. */
-export default function DataTable({ table }) {
+function EditableRow({ label, onPress, children }) {
+  return (
+    <Touchable label={label} onPress={onPress} className="flex-row items-center gap-2">
+      <View className="flex-1">{children}</View>
+      <Icon name="pencil" size={PENCIL_SIZE} colour={colours.blue.deep} />
+    </Touchable>
+  );
+}
+
+/**
+ * A table from exports/table.js. Where its columns do not fit side by side, each row becomes a short list.
+ * `onEditRow(index)` makes the rows tappable, and `warnedRow` is the index of one to point out.
+ */
+export default function DataTable({ table, onEditRow, warnedRow }) {
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   const [{ width }, onLayout] = useViewSize();
   const rows = rowsAsText(table, format);
   const columns = columnsToShow(table, rows, fontScale);
-  const fits = sum(columns, (column) => column.width + COLUMN_GAP) <= width + COLUMN_GAP;
+  const pencilWidth = onEditRow ? PENCIL_SIZE + COLUMN_GAP : 0;
+  const fits = sum(columns, (column) => column.width + COLUMN_GAP) + pencilWidth <= width + COLUMN_GAP;
   const Row = fits ? GridRow : StackedRow;
+  const spoken = (cells) => columns.map(({ heading, index }) => `${heading} ${cells[index]}`).join(", ");
 
   return (
     <View onLayout={onLayout}>
-      {fits && <GridRow columns={columns} cells={table.columns.map((column) => column.heading)} isHeading />}
+      {fits && (
+        <View style={{ paddingRight: pencilWidth }}>
+          <GridRow columns={columns} cells={table.columns.map((column) => column.heading)} isHeading />
+        </View>
+      )}
       {rows.map((cells, index) => (
-        <Row key={index} columns={columns} cells={cells} />
+        <View key={index} className={mergeClasses("border-t border-line", index === warnedRow && "bg-orange/15")}>
+          {onEditRow ? (
+            <EditableRow label={spoken(cells)} onPress={() => onEditRow(index)}>
+              <Row columns={columns} cells={cells} />
+            </EditableRow>
+          ) : (
+            <Row columns={columns} cells={cells} />
+          )}
+        </View>
       ))}
     </View>
   );

@@ -1,6 +1,10 @@
 import { measureOpening } from "../../../src/measuring/openings/measureOpening.js";
 import { finishJob } from "../../../src/utils/jobs.js";
+import { sharedFiles, withRawScan } from "../sharedFiles.js";
 
-export function measure(job, openScan) {
-  return { answer: finishJob(measureOpening(openScan(job.scan), job.standpoint)) };
+export async function measure(job, openScan) {
+  const scan = await openScan(job.scan);
+  const answer = finishJob(measureOpening(scan, job.standpoint));
+  const edit = withRawScan(scan, (change) => change.insert("openings", answer));
+  return { answer, exportFiles: (format) => sharedFiles("opening", edit, format) };
 }

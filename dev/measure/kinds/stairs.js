@@ -1,6 +1,11 @@
 import { measureStairs } from "../../../src/measuring/stairs/measureStairs.js";
+import { storeStairs } from "../../../src/state/captureKinds/stairs.js";
 import { finishJob } from "../../../src/utils/jobs.js";
+import { sharedFiles, withRawScan } from "../sharedFiles.js";
 
-export function measure(job, openScan) {
-  return { answer: finishJob(measureStairs(openScan(job.scan))) };
+export async function measure(job, openScan) {
+  const scan = await openScan(job.scan);
+  const answer = finishJob(measureStairs(scan));
+  const edit = withRawScan(scan, (change) => storeStairs(change, answer));
+  return { answer, exportFiles: (format) => sharedFiles("stairs", edit, format) };
 }

@@ -1,1 +1,96 @@
-export const elements = {};
+export const elements = {
+  kind: "Kind",
+  kinds: { door: "Door", window: "Window", unknown: "Opening" },
+  sizes: {
+    widthM: "Width",
+    heightM: "Height",
+    depthM: "Depth",
+    sillM: "Sill height",
+    revealM: "Reveal depth",
+    riseM: "Rise",
+    goingM: "Going",
+    pitchDeg: "Pitch",
+  },
+  short: { widthM: "W", heightM: "H", depthM: "D", sillM: "Sill", revealM: "Reveal" },
+  scanHints: {
+    opening: "Scan both reveals, the head, and down to the floor",
+    stairs: "Start at the floor, and climb slowly, aiming down",
+  },
+  checkHint: "Check that the lines lie on the edges",
+  keep: "Keep, with this picture",
+  scanAgain: "Scan again",
+  scanAgainQuestion: { title: "Scan it again?", text: "This scan and its sizes are thrown away." },
+  remark: "Remark",
+  tapedTitle: "Taped value",
+  taped: "Taped.",
+  tapedOver: "Taped. Scanned as %{scanned}.",
+  scannedAs: "Scanned as %{scanned}",
+  useScanned: "Go back to the scanned",
+  unseen: {
+    heightM: "Not seen. Scan both the head and the bottom, or tape it.",
+    sillM: "Not seen. Scan from the sill down to the floor, or tape it.",
+    revealM: "Not seen. Scan into the reveal from the side, or tape it.",
+  },
+  openingNote:
+    "Sizes are between the reveals, with no fitting gap taken off. The sill is from the floor, and the reveal from the wall’s face to the frame, or through an open doorway.",
+  sketch: "Sketch",
+  fromAbove: "Plan",
+  starNote: "A star marks a taped size.",
+  profileTitle: "Side profile, rise × going, with any turns straightened",
+  steps: "Steps",
+  step: "Step %{number}",
+  stepCount: { one: "%{count} step", other: "%{count} steps" },
+  stepsNote: "Steps are counted from the bottom. The going runs from nosing to nosing.",
+  endsOnLanding: "Ends on a landing.",
+  widthUnseen: "One side was not seen, and is taken from the other steps.",
+  odd: {
+    riseM: { more: "%{difference} higher than the usual step.", less: "%{difference} lower than the usual step." },
+    goingM: { more: "%{difference} deeper than the usual step.", less: "%{difference} shallower than the usual step." },
+  },
+  flight: {
+    title: "The whole stair",
+    stepCount: "Rises",
+    totalRiseM: "Total rise",
+    totalRunM: "Total run, without landings",
+    meanRiseM: "Mean rise",
+    meanGoingM: "Mean going",
+    pitchDeg: "Pitch",
+    twoRisesPlusGoingM: "2R + G",
+    riseSpreadM: "Spread of the rises",
+  },
+  spread: {
+    within: "The rises differ by less than the common limit of %{limit}.",
+    outside: "The rises differ by more than the common limit of %{limit}.",
+    tooClose: "The spread of the rises is too close to the common limit of %{limit} for a scan to tell.",
+  },
+  noCodeCheck: "This is not a check against building rules.",
+  partOfStair: "The scan stops on a tread, so the stair may have more steps than these.",
+  model: "3D model",
+  modelNote: "This model is built from the table of steps",
+  tips: {
+    opening: [
+      {
+        title: "Scanning a door or window",
+        text: "Stand 1–2 m (3–6 ft) away, and draw curtains aside. Step left and right so that the camera sees into both reveals, and take in the wall all round and the floor below.",
+      },
+      {
+        title: "Taped values",
+        text: "Tap a size to replace it with your tape’s. The scanned one is kept, and the report tells them apart. Always tape what will be made to measure.",
+      },
+    ],
+    stairs: [
+      {
+        title: "Scanning a stair",
+        text: "Take in the floor below, both ends of every tread, and the landing at the top. Hold the rail, and stand still when you look at the screen.",
+      },
+      {
+        title: "The odd step",
+        text: "People trip where one step differs from the rest. The one that differs most is shown in orange.",
+      },
+      {
+        title: "Taped values",
+        text: "Tap a size to replace it with your tape’s. The scanned one is kept, and the report tells them apart. Always tape what will be made to measure.",
+      },
+    ],
+  },
+};

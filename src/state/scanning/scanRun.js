@@ -26,9 +26,9 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
     if (!hasUnsaved) return;
     hasUnsaved = false;
     try {
-      const { scan, standpoints, anchor } = await scanning.read();
+      const { scan, ...places } = await scanning.read();
       if (vertexCountOf(scan) === 0) return;
-      const storeScan = await prepareScanEdit(scan, { role, standpoints, anchor });
+      const storeScan = await prepareScanEdit(scan, { role, ...places });
       await editCapture(app, captureId, async (change, record) => {
         await storeScan(change, record);
         change.update("captures", captureId, { status: "capturing", failure: null });

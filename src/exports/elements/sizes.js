@@ -1,0 +1,26 @@
+import { midpoint } from "../../geometry/vector3.js";
+import { isTaped } from "../../measuring/tapedSizes.js";
+import { colourOfNumber } from "../../utils/theme.js";
+import { amount } from "../../utils/units.js";
+
+/** A size as drawings write it, with a star if it was taped. */
+export function sizeText(row, name, format) {
+  return format.show("joinery", row[name]) + (isTaped(row, name) ? "*" : "");
+}
+
+export function tapedRemark(row, name, { t }) {
+  const scanned = row.scanned[name];
+  return scanned === null ? t("elements.taped") : t("elements.tapedOver", { scanned: amount("joinery", scanned) });
+}
+
+/** Shapes for the camera or a model, from `{ name, ends }` of each size, in a colour each. */
+export function sizeShapes(row, sizes, format) {
+  return sizes.map(({ name, ends }, index) => ({
+    colour: colourOfNumber(index + 1),
+    line: ends,
+    dots: ends,
+    labels: [
+      { point: midpoint(...ends), text: `${format.t(`elements.short.${name}`)} ${sizeText(row, name, format)}` },
+    ],
+  }));
+}

@@ -1,0 +1,43 @@
+import { useMemo, useState } from "react";
+import Button from "../components/Button.js";
+import CameraStage from "../components/camera/CameraStage.js";
+import { useAim } from "../components/camera/hooks.js";
+import WalkRoundPanel from "../components/elements/WalkRoundPanel.js";
+import ToolPanel from "../components/stage/ToolPanel.js";
+import { useFormat } from "../state/hooks.js";
+import { colours } from "../utils/theme.js";
+
+export default function FurnitureScanScreen({ navigation, route }) {
+  const { captureId } = route.params;
+  const { t } = useFormat();
+  const aim = useAim({ snaps: false });
+  const [picked, setPicked] = useState(null);
+  const shapes = useMemo(() => (picked ? [{ colour: colours.violet.DEFAULT, dots: [picked] }] : []), [picked]);
+  const picking = picked ? {} : { aim, onPick: setPicked };
+  const pickButton = (
+    <Button
+      icon="locate"
+      label={t("furniture.thisPiece")}
+      onPress={() => setPicked(aim.point())}
+      className="min-h-[60px] flex-1"
+    />
+  );
+
+  return (
+    <CameraStage
+      captureId={captureId}
+      session={{ mesh: true, planes: false }}
+      tipsKey="furniture.tips"
+      showMesh={Boolean(picked)}
+      shapes={shapes}
+      onLost={navigation.goBack}
+      {...picking}
+    >
+      {picked ? (
+        <WalkRoundPanel captureId={captureId} picked={picked} />
+      ) : (
+        <ToolPanel hint={t("furniture.pickHint")} actions={pickButton} />
+      )}
+    </CameraStage>
+  );
+}

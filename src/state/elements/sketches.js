@@ -1,0 +1,14 @@
+import { writeDxf } from "../../exports/drawings/dxf/writeDxf.js";
+import { drawingFigures } from "../../exports/drawings/figures.js";
+import { runJob } from "../../utils/jobs.js";
+
+/** The report's section with an element's sketch. */
+export async function sketchSection(drawing, format) {
+  const figures = await runJob(drawingFigures([drawing], format));
+  return { title: format.t("elements.sketch"), figures, notes: [format.t("elements.starNote")] };
+}
+
+/** A kind's DXF file of what `drawingOf(record, format)` gives. */
+export function dxfFile(drawingOf) {
+  return { extension: "dxf", write: (_app, record, format, run) => run(writeDxf(drawingOf(record, format), format)) };
+}
