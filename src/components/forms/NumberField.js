@@ -9,13 +9,14 @@ export default function NumberField({ rule, value, hint, ...props }) {
   const { problem } = readTyped(value, rule, unitSystem);
   const message = problem && t(problem.key, problem.values);
   const isEmpty = value.trim() === "";
+  const carriesUnit = /['"]/.test(value);
   // The decimal pad has no ' " / or minus.
   const needsSigns = (unitSystem === "imperial" && isLength(rule.quantity)) || rule.least < 0;
 
   return (
     <TextField
       value={value}
-      unit={unit(rule.quantity)}
+      unit={carriesUnit ? null : unit(rule.quantity)}
       problem={isEmpty ? null : message}
       hint={hint ?? message}
       keyboardType={needsSigns ? "numbers-and-punctuation" : "decimal-pad"}

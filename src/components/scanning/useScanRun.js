@@ -16,7 +16,7 @@ export function useScanRun(captureId, options) {
   useEffect(() => {
     run.start();
     // As a camera step, so that the scan is saved before the capture is put to rest.
-    return () => inBackground(app, app.enqueueCameraStep(run.stop));
+    return () => inBackground(app, app.enqueueCameraStep(run.leave));
   }, [app, run]);
 
   return { ...useStore(run.status), finish: run.finish, abandon: run.abandon };

@@ -14,7 +14,7 @@ export default function ToolPanel({ hint, actions, children }) {
   return (
     <Glass className="shrink px-2.5 pb-2.5">
       <View className="min-h-touch flex-row items-center pl-2">
-        <AppText variant="label" className="flex-1 py-0.5 text-ink">
+        <AppText variant="label" className="flex-1 py-1.5 text-ink">
           {hint}
         </AppText>
         {children && (

@@ -20,6 +20,9 @@ import { terrain } from "./terrain.js";
  *   process(app, record, control)    works the saved scan out, and gives the edit `(change, record)` that stores the
  *                                    result. `control` is `{ run(job), signal, onProgress }`
  *   hasResults(record)               whether it can be opened and exported although it is not ready
+ *   resumeScreen                     the screen on which a failed capture can be scanned further
+ *   discardUnfinished(app, captureId)
+ *                                    drops what has failed, and keeps the results that it has
  *   sections(app, record, format, { withPictures })
  *                                    its own part of the report and the CSV
  *   snapshotShapes(record, format)   what it draws on the report's pictures, beside the measurements

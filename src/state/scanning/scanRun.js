@@ -8,6 +8,8 @@ import { prepareScanEdit, RAW_SCAN } from "./scanFiles.js";
 
 // Saving a large scan takes some seconds, and no more than 30 s of scanning may ever be unsaved.
 const CHECKPOINT_EVERY_S = 20;
+// Whoever backs out sooner than this opened the wrong mode, and wants no failed capture for it.
+const GLANCE_S = 4;
 
 /**
  * One scan for a capture, saved as it grows. `mode` is "mesh" or "points", and `role` names its mesh asset.
@@ -21,6 +23,7 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
   let stops = [];
   let hasUnsaved = false;
   let checkpointTimeS;
+  let isGlance = true;
 
   async function writeScan() {
     if (!hasUnsaved) return;
@@ -72,6 +75,7 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
   function onFrame({ timeS }) {
     if (app.ar.status.getState().tracking.thermal === "critical") return stopBy("heat");
     checkpointTimeS ??= timeS;
+    if (timeS - checkpointTimeS >= GLANCE_S) isGlance = false;
     if (timeS - checkpointTimeS < CHECKPOINT_EVERY_S) return;
     checkpointTimeS = timeS;
     inBackground(app, save());
@@ -95,5 +99,5 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
     await stop();
   }
 
-  return { status, start, stop, abandon, finish };
+  return { status, start, leave: () => (isGlance ? abandon() : stop()), abandon, finish };
 }

@@ -119,12 +119,25 @@ test("a finish that could not be saved can be tried again", async () => {
 });
 
 test("an abandoned scan is not saved when its screen goes", async () => {
-  const { run, record } = await startScan();
+  const context = await startScan();
+  await tick(context, 5 * FRAMES_A_SECOND);
 
-  await run.abandon();
-  await run.stop();
+  await context.run.abandon();
+  await context.run.leave();
 
-  expect(record().meshAssets).toEqual([]);
+  expect(context.record().meshAssets).toEqual([]);
+});
+
+test.each([
+  [1, "nothing", 0],
+  [5, "it", 1],
+])("leaving a scan after %d s saves %s", async (seconds, _, scanCount) => {
+  const context = await startScan();
+  await tick(context, seconds * FRAMES_A_SECOND);
+
+  await context.run.leave();
+
+  expect(context.record().meshAssets).toHaveLength(scanCount);
 });
 
 test("standpoints from before a jump in tracking stay where the phone stood", async () => {
