@@ -43,6 +43,7 @@ export default function PlanScreen({ navigation, route }) {
   }
 
   const isLandscape = width > height;
+  const compact = isLandscape ? { icon: null } : {};
   // A room whose sides are all open has no elevations.
   const Drawings = view === "elevations" && facesOf(plan?.rooms ?? []).length > 0 ? Elevations : FloorPlan;
   const tools = (
@@ -57,9 +58,7 @@ export default function PlanScreen({ navigation, route }) {
       <View className={mergeClasses("flex-1 gap-2 px-3 pb-2", isLandscape && "flex-row")}>
         {!plan?.rooms.length && <ActivityIndicator className="flex-1" />}
         {plan?.rooms.length > 0 && <Drawings plan={plan} showsCeilings={showsCeilings} onPick={edit} />}
-        <View
-          className={mergeClasses("justify-end gap-2", isLandscape ? "w-[300px]" : "w-full max-w-page self-center")}
-        >
+        <View className={mergeClasses("justify-end gap-2", isLandscape ? "w-60" : "w-full max-w-page self-center")}>
           <Segments
             label={t("plans.view")}
             options={["plan", "elevations"].map((value) => ({ value, label: t(`plans.${value}`) }))}
@@ -88,8 +87,8 @@ export default function PlanScreen({ navigation, route }) {
             />
           </View>
           <View className="flex-row gap-2">
-            <MaterialsButton captureId={captureId} className="grow" />
-            <ExportButton captureId={captureId} className="grow" />
+            <MaterialsButton captureId={captureId} className="grow" {...compact} />
+            <ExportButton captureId={captureId} className="grow" {...compact} />
           </View>
         </View>
       </View>

@@ -1,5 +1,6 @@
 import { max, sort, sum } from "d3-array";
 import { perimeterOf } from "../../geometry/polygon.js";
+import { bestKnownSide } from "../../measuring/plans/sharedOpenings.js";
 import { elementsOf } from "../../measuring/rooms/elements.js";
 import { floorAreaM2, outlineOf, solidWallsOf, wallOf } from "../../measuring/rooms/room.js";
 import { codeOfOpening, nameInRoom, nameWithRoom } from "./elementNames.js";
@@ -52,7 +53,7 @@ export function wallsTable({ rooms }, format) {
 
 export function scheduleTable({ openings }, format) {
   const rows = sort(openings, ({ kind }) => kind).map((distinct) => {
-    const [{ room, opening }] = distinct.sides;
+    const { room, opening } = bestKnownSide(distinct);
     return {
       ...opening,
       number: codeOfOpening(distinct, format),

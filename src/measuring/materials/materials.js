@@ -2,11 +2,16 @@ import { wholeUnitsFor } from "../../utils/limits.js";
 import { amount, UNIT_SIZES } from "../../utils/units.js";
 import { DEFAULT_BULK_FACTOR } from "../excavation/measureExcavation.js";
 
+// A scanned floor that reads 13.20 m² may be 13.2003, and must not take a seventh pack of 2.2 m². This is half of the
+// last digit that is shown, in m or m². Trucks are counted exactly, as an excavation counts them.
+const UNSHOWN_EXCESS = 0.005;
+
 const inLitres = (quantity, { coats, coverageM2PerL }) => amount("liquid", (quantity * coats) / coverageM2PerL);
-const soldBy = (sizeName) => ({
+const soldBy = (sizeName, ignoredExcess) => ({
   sizeName,
   inputs: [sizeName],
-  toBuy: (quantity, estimate) => amount("count", wholeUnitsFor(quantity, estimate[sizeName])),
+  toBuy: (quantity, estimate) =>
+    amount("count", Math.max(1, wholeUnitsFor(quantity - ignoredExcess, estimate[sizeName]))),
 });
 
 /**
@@ -15,10 +20,10 @@ const soldBy = (sizeName) => ({
  */
 export const MATERIALS = {
   paint: { measuredAs: "area", inputs: ["coats", "coverageM2PerL"], toBuy: inLitres },
-  flooring: { measuredAs: "area", ...soldBy("packM2") },
-  skirting: { measuredAs: "length", ...soldBy("pieceM") },
-  earthworks: { measuredAs: "volume", ...soldBy("truckCapacityM3") },
-  pipe: { measuredAs: "length", ...soldBy("pieceM") },
+  flooring: { measuredAs: "area", ...soldBy("packM2", UNSHOWN_EXCESS) },
+  skirting: { measuredAs: "length", ...soldBy("pieceM", UNSHOWN_EXCESS) },
+  earthworks: { measuredAs: "volume", ...soldBy("truckCapacityM3", 0) },
+  pipe: { measuredAs: "length", ...soldBy("pieceM", UNSHOWN_EXCESS) },
 };
 
 // What shops commonly stock where each system is used.

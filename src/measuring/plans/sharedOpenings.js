@@ -1,10 +1,11 @@
 // A door between two scanned rooms is found twice, once from each side.
-import { greatest } from "d3-array";
+import { greatest, sum } from "d3-array";
 import { centreOfOpening, wallOf } from "../rooms/room.js";
 import { distanceAlong, gapBehind, THICKEST_WALL_M } from "./neighbours.js";
 
-// The sill and the reveal may truly differ between the two sides.
 const SHARED_SIZES = ["widthM", "heightM"];
+// These may truly differ between the two sides.
+const OWN_SIZES = ["sillM", "depthM"];
 
 export const middleOf = (opening) => opening.offsetM + opening.widthM / 2;
 const levelOfMiddle = ({ room, opening }) => room.floorY + opening.sillM + opening.heightM / 2;
@@ -43,6 +44,12 @@ export function findOpening(distinctOpenings, room, { id }) {
 function trustIn(opening, sizeName) {
   if (opening.corrections.includes(sizeName)) return 2;
   return opening.inferred || !opening.scanned ? 0 : 1;
+}
+
+/** The side of a distinct opening whose sill and reveal a schedule gives. */
+export function bestKnownSide({ sides }) {
+  const trustInAll = ({ opening }) => sum(OWN_SIZES, (name) => (opening[name] === null ? 0 : trustIn(opening, name)));
+  return greatest(sides, trustInAll);
 }
 
 function withBestSizes(opening, sides) {

@@ -78,6 +78,14 @@ test("a door between two rooms is drawn and scheduled once", () => {
   ]);
 });
 
+test("a reveal that was corrected from the second room is the one in the schedule", () => {
+  const { Hall, Kitchen } = twoRooms();
+
+  const report = reportOf({ Hall, Kitchen: withCorrectedOpening(Kitchen, { depthM: 0.095 }) });
+
+  expect(report.rows("Door and window schedule")[0]).toContain("95 mm");
+});
+
 test("a corrected size is starred, and its table keeps the scanned one", () => {
   const report = reportOf({ Hall: withCorrectedOpening(rectangularRoom({ doors: [{}] }), { widthM: 0.85 }) });
 

@@ -27,6 +27,11 @@ test("50 m² plus 10 % is eleven 5 m² packs, not twelve", () => {
   expect(estimate("flooring", { base: 50, packM2: 5 }).toBuy.value).toBe(11);
 });
 
+test("an excess takes another pack only once it shows in the quantity", () => {
+  expect(estimate("flooring", { base: 13.2003, wastePct: 0 }).toBuy.value).toBe(6);
+  expect(estimate("flooring", { base: 13.21, wastePct: 0 }).toBuy.value).toBe(7);
+});
+
 test("25 m³ in the ground, bulked by 1.12, is four 7 m³ trucks", () => {
   const sources = [{ value: 25, needsBulking: true }];
 
