@@ -1,9 +1,10 @@
 // What a running room scan has seen so far, cheap enough to keep up with the mesh.
 // Keep `coverageOfBlock` of each mesh block by the block's id, and hand them all to `summariseCoverage`.
-import { greatest, mean, min, range } from "d3-array";
+import { greatest, mean, quantile, range } from "d3-array";
 import { surfaceOf } from "../../geometry/surface.js";
 import { add2, normalize2, rotate2 } from "../../geometry/vector2.js";
 import { inChunks } from "../../utils/jobs.js";
+import { HIGHEST_DOOR_M } from "./finding/buildingSizes.js";
 
 export const COVERAGE_CELL_M = 0.2;
 
@@ -17,6 +18,7 @@ const UPRIGHT_NORMAL_Y = 0.3;
 // A phone is held between these heights, so a table is too near it to be the floor, and a stairwell too far.
 const LEAST_HOLD_M = 0.9;
 const MOST_HOLD_M = 2.1;
+const LOW_SHARE = 0.2;
 const FLOOR_BAND_M = 0.2;
 const LEAST_CEILING_M = 1;
 const LEAST_WALL_TOP_M = 1.5;
@@ -34,7 +36,14 @@ const indexOf = (metres) => Math.floor(metres / COVERAGE_CELL_M);
 
 function emptyCell(column, row) {
   const centre = [(column + 0.5) * COVERAGE_CELL_M, (row + 0.5) * COVERAGE_CELL_M];
-  return { key: keyOf(column, row), centre, levelY: Infinity, overheadY: -Infinity, uprightY: -Infinity };
+  return {
+    key: keyOf(column, row),
+    centre,
+    levelY: Infinity,
+    overheadY: -Infinity,
+    uprightTopY: -Infinity,
+    uprightFootY: Infinity,
+  };
 }
 
 function addSamples(cells, { positions, normals, weights }, start, end) {
@@ -49,7 +58,9 @@ function addSamples(cells, { positions, normals, weights }, start, end) {
     const normalY = normals[3 * sample + 1];
     if (normalY > LEVEL_NORMAL_Y && y < cell.levelY) cell.levelY = y;
     if (normalY < OVERHEAD_NORMAL_Y && y > cell.overheadY) cell.overheadY = y;
-    if (normalY < UPRIGHT_NORMAL_Y && normalY > -UPRIGHT_NORMAL_Y && y > cell.uprightY) cell.uprightY = y;
+    if (normalY > UPRIGHT_NORMAL_Y || normalY < -UPRIGHT_NORMAL_Y) continue;
+    if (y > cell.uprightTopY) cell.uprightTopY = y;
+    if (y < cell.uprightFootY) cell.uprightFootY = y;
   }
 }
 
@@ -69,7 +80,8 @@ function* mergeBlocks(blocks) {
       centre: cell.centre,
       levelY: Math.min(known.levelY, cell.levelY),
       overheadY: Math.max(known.overheadY, cell.overheadY),
-      uprightY: Math.max(known.uprightY, cell.uprightY),
+      uprightTopY: Math.max(known.uprightTopY, cell.uprightTopY),
+      uprightFootY: Math.min(known.uprightFootY, cell.uprightFootY),
     });
   };
   for (const block of blocks) {
@@ -80,13 +92,16 @@ function* mergeBlocks(blocks) {
 
 function cellTests(cells, phoneY) {
   const levels = cells.map((cell) => cell.levelY).filter((y) => y > phoneY - MOST_HOLD_M && y < phoneY - LEAST_HOLD_M);
-  const floorY = min(levels) ?? phoneY - (LEAST_HOLD_M + MOST_HOLD_M) / 2;
+  const floorY = quantile(levels, LOW_SHARE) ?? phoneY - (LEAST_HOLD_M + MOST_HOLD_M) / 2;
   const isKneeWall = (cell) =>
-    cell.uprightY > floorY + LEAST_KNEE_WALL_M && Math.abs(cell.overheadY - cell.uprightY) < 2 * COVERAGE_CELL_M;
+    cell.uprightTopY > floorY + LEAST_KNEE_WALL_M && Math.abs(cell.overheadY - cell.uprightTopY) < 2 * COVERAGE_CELL_M;
   return {
     isFloor: (cell) => Math.abs(cell?.levelY - floorY) < FLOOR_BAND_M,
     isCeiling: (cell) => cell?.overheadY > floorY + LEAST_CEILING_M,
-    isWall: (cell) => cell !== undefined && (cell.uprightY > floorY + LEAST_WALL_TOP_M || isKneeWall(cell)),
+    // A door's lintel counts as wall, but a soffit's side hangs higher and does not.
+    isWall: (cell) =>
+      cell?.uprightFootY < floorY + HIGHEST_DOOR_M &&
+      (cell.uprightTopY > floorY + LEAST_WALL_TOP_M || isKneeWall(cell)),
   };
 }
 

@@ -1,3 +1,4 @@
+import { box } from "../../../dev/scenes/shapes.js";
 import { coverageOfBlock, summariseCoverage } from "../../../src/measuring/rooms/coverage.js";
 import { finishJob } from "../../../src/utils/jobs.js";
 import { scanOf, shellOf, STANDPOINT } from "../../support/roomScans.js";
@@ -29,4 +30,10 @@ test("an unscanned wall is asked for by its direction", () => {
   expect(summaryOf(blockWithout(([x]) => x > 3.9)).missing).toEqual([
     { kind: "wall", direction: [expect.closeTo(1, 1), expect.closeTo(0, 0.5)] },
   ]);
+});
+
+test("the side of a soffit does not pass for the wall behind it", () => {
+  const scan = scanOf([...shellOf(), ...box([0, 2.25, 0], [4, 2.5, 0.6])], { isMissed: ([, , z]) => z < 0.1 });
+
+  expect(summaryOf(finishJob(coverageOfBlock(scan))).missing).toMatchObject([{ kind: "wall" }]);
 });

@@ -14,7 +14,7 @@ import { HIGHEST_DOOR_M, PAST_WALL_M, ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./bu
 import { isOnStorey, isOverheadAt } from "./planView.js";
 import { isNarrow, runsOfPlane } from "./runs.js";
 import { mapInSteps } from "./steps.js";
-import { liesOn, lineOf, quarterTurnsOf, stretchOfLine } from "./stretches.js";
+import { alongLine, inFrontOfLine, liesOn, lineOf, quarterTurnsOf, SAME_LINE_M, stretchOfLine } from "./stretches.js";
 
 const UPRIGHT_NORMAL_Y = Math.sin(toRadians(12));
 const LEAST_WALL_TOP_M = 1.1;
@@ -23,6 +23,9 @@ const NARROWEST_SOFFIT_M = 0.25;
 const SLIVER_M = 0.25;
 const NEARLY_SQUARE_COSINE = Math.cos(toRadians(25));
 const NEIGHBOURING_M = 0.45;
+const LONGEST_FURNITURE_M = 1.3;
+const CURTAIN_TO_WALL_M = 0.5;
+const MOSTLY = 0.7;
 const MOST_GUIDES = 200;
 
 /** Behind a lintel the ceiling rises again or is out of sight. Behind a soffit's side its underside runs on. */
@@ -66,8 +69,30 @@ function judgeNarrow(face, { flat, folded }) {
   return wallLengthM(face) < SLIVER_M || kind === "doubtful" ? null : face;
 }
 
-function judgeByNeighbours(face, neighbours) {
-  if (face.isFolded) return squared(face, neighbours.flat);
+/** A curtain stands in for its wall, unless the wall itself shows beside it. */
+function judgeCurtain(face, { flat }) {
+  const curtain = squared(face, flat);
+  const isItsWall = (wall) =>
+    wall.kind === "wall" &&
+    comesWithin(CURTAIN_TO_WALL_M, curtain, wall) &&
+    dot2(directionOfWall(wall), directionOfWall(curtain)) > NEARLY_SQUARE_COSINE &&
+    inFrontOfLine(lineOf(wall), curtain.start) > SAME_LINE_M;
+  return flat.some(isItsWall) ? null : curtain;
+}
+
+/** Where no ceiling was scanned, a wardrobe still shows by the strip of wall above and behind it. */
+function standsBefore(face, other) {
+  if (other.kind !== "lintel" || other.isWholePlane || other.topM < face.topM + ROUNDED_EDGE_M / 2) return false;
+  const line = lineOf(face);
+  const depthM = -inFrontOfLine(line, other.start);
+  const overlapM = Math.min(wallLengthM(face), alongLine(line, other.end)) - Math.max(0, alongLine(line, other.start));
+  return depthM > ROUNDED_EDGE_M && depthM < LONGEST_FURNITURE_M && overlapM > MOSTLY * wallLengthM(face);
+}
+
+function judgeByNeighbours(plan, face, neighbours) {
+  const hasWallBehind = !face.hangs && neighbours.flat.some((other) => standsBefore(face, other));
+  if (hasWallBehind && !isOverheadAt(plan, face, ROUNDED_EDGE_M, 0, face.topM + ROUNDED_EDGE_M)) return null;
+  if (face.isFolded) return judgeCurtain(face, neighbours);
   if (isNarrow(face)) return judgeNarrow(face, neighbours);
   const carriesOn = (other) =>
     other.kind === "wall" && liesOn(lineOf(other), face) && comesWithin(WIDEST_DOOR_M, face, other);
@@ -87,6 +112,6 @@ export function* findFaces(plan, planes) {
     flat: found.filter((face) => !isNarrow(face) && !face.isFolded).slice(0, MOST_GUIDES),
     folded: found.filter((face) => face.isFolded).slice(0, MOST_GUIDES),
   };
-  const faces = yield* mapInSteps(found, (face) => judgeByNeighbours(face, neighbours));
+  const faces = yield* mapInSteps(found, (face) => judgeByNeighbours(plan, face, neighbours));
   return faces.filter(Boolean);
 }

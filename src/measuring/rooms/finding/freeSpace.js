@@ -4,7 +4,7 @@ import { range } from "d3-array";
 import { cellAt, cellCountOf, xOfColumn, zOfRow } from "../../../geometry/heightGrid.js";
 import { moveAlong2, rotate2 } from "../../../geometry/vector2.js";
 import { barriersOf } from "./barriers.js";
-import { cellsAlong, PLAN_CELL_M } from "./planView.js";
+import { cellsAlong, isSeen, PLAN_CELL_M } from "./planView.js";
 import { mapInSteps } from "./steps.js";
 import { thinned } from "./thinning.js";
 
@@ -15,8 +15,6 @@ const SIDESTEP_M = 0.25;
 const SIDESTEPS = 16;
 const CELLS_PER_STEP = 4000;
 const MOST_POINTS = 1000;
-
-const isSeen = (plan, cell) => plan.overheadM[cell] > 0 || plan.underfootM[cell] < Infinity;
 
 function pointsAround(centre, radiusM, count) {
   return range(count).map((index) => moveAlong2(centre, rotate2([1, 0], (2 * Math.PI * index) / count), radiusM));

@@ -6,7 +6,7 @@ import { crossesItself, edgesOf, signedAreaOf } from "../../../geometry/polygon.
 import { distance2, toPlan } from "../../../geometry/vector2.js";
 import { stage } from "../../../utils/jobs.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { outlineOf, wallLengthM } from "../room.js";
+import { outlineOf } from "../room.js";
 import { findFaces } from "./faces.js";
 import { findCeilings } from "./findCeilings.js";
 import { floorAbove, floorBelow, floorWithin } from "./floor.js";
@@ -18,13 +18,13 @@ import { liesOn, lineOf } from "./stretches.js";
 import { tidyOutline } from "./tidyOutline.js";
 import { fitSides } from "./wallFit.js";
 import { findWallLines } from "./wallLines.js";
-import { wallsOfSides } from "./walls.js";
+import { seenShareOf, wallsOfSides } from "./walls.js";
 
 const LEAST_FLOOR_M2 = 0.5;
 const LOWEST_SEAT_M = 0.25;
 const SAME_CORNER_M = 0.05;
 // With less of its outline on scanned walls, a room would be more guess than measurement.
-const LEAST_SEEN_SHARE = 0.55;
+const LEAST_SEEN_SHARE = 0.4;
 
 /** If most walls go on below it, what was taken for the floor is a table or a bed. */
 function reachBelowFloor(faces) {
@@ -74,14 +74,9 @@ function* roomWithin(sides, survey) {
 export function* measureRoom(scan, standpoint) {
   const survey = yield* stage(0, 0.7, surveyOf(scan, standpoint));
   const sides = yield* stage(0.7, 0.8, sidesAround(standpoint, survey));
-  if (!enclosesRoom(outlineOf({ walls: sides }))) throw new Refusal("roomFinding.noOutline");
-  const room = yield* stage(0.8, 1, roomWithin(sides, survey));
-  const seenM = sum(
-    room.walls.filter((wall) => !wall.inferred && !wall.open),
-    wallLengthM,
-  );
-  if (seenM < LEAST_SEEN_SHARE * sum(room.walls, wallLengthM)) throw new Refusal("roomFinding.noOutline");
-  return room;
+  const isRoom = enclosesRoom(outlineOf({ walls: sides })) && seenShareOf(sides) >= LEAST_SEEN_SHARE;
+  if (!isRoom) throw new Refusal("roomFinding.noOutline");
+  return yield* stage(0.8, 1, roomWithin(sides, survey));
 }
 
 /** The room whose corners the user has tapped, in order either way round. A side near a scanned wall settles on it. */
@@ -93,10 +88,11 @@ export function* measureRoomWithin(scan, tappedPoints, standpoint) {
   if (!enclosesRoom(corners)) throw new Refusal("roomFinding.badCorners");
 
   const survey = yield* stage(0, 0.7, surveyOf(scan, standpoint));
-  const tapped = edgesOf(corners).map(([start, end]) => {
-    const line = lineOf({ start, end });
-    return { start, end, faces: survey.faces.filter((face) => liesOn(line, face)) };
-  });
+  const tapped = edgesOf(corners).map(([start, end]) => ({ start, end, faces: [] }));
   const fitted = yield* stage(0.7, 0.8, fitSides(survey.plan, tapped));
-  return yield* stage(0.8, 1, roomWithin(enclosesRoom(outlineOf({ walls: fitted })) ? fitted : tapped, survey));
+  const sides = (enclosesRoom(outlineOf({ walls: fitted })) ? fitted : tapped).map((side) => {
+    const line = lineOf(side);
+    return { ...side, faces: survey.faces.filter((face) => liesOn(line, face)) };
+  });
+  return yield* stage(0.8, 1, roomWithin(sides, survey));
 }

@@ -72,6 +72,7 @@ export function* planViewOf(surface, bounds, standpoint, { floorY, nextFloorY })
   return plan;
 }
 
+export const isSeen = (plan, cell) => plan.overheadM[cell] > 0 || plan.underfootM[cell] < Infinity;
 export const isOnStorey = (plan, [, y]) => y > plan.floorY && y < plan.nextFloorY;
 
 /** The cells along a stretch `{ start, end }`, `inwardM` to the side where a wall has its room. */

@@ -86,7 +86,8 @@ function* fitLine(plan, side) {
   return {
     point: moveAlong2(pointOnLine(line, fit.alongM), inward, fit.inFrontM),
     direction: normalize2(moveAlong2(line.direction, inward, fit.slope)),
-    seenLengthM: fit.seenLengthM,
+    // A curtain shows roughly where its wall is, but not which way it runs.
+    seenLengthM: side.faces.length > 0 && side.faces.every((face) => face.kind === "doubtful") ? 0 : fit.seenLengthM,
   };
 }
 

@@ -1,12 +1,13 @@
 // Turns the sides of an outline into a room's walls: seen, inferred or open.
 import { pairs, sum } from "d3-array";
 import { wallLengthM } from "../room.js";
-import { WIDEST_DOOR_M } from "./buildingSizes.js";
-import { isFloorAt } from "./planView.js";
+import { ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";
+import { isFloorAt, isSeen, shareAlong } from "./planView.js";
 import { mapInSteps } from "./steps.js";
 import { alongLine, lineOf, pointOnLine, stretchOfLine } from "./stretches.js";
 
 const LEAST_SEEN_SHARE = 0.3;
+const LEAST_BLIND_GAP_M = 0.8;
 const LEAST_STUB_M = 0.25;
 // Floor at both these depths behind a side runs on across it. The next room's floor would show only at the second.
 const THRESHOLD_DEPTHS_M = [0.05, 0.35];
@@ -27,11 +28,24 @@ function gapsIn(side) {
   return gaps;
 }
 
+export function seenShareOf(sides) {
+  return 1 - sum(sides.flatMap(gapsIn), ([fromM, toM]) => toM - fromM) / sum(sides, wallLengthM);
+}
+
+/** Whether a gap runs where neither floor nor ceiling was scanned, so that the room may have another shape there. */
+function isBlind(plan, gap) {
+  return (
+    wallLengthM(gap) > LEAST_BLIND_GAP_M &&
+    shareAlong(plan, gap, ROUNDED_EDGE_M, (cell) => isSeen(plan, cell)) < LEAST_SEEN_SHARE
+  );
+}
+
 function wallsOfSide(plan, side) {
   const line = lineOf(side);
   const lengthM = wallLengthM(side);
   const floorRunsOn = (stretch) => THRESHOLD_DEPTHS_M.every((behindM) => isFloorAt(plan, stretch, -behindM));
   const gaps = gapsIn(side);
+  const blindGaps = gaps.filter((gap) => isBlind(plan, stretchOfLine(line, ...gap)));
   const passages = gaps.filter(
     ([fromM, toM]) => toM - fromM > WIDEST_DOOR_M && floorRunsOn(stretchOfLine(line, fromM, toM)),
   );
@@ -43,7 +57,11 @@ function wallsOfSide(plan, side) {
     const unseenM = sum(gaps, (gap) => Math.max(0, Math.min(toM, gap[1]) - Math.max(fromM, gap[0])));
     const isUnseen = unseenM > (1 - LEAST_SEEN_SHARE) * (toM - fromM);
     const open = isUnseen && floorRunsOn(stretch);
-    return { ...stretch, inferred: isUnseen && !open, open };
+    return {
+      ...stretch,
+      inferred: !open && (isUnseen || blindGaps.some((gap) => gap[0] < toM && gap[1] > fromM)),
+      open,
+    };
   });
 }
 

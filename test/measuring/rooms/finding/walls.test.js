@@ -62,6 +62,19 @@ test("a wardrobe that hides a corner is not a wall", () => {
   expect(lengthsOf(roomIn(scanOf([...shellOf(), ...wardrobe], { isMissed })).walls)).toEqual(FOUR_BY_THREE);
 });
 
+test("with no ceiling scanned, a wardrobe is told by the wall above it", () => {
+  const wardrobe = box([2.8, 0, 2.4], [4, 2, 3]);
+  const isMissed = ([x, y, z]) => y > 2.3 || (x > 2.82 && z > 2.42 && y < 2.05);
+
+  expect(lengthsOf(roomIn(scanOf([...shellOf(), ...wardrobe], { isMissed })).walls)).toEqual(FOUR_BY_THREE);
+});
+
+test("two walls that run into a corner where nothing was scanned are inferred", () => {
+  const room = roomIn(scanOf(shellOf(), { isMissed: ([x, , z]) => x + z > 5.8 }));
+
+  expect(lengthsOf(room.walls.filter((side) => side.inferred))).toEqual([about(3), about(4)]);
+});
+
 test("a curtain from floor to ceiling is not a wall", () => {
   const foldAt = (x) => [x, 0.2 + 0.025 * Math.sin(25 * x)];
   const curtain = range(1, 3, 0.04).flatMap((x) =>
