@@ -14,7 +14,8 @@ function gatherRecording(folder, firstFrame, lastFrame) {
     if (pose.timeS < dueS) continue;
     dueS = pose.timeS + FRAME_INTERVAL_S;
     finishJob(densePoints.addFrame(readDepthFrame(folder, pose)));
-    if (densePoints.isFull()) throw new Error(`The scan is full at frame ${pose.name}. Take fewer: FOLDER#FIRST-LAST.`);
+    const { count, limit } = densePoints.size();
+    if (count === limit) throw new Error(`The scan is full at frame ${pose.name}. Take fewer: FOLDER#FIRST-LAST.`);
   }
   return finishJob(densePoints.readPoints());
 }

@@ -1,6 +1,6 @@
 // Turns a depth frame, as the sensor's `readDepth()` gives it, into samples of the world's surface.
 import { inChunks } from "../utils/jobs.js";
-import { invertRigid, transformPoint } from "./transform.js";
+import { invertRigid, transformDirection, transformPoint } from "./transform.js";
 
 /** A normal comes from the depth this far to each side, so it bends this near to an edge. */
 export const NORMAL_REACH_M = 0.015;
@@ -47,9 +47,11 @@ function sampleRow(picture, row, { left, right, stride, farthestM }, surface) {
   const { positions, normals, weights } = surface;
   const sqrt = Math.sqrt;
   const rayY = (cy - row) / fy;
+  const [rowX, rowY, rowZ] = transformDirection(picture.camera, [0, rayY, -1]);
   const reachAtOneMetre = NORMAL_REACH_M * fx;
   const areaAtOneMetre = (stride * stride) / (fx * fy);
 
+  let { count } = surface;
   for (let column = left; column < right; column += stride) {
     const pixel = row * width + column;
     const depthM = depths[pixel];
@@ -70,15 +72,17 @@ function sampleRow(picture, row, { left, right, stride, farthestM }, surface) {
     const facingCosine = depthM / (size * sqrt(rayX * rayX + rayY * rayY + 1));
     if (!(facingCosine >= LEAST_FACING_COSINE)) continue;
 
-    const at = 3 * surface.count;
-    positions[at] = cameraX + depthM * (xx * rayX + yx * rayY - zx);
-    positions[at + 1] = cameraY + depthM * (xy * rayX + yy * rayY - zy);
-    positions[at + 2] = cameraZ + depthM * (xz * rayX + yz * rayY - zz);
-    normals[at] = (xx * nx + yx * ny + zx * nz) / size;
-    normals[at + 1] = (xy * nx + yy * ny + zy * nz) / size;
-    normals[at + 2] = (xz * nx + yz * ny + zz * nz) / size;
-    weights[surface.count++] = depthM * size * areaAtOneMetre;
+    const at = 3 * count;
+    const perSize = 1 / size;
+    positions[at] = cameraX + depthM * (xx * rayX + rowX);
+    positions[at + 1] = cameraY + depthM * (xy * rayX + rowY);
+    positions[at + 2] = cameraZ + depthM * (xz * rayX + rowZ);
+    normals[at] = (xx * nx + yx * ny + zx * nz) * perSize;
+    normals[at + 1] = (xy * nx + yy * ny + zy * nz) * perSize;
+    normals[at + 2] = (xz * nx + yz * ny + zz * nz) * perSize;
+    weights[count++] = depthM * size * areaAtOneMetre;
   }
+  surface.count = count;
 }
 
 /**

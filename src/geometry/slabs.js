@@ -11,8 +11,9 @@ export const between = (direction, least, most) => ({ of: "positions", direction
 export const facing = (direction, least = USUAL_FACING_COSINE) => ({ of: "normals", direction, least, most: Infinity });
 
 function keepMatches(triples, { direction: [x, y, z], least, most }, samples, kept, keptCount) {
+  const { length } = samples;
   let count = keptCount;
-  for (let index = 0; index < samples.length; index++) {
+  for (let index = 0; index < length; index++) {
     const at = 3 * samples[index];
     const value = x * triples[at] + y * triples[at + 1] + z * triples[at + 2];
     if (value >= least && value <= most) kept[count++] = samples[index];
@@ -44,12 +45,15 @@ export function joinSamples(first, second) {
 /** Those of `among` that fail at least one of the conditions. */
 export function* samplesThatAreNot(surface, among, ...conditions) {
   const matches = yield* samplesThatAre(surface, among, ...conditions);
-  const rest = new Uint32Array(among.length - matches.length);
+  const matchCount = matches.length;
+  if (matchCount === 0) return among;
+
+  const rest = new Uint32Array(among.length - matchCount);
   // The matches come in the order of `among`, so one walk through both finds the rest.
   let passed = 0;
   yield* inChunks(among.length, SAMPLES_PER_CHUNK, (start, end) => {
     for (let index = start; index < end; index++) {
-      if (passed < matches.length && among[index] === matches[passed]) passed++;
+      if (passed < matchCount && among[index] === matches[passed]) passed++;
       else rest[index - passed] = among[index];
     }
   });

@@ -10,16 +10,15 @@ export const SUMS_PER_CELL = 7;
 export const POSITION = 1;
 export const NORMAL = 4;
 
-const BRICK_BITS = 3;
-const WITHIN_BRICK = (1 << BRICK_BITS) - 1;
-const CELLS_PER_BRICK = 1 << (3 * BRICK_BITS);
-// Keys repeat after this many bricks, which is over a kilometre.
-const BRICKS_ACROSS = 16_384;
+const CELLS_PER_BRICK = 8 ** 3;
 // A scanned surface fills about a hundred cells of a brick. Scattered samples run out of bricks before cells.
 const LEAST_MEAN_CELLS_IN_BRICK = 64;
 
-export function createCells(mostCells) {
+/** Empty cells, of which at most `mostCells` will be used, all within `radiusM` of `centre`. */
+export function createCells({ centre, radiusM, mostCells }) {
   return {
+    middle: centre.map((valueM) => valueM / POINT_SPACING_M - 0.5),
+    radiusSquared: (radiusM / POINT_SPACING_M) ** 2,
     count: 0,
     mostCells,
     isFull: false,
@@ -28,10 +27,10 @@ export function createCells(mostCells) {
   };
 }
 
-const brickKeyOf = (x, y, z) =>
-  ((y >> BRICK_BITS) * BRICKS_ACROSS + (z >> BRICK_BITS)) * BRICKS_ACROSS + (x >> BRICK_BITS);
-const slotOf = (x, y, z) =>
-  ((((y & WITHIN_BRICK) << BRICK_BITS) | (z & WITHIN_BRICK)) << BRICK_BITS) | (x & WITHIN_BRICK);
+// A coordinate's lowest three bits place the cell in its brick, and the rest name the brick. Keys stay small
+// integers, which a Map finds fastest, by repeating after 82 m.
+const brickKeyOf = (x, y, z) => ((y >> 3) * 1024 + (z >> 3)) * 1024 + (x >> 3);
+const slotOf = (x, y, z) => ((y & 7) << 6) | ((z & 7) << 3) | (x & 7);
 
 /** The cell at whole-numbered coordinates, or `NO_CELL`. */
 export function cellAt({ bricks }, x, y, z) {
@@ -39,7 +38,12 @@ export function cellAt({ bricks }, x, y, z) {
 }
 
 function openCell(cells, x, y, z) {
-  const { bricks, mostCells } = cells;
+  const { bricks, mostCells, middle } = cells;
+  const dx = x - middle[0];
+  const dy = y - middle[1];
+  const dz = z - middle[2];
+  if (dx * dx + dy * dy + dz * dz > cells.radiusSquared) return NO_CELL;
+
   cells.isFull = cells.count === mostCells || bricks.size * LEAST_MEAN_CELLS_IN_BRICK >= mostCells;
   if (cells.isFull) return NO_CELL;
 
@@ -49,26 +53,39 @@ function openCell(cells, x, y, z) {
   return cells.count;
 }
 
-/** Adds `samples[start…end]` of a depth frame's surface. Once the cells are full, only those in use take any. */
-export function addToCells(cells, { positions, normals, weights }, samples, start, end) {
-  const { sums } = cells;
+/** Adds the samples `start…end` of a depth frame's surface. Once the cells are full, only those in use take any. */
+export function addToCells(cells, { positions, normals, weights }, start, end) {
+  const { sums, bricks } = cells;
   const floor = Math.floor;
-  for (let index = start; index < end; index++) {
-    const sample = samples[index];
+  const cellM = POINT_SPACING_M;
+  let brick;
+  let lastBrickKey;
+  for (let sample = start; sample < end; sample++) {
     const at = 3 * sample;
-    const x = floor(positions[at] / POINT_SPACING_M);
-    const y = floor(positions[at + 1] / POINT_SPACING_M);
-    const z = floor(positions[at + 2] / POINT_SPACING_M);
-    const cell = cellAt(cells, x, y, z) || openCell(cells, x, y, z);
+    const xM = positions[at];
+    const yM = positions[at + 1];
+    const zM = positions[at + 2];
+    const x = floor(xM / cellM);
+    const y = floor(yM / cellM);
+    const z = floor(zM / cellM);
+    const brickKey = brickKeyOf(x, y, z);
+    // Most pixels fall in the same brick as the one before.
+    if (brickKey !== lastBrickKey || !brick) brick = bricks.get(brickKey);
+    lastBrickKey = brickKey;
+    const cell = brick?.[slotOf(x, y, z)] || openCell(cells, x, y, z);
     if (cell === NO_CELL) continue;
 
     // A pixel that covers little surface saw it from near and straight on, and deserves more trust.
     const trust = 1 / weights[sample];
     const to = SUMS_PER_CELL * cell;
+    const position = to + POSITION;
+    const normal = to + NORMAL;
     sums[to] += trust;
-    for (let axis = 0; axis < 3; axis++) {
-      sums[to + POSITION + axis] += trust * positions[at + axis];
-      sums[to + NORMAL + axis] += trust * normals[at + axis];
-    }
+    sums[position] += trust * xM;
+    sums[position + 1] += trust * yM;
+    sums[position + 2] += trust * zM;
+    sums[normal] += trust * normals[at];
+    sums[normal + 1] += trust * normals[at + 1];
+    sums[normal + 2] += trust * normals[at + 2];
   }
 }

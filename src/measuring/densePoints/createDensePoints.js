@@ -1,5 +1,4 @@
 import { surfaceOfDepth } from "../../geometry/depthFrame.js";
-import { samplesNear } from "../../geometry/samples.js";
 import { inChunks, stage } from "../../utils/jobs.js";
 import { addToCells, createCells } from "./cells.js";
 import { pointsOfCells } from "./pointsOfCells.js";
@@ -16,17 +15,15 @@ const SAMPLES_PER_CHUNK = 2500;
  *
  * - `addFrame(depthFrame)` is a job. Skip the frames that come while one is running.
  * - `readPoints()` is a job that gives `{ positions, normals }`. Gathering can go on during it and after it.
- * - `size()` gives `{ count, limit }`, in cells.
- * - `isFull()` is true once memory is used up. From then on frames refine what is there, and add no new surface.
+ * - `size()` gives `{ count, limit }`, in cells. At the limit, frames refine what is there and add no new surface.
  */
 export function createDensePoints({ centre = [0, 0, 0], radiusM = Infinity, mostCells = MOST_CELLS } = {}) {
-  const cells = createCells(mostCells);
+  const cells = createCells({ centre, radiusM, mostCells });
   let frameCount = 0;
 
   function* addQuarter(depthFrame, left, top) {
     const surface = yield* surfaceOfDepth(depthFrame, { left, top, stride: 2, farthestM: FARTHEST_M });
-    const samples = yield* samplesNear(surface, centre, radiusM);
-    yield* inChunks(samples.length, SAMPLES_PER_CHUNK, (start, end) => addToCells(cells, surface, samples, start, end));
+    yield* inChunks(surface.count, SAMPLES_PER_CHUNK, (start, end) => addToCells(cells, surface, start, end));
   }
 
   // Neighbouring pixels share their errors, so half each of two frames tells more than the whole of one. The frames
@@ -45,7 +42,6 @@ export function createDensePoints({ centre = [0, 0, 0], radiusM = Infinity, most
   return {
     addFrame,
     readPoints,
-    isFull: () => cells.isFull,
     size: () => ({ count: cells.count, limit: cells.isFull ? cells.count : mostCells }),
   };
 }

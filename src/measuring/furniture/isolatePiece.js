@@ -4,8 +4,9 @@ import { between, facing, joinSamples, samplesThatAre, samplesThatAreNot } from 
 import { spreadAlong } from "../../geometry/spread.js";
 import { dot, scale, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
+import { extentAlong } from "./extent.js";
 import { floodUnderTops } from "./floodUnderTops.js";
-import { backdropsAmong, ceilingAmong, extentAlong, wallsAmong } from "./surroundings.js";
+import { backdropsAmong, ceilingAmong, wallsAmong } from "./surroundings.js";
 
 /** What lies this near to the floor, a wall or the ceiling is taken away with it, as a skirting board must be. */
 export const CLEARANCE_M = 0.035;

@@ -3,10 +3,10 @@ import { least } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { axesOfPlane, heightAbovePlane } from "../../geometry/plane.js";
 import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
-import { quantileOf, spreadAlong } from "../../geometry/spread.js";
 import { dot, UP } from "../../geometry/vector3.js";
+import { extentAlong } from "./extent.js";
 
-const LEVEL_COSINE = Math.cos(toRadians(10));
+const ALIGNED_COSINE = Math.cos(toRadians(10));
 const UPRIGHT_SINE = Math.sin(toRadians(10));
 const LEAST_FLOOR_M2 = 0.2;
 const LEAST_BACKDROP_M2 = 0.1;
@@ -19,19 +19,20 @@ const MOST_SHARE_BELOW_FLOOR = 0.25;
 // A tall face is a wall unless sides run back from it, as they do from a wardrobe's front.
 const LOWEST_WALL_M = 1.4;
 const LEAST_SHARE_OF_SIDES = 0.15;
-const STRAY_SHARE = 0.002;
 // A wall runs on past the piece, to the side or upwards. A backrest or a headboard does not.
 const WALL_BEYOND_SIDE_M = 0.25;
 const WALL_BEYOND_TOP_M = 0.3;
 // Wider than the side of a bookcase, which also rises past the last shelf that was seen.
 const NARROWEST_WALL_M = 0.7;
+// A chimney breast also stands before a wall, but is as high.
+const WALL_OVER_HEADBOARD_M = 0.2;
 
 const isUpright = (plane) => Math.abs(plane.normal[1]) <= UPRIGHT_SINE;
 const behind = ({ normal, centre }) => between(normal, -Infinity, dot(centre, normal) - BEHIND_M);
 
 /** The largest of the lowest level planes. Null if there is none, or if much lies below it, as under a seat. */
 export function* findFloor(surface, samples, planes) {
-  const levels = planes.filter((plane) => plane.normal[1] >= LEVEL_COSINE && plane.areaM2 >= LEAST_FLOOR_M2);
+  const levels = planes.filter((plane) => plane.normal[1] >= ALIGNED_COSINE && plane.areaM2 >= LEAST_FLOOR_M2);
   const lowest = least(levels, (plane) => plane.centre[1]);
   const floor = levels.find((plane) => plane.centre[1] - lowest.centre[1] <= SAME_FLOOR_M);
   if (!floor) return null;
@@ -41,14 +42,8 @@ export function* findFloor(surface, samples, planes) {
 
 export function ceilingAmong(planes, floor) {
   return planes.find(
-    (plane) => plane.normal[1] <= -LEVEL_COSINE && plane.centre[1] - floor.centre[1] >= LOWEST_CEILING_M,
+    (plane) => plane.normal[1] <= -ALIGNED_COSINE && plane.centre[1] - floor.centre[1] >= LOWEST_CEILING_M,
   );
-}
-
-/** The stretch along a direction that holds all of the samples but strays. */
-export function* extentAlong(surface, samples, direction) {
-  const spread = yield* spreadAlong(surface, samples, direction);
-  return [quantileOf(spread, STRAY_SHARE), quantileOf(spread, 1 - STRAY_SHARE)];
 }
 
 /** Adds where an upright plane lies: from `leftM` to `rightM` along its own `right`, and from `bottomM` to `topM`. */
@@ -84,15 +79,20 @@ export function* backdropsAmong(surface, planes, picked) {
   return backdrops;
 }
 
+const standsBefore = (face, wall) =>
+  dot(face.normal, wall.normal) >= ALIGNED_COSINE && heightAbovePlane(face.centre, wall) >= BEHIND_M;
+
 /** The backdrops that reach well beyond `core`, which is the piece without any backdrop. */
 export function* wallsAmong(surface, backdrops, core) {
-  const [, topM] = yield* extentAlong(surface, core, UP);
-  const walls = [];
+  const wideWalls = [];
   for (const backdrop of backdrops) {
     const [leftM, rightM] = yield* extentAlong(surface, core, backdrop.right);
-    const beyondSideM = Math.max(leftM - backdrop.leftM, backdrop.rightM - rightM);
-    const risesPast = backdrop.topM - topM >= WALL_BEYOND_TOP_M && backdrop.rightM - backdrop.leftM >= NARROWEST_WALL_M;
-    if (beyondSideM >= WALL_BEYOND_SIDE_M || risesPast) walls.push(backdrop);
+    if (Math.max(leftM - backdrop.leftM, backdrop.rightM - rightM) >= WALL_BEYOND_SIDE_M) wideWalls.push(backdrop);
   }
-  return walls;
+
+  const [, topM] = yield* extentAlong(surface, core, UP);
+  const risesPast = (face) => face.topM - topM >= WALL_BEYOND_TOP_M && face.rightM - face.leftM >= NARROWEST_WALL_M;
+  const isHeadboard = (face) =>
+    wideWalls.some((wall) => standsBefore(face, wall) && wall.topM - face.topM >= WALL_OVER_HEADBOARD_M);
+  return backdrops.filter((face) => wideWalls.includes(face) || (risesPast(face) && !isHeadboard(face)));
 }

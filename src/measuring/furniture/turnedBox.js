@@ -4,11 +4,10 @@ import { toRadians } from "../../geometry/angles.js";
 import { boundaryOf } from "../../geometry/boundary.js";
 import { facing, samplesThatAreNot } from "../../geometry/slabs.js";
 import { cross, scale, UP } from "../../geometry/vector3.js";
-import { extentAlong } from "./surroundings.js";
+import { extentAlong, thinned } from "./extent.js";
 
 // Each search looks more finely round the best heading of the last.
 const SEARCHES_DEG = [range(0, 90, 5), range(-4, 5), range(-0.8, 0.9, 0.2)];
-const MOST_SAMPLES_TO_TURN = 8000;
 
 function sidesAt(headingDeg) {
   const direction = [Math.cos(toRadians(headingDeg)), 0, Math.sin(toRadians(headingDeg))];
@@ -25,8 +24,7 @@ function* coverAt(surface, samples, headingDeg) {
 }
 
 function* tightestHeadingDeg(surface, piece) {
-  const stride = Math.ceil(piece.length / MOST_SAMPLES_TO_TURN);
-  const samples = new Uint32Array(Math.floor(piece.length / stride)).map((_, index) => piece[index * stride]);
+  const samples = thinned(piece);
   let bestDeg = 0;
   for (const turnsDeg of SEARCHES_DEG) {
     const covers = [];

@@ -33,7 +33,7 @@ function isCredible({ left, right }, { leftM, rightM, bottomM, topM, hasSill, ha
   const isInWall = Math.max(left.wallHeightM, right.wallHeightM) >= LOWEST_DOOR_WALL_M;
   const hasPlainJambs = isPlain(left) && isPlain(right);
   if (hasSill && hasHead && hasLintel) return hasPlainJambs || isTall;
-  return (hasSill || hasHead) && (hasPlainJambs || (isTall && isAsWideAsDoor && isInWall));
+  return (hasSill || hasLintel) && (hasPlainJambs || (isTall && isAsWideAsDoor && isInWall));
 }
 
 const countFalse = (...facts) => facts.filter((holds) => !holds).length;

@@ -68,6 +68,7 @@ function partsGap(jamb, left, right) {
 /** The gaps in a wall's lip, each `{ wall, left, right }`. */
 export function* findGaps(surface, wall) {
   const lefts = yield* findJambs(surface, wall, -1);
+  if (lefts.length === 0) return [];
   const rights = yield* findJambs(surface, wall, 1);
   const gaps = [];
   for (const [left, right] of pairsOf(lefts, rights)) {

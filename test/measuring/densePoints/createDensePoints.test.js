@@ -1,6 +1,7 @@
 import { deviation, max, mean, range } from "d3-array";
 import { depthFramesOf } from "../../../dev/scenes/depthFrames.js";
-import { box } from "../../../dev/scenes/shapes.js";
+import { box, transformShape } from "../../../dev/scenes/shapes.js";
+import { translation } from "../../../src/geometry/transform.js";
 import { length, pointAt } from "../../../src/geometry/vector3.js";
 import { createDensePoints } from "../../../src/measuring/densePoints/createDensePoints.js";
 import { finishJob } from "../../../src/utils/jobs.js";
@@ -13,7 +14,8 @@ async function gather(poses, options) {
   const densePoints = createDensePoints(options);
   for (const frame of await depthFramesOf(BOARD, poses, { noiseM: 0.005 })) finishJob(densePoints.addFrame(frame));
   const { positions, normals } = finishJob(densePoints.readPoints());
-  return { points: listOf(positions), normals: listOf(normals), isFull: densePoints.isFull() };
+  const { count, limit } = densePoints.size();
+  return { points: listOf(positions), normals: listOf(normals), isFull: count === limit };
 }
 
 test("a 50 × 50 cm board becomes one layer of about 2,500 points", async () => {
@@ -34,6 +36,16 @@ test("the two faces of a 20 mm board stay apart", async () => {
   const faceAt = (sign) => mean(points.filter((_, index) => sign * normals[index][2] > 0).map(([, , z]) => z));
 
   expect(faceAt(1) - faceAt(-1)).toBeCloseTo(0.02, 3);
+});
+
+test("a ghost of the board that was seen once, from afar, is dropped", async () => {
+  const densePoints = createDensePoints();
+  const ghost = transformShape(translation([0, 0, 0.05]), BOARD);
+  const ghostFrames = await depthFramesOf(ghost, [{ at: [0, 0, 3], towards: [0, 0, 0] }]);
+  for (const frame of [...ghostFrames, ...(await depthFramesOf(BOARD, posesAt(1)))])
+    finishJob(densePoints.addFrame(frame));
+
+  expect(max(listOf(finishJob(densePoints.readPoints()).positions), ([, , z]) => z)).toBeLessThan(0.025);
 });
 
 test("only what lies within the radius is kept", async () => {
