@@ -2,12 +2,21 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { decode } from "fast-png";
-import { Matrix4, Quaternion, Vector3 } from "three";
+import { fromAxes } from "../../src/geometry/transform.js";
+import { cross, moveAlong } from "../../src/geometry/vector3.js";
 
 const IMAGE_SIZE = { imageWidth: 1920, imageHeight: 1440 };
 const MM_PER_M = 1000;
 // Its camera looks along +z with y down. The sensor's looks along −z with y up.
-const TO_SENSOR_AXES = new Vector3(1, -1, -1);
+const SENSOR_AXES = [
+  [1, 0, 0],
+  [0, -1, 0],
+  [0, 0, -1],
+];
+
+function turnByQuaternion(direction, [x, y, z, w]) {
+  return moveAlong(direction, cross([x, y, z], moveAlong(cross([x, y, z], direction), direction, w)), 2);
+}
 
 function readRows(path) {
   const lines = readFileSync(path, "utf8").trim().split("\n");
@@ -20,12 +29,11 @@ export function readPoses(folder) {
   return rows.map((row) => {
     const cell = (heading) => row[headings.indexOf(heading)];
     const numbers = (...chosen) => chosen.map(cell).map(Number);
-    const position = new Vector3(...numbers("x", "y", "z"));
-    const turn = new Quaternion(...numbers("qx", "qy", "qz", "qw"));
+    const axes = SENSOR_AXES.map((axis) => turnByQuaternion(axis, numbers("qx", "qy", "qz", "qw")));
     return {
       name: cell("frame"),
       timeS: Number(cell("timestamp")),
-      camera: new Matrix4().compose(position, turn, TO_SENSOR_AXES).toArray(),
+      camera: fromAxes(axes, numbers("x", "y", "z")),
       intrinsics: numbers("fx", "fy", "cx", "cy"),
     };
   });

@@ -53,9 +53,9 @@ function kindOf({ bottomM, topM, hasSill }, floorM) {
 
 /**
  * Measures the door or window that someone at `standpoint` faces, and gives
- * `{ kind, widthM, heightM, sillM, revealM, corners, normal }`. `kind` is "door" or "window". It, the height, the sill
- * and the reveal are null where the scan does not show them. The corners lie in the wall's face, anticlockwise from the bottom left,
- * and `normal` points out of that face.
+ * `{ kind, widthM, heightM, sillM, revealM, corners, normal }`. `kind` is "door" or "window". Kind, height, sill and
+ * reveal are null where the scan does not show them. The corners lie in the wall's face, anticlockwise from the bottom
+ * left, and `normal` points out of that face.
  */
 export function* measureOpening(scan, standpoint) {
   const surface = yield* stage(0, 0.05, surfaceOf(scan));

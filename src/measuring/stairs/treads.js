@@ -67,8 +67,8 @@ function* sideOf(surface, step, sign) {
 }
 
 /**
- * A step takes a side from its neighbours in two cases: its own stops short at a gap in the scan or at something
- * left on the tread, or it is a landing that spreads beyond the flight.
+ * A step takes a side from its neighbours in two cases: its own stops short at a gap in the scan or at
+ * something left on the tread, or it is a landing that spreads beyond the flight.
  */
 function settleSide(run, index, side) {
   const own = run[index].sides[side];

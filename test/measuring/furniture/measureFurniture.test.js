@@ -107,6 +107,13 @@ test("a bookcase whose top was not seen is as high as its sides", () => {
   expect(measure([...FLOOR, ...sides, ...shelves], [0.4, 0.8, 0.15]).box.heightM).toEqual(withinMm(10, 2));
 });
 
+test("a headboard whose top was not seen is not taken for the wall", () => {
+  const headboard = wall({ left: [0.2, 0.1], right: [1.2, 0.1], heightM: 1.1, openings: [] });
+  const mattress = box([0.2, 0, 0.1], [1.2, 0.5, 1.4]);
+
+  expect(measure([...FLOOR, ...WALL, ...headboard, ...mattress], [0.7, 0.5, 1]).box.heightM).toEqual(withinMm(10, 1.1));
+});
+
 test("the box stands round the piece, with its width along its first edge", () => {
   const { corners } = measure([...FLOOR, ...CHEST], ON_CHEST).box;
 
