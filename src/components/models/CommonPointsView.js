@@ -34,7 +34,10 @@ export default function CommonPointsView({ title, model, points, onPick }) {
             {title}
           </AppText>
         </View>
-        <RoundButton icon="scan-outline" label={t("viewer.reset")} onPress={() => viewerRef.current.reset()} />
+        <View className="gap-2">
+          <RoundButton icon="map-outline" label={t("viewer.top")} onPress={() => viewerRef.current.showTop()} />
+          <RoundButton icon="scan-outline" label={t("viewer.reset")} onPress={() => viewerRef.current.reset()} />
+        </View>
       </View>
     </View>
   );

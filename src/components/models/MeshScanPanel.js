@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { MOST_TRIANGLES } from "../../ar/meshGatherer.js";
 import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import { startProcessing } from "../../state/processing.js";
 import ScanPanel from "../scanning/ScanPanel.js";
@@ -12,8 +11,8 @@ export default function MeshScanPanel({ captureId }) {
   const navigation = useNavigation();
   const { subType } = useRecord(captureId).capture;
   const run = useScanRun(captureId, { mode: "mesh" });
-  const size = { thousands: Math.round(run.count / 1e3), millions: MOST_TRIANGLES / 1e6 };
-  const progress = { label: t("models.scanSize", size), fraction: run.count / MOST_TRIANGLES };
+  const size = { thousands: Math.round(run.count / 1e3), millions: run.limit / 1e6 };
+  const progress = run.count > 0 ? { label: t("models.scanSize", size), fraction: run.count / run.limit } : null;
 
   async function process() {
     await startProcessing(app, captureId);

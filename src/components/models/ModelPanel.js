@@ -10,10 +10,11 @@ import WorkProgress from "./WorkProgress.js";
 export default function ModelPanel({ tools, extraTools, toolsOffReason, nextLook, onExport, children }) {
   const { t } = useFormat();
   const { work, tool } = tools;
+  const smallAction = tool.smallAction ?? nextLook;
 
   const sharing = (
     <>
-      {nextLook && <ToolButton {...nextLook} />}
+      {smallAction && <ToolButton {...smallAction} />}
       <ToolButton icon="share-outline" label={t("exporting.export")} onPress={onExport} />
     </>
   );
@@ -43,8 +44,7 @@ export default function ModelPanel({ tools, extraTools, toolsOffReason, nextLook
       hint={work.isBusy ? t("models.working") : tool.hint}
       actions={work.isBusy ? <WorkProgress work={work} /> : actions}
     >
-      {children}
-      {tool.options}
+      {tool.options ?? children}
       <ToolGroups tool={tools.name} extraTools={extraTools} onChoose={tools.choose} />
     </ToolPanel>
   );

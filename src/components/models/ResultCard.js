@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { itemValue } from "../../exports/measurements/itemShapes.js";
 import { useFormat } from "../../state/hooks.js";
 import { colours } from "../../utils/theme.js";
@@ -7,6 +7,8 @@ import Icon from "../Icon.js";
 import Touchable from "../Touchable.js";
 
 const MOST_SMALL_READINGS = 3;
+// On a lower screen, the small readings would cover too much of the model.
+const LEAST_ROOMY_HEIGHT = 740;
 
 function readingsToShow({ tool, readings }) {
   if (tool !== "cutFill") return { large: readings.slice(0, 1), small: readings.slice(1, 1 + MOST_SMALL_READINGS) };
@@ -17,6 +19,7 @@ function readingsToShow({ tool, readings }) {
 /** An item's main figures, large. */
 export default function ResultCard({ item, onPress }) {
   const format = useFormat();
+  const isRoomy = useWindowDimensions().height >= LEAST_ROOMY_HEIGHT;
   const { large, small } = readingsToShow(item);
   const nameOf = ({ name }) => format.t(`measure.readings.${name}`);
   const inWords = (readings) =>
@@ -41,7 +44,7 @@ export default function ResultCard({ item, onPress }) {
             </View>
           ))}
         </View>
-        {small.length > 0 && (
+        {isRoomy && small.length > 0 && (
           <AppText variant="tiny" className="font-body text-white">
             {inWords(small)}
           </AppText>

@@ -12,18 +12,20 @@ import Segments from "../Segments.js";
 
 const BASE_KINDS = ["fitted", "level"];
 
-function useVolumeTool(captureId, model, work, { canFinish }) {
+function useVolumeTool(captureId, model, work, { draft, canFinish }) {
   const app = useApp();
   const { t } = useFormat();
   const [baseKind, setBaseKind] = useState(BASE_KINDS[0]);
   const choices = BASE_KINDS.map((value) => ({ value, label: t(`models.bases.${value}`) }));
-  const options = <Segments label={t("models.base")} options={choices} value={baseKind} onChange={setBaseKind} />;
+  const options = draft && (
+    <Segments label={t("models.base")} options={choices} value={baseKind} onChange={setBaseKind} />
+  );
   if (!canFinish) return { options };
   const finish = () => work.start((run) => finishVolume(app, captureId, model, baseKind, run));
   return { options, finish, hint: t("models.volumeHint") };
 }
 
-function useCutFillTool(captureId) {
+function useCutFillTool(captureId, { items }) {
   const app = useApp();
   const { t, dateTime } = useFormat();
   const navigation = useNavigation();
@@ -39,15 +41,12 @@ function useCutFillTool(captureId) {
     if (choices.length === 0) throw new Refusal("models.cutFill.noOtherScan");
     showModal(MenuModal, { title: t("models.cutFill.compareWith"), choices });
   }
-  const options = (
-    <Button
-      icon="git-compare-outline"
-      label={t("models.cutFill.choose")}
-      onPress={chooseScan}
-      className="min-h-touch"
-    />
-  );
-  return { onPick: null, options };
+
+  const choosing = { icon: "git-compare-outline", onPress: chooseScan };
+  if (items.some(({ tool }) => tool === "cutFill")) {
+    return { onPick: null, smallAction: { ...choosing, label: t("models.cutFill.again") } };
+  }
+  return { onPick: null, options: <Button {...choosing} label={t("models.cutFill.choose")} className="min-h-touch" /> };
 }
 
 /** How the tools that work on a whole scan differ from those that only place points. See useModelTools.js. */
@@ -58,6 +57,6 @@ export function useAnalysisTools(captureId, model, work, measuring) {
     volume: useVolumeTool(captureId, model, work, measuring),
     cylinder: fromOneTap(addCylinder),
     flatness: fromOneTap(addFlatness),
-    cutFill: useCutFillTool(captureId),
+    cutFill: useCutFillTool(captureId, measuring),
   };
 }

@@ -11,6 +11,7 @@ import { useWork } from "./useWork.js";
  *
  *   onPick(point), undo()
  *   hint, options, action   its line of help, its own row in the panel, and the props of its main button
+ *   smallAction             a button in place of the one that changes the look
  *   layers, shapes          what is drawn in place of the model and of the measurements
  *
  * `result` is its newest item, or the one that the user has since asked for with `show(item)`.

@@ -36,7 +36,7 @@ export function itemShape(item, format, points = item.points) {
   const text = isSpot ? shortened(itemName(item, format)) : itemValue(item, format);
   const labels = isChain
     ? [{ point: points.at(-1), number, text: `Σ ${text}` }, ...sideLabels(item.points, points, format)]
-    : [{ point: meanPoint(item.figure?.dots ?? points), number, text }];
+    : [{ point: item.figure?.labelAt ?? meanPoint(points), number, text }];
   return {
     colour: colourOfNumber(number),
     line: outline?.(points) ?? points,

@@ -33,10 +33,11 @@ function clipNote({ box }, { t, show }) {
 
 function scanSection({ heightM, contours }, { removals, clipBoxes }, format) {
   const { t } = format;
-  const lengths = { heightM, ...(contours && { reliefM: contours.reliefM, intervalM: contours.intervalM }) };
+  const hasContours = contours?.lines.length > 0;
+  const lengths = { heightM, ...(hasContours && { reliefM: contours.reliefM, intervalM: contours.intervalM }) };
   const rows = Object.entries(lengths).map(([name, value]) => [t(`models.facts.${name}`), amount("length", value)]);
   const notes = [
-    ...(contours ? [t("models.datumNote")] : []),
+    ...(hasContours ? [t("models.datumNote")] : []),
     ...(removals.length > 0 ? [t("models.remove.note", { count: removals.length })] : []),
     ...clipBoxes.map((clip) => clipNote(clip, format)),
   ];

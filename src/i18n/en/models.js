@@ -33,6 +33,7 @@ export const models = {
   },
   cutFill: {
     choose: "Choose the other scan",
+    again: "Compare",
     compareWith: "Compare with",
     noOtherScan:
       "Cut/fill needs two scans of the same place in this project. Add another 3D scan, of terrain or a site.",

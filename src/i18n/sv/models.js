@@ -37,6 +37,7 @@ export const models = {
   },
   cutFill: {
     choose: "Välj den andra skanningen",
+    again: "Jämför",
     compareWith: "Jämför med",
     noOtherScan:
       "Schakt/fyll kräver två skanningar av samma plats i projektet. Lägg till en 3D-skanning av terräng eller tomt.",

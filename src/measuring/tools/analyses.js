@@ -73,7 +73,7 @@ export function flatnessMeasurement(flatness, tap, scan) {
       area_judged: flatness.areaM2,
     },
     details: {
-      figure: { line: worstGap.ends, dots: [worstGap.position] },
+      figure: { line: worstGap.ends, dots: [worstGap.position], labelAt: worstGap.position },
       remarks: [
         remark(flatness.kind, { length: amount("length", STRAIGHTEDGE_M) }),
         ...(flatness.isFlat ? [remark("flat")] : []),
@@ -104,7 +104,7 @@ export function* cutFillMeasurement(cutFill, points, names) {
       scanned: 100 * cutFill.scannedShare,
     },
     details: {
-      figure: { line: [] },
+      figure: { line: [], labelAt: points[0] },
       remarks: [
         remark("compared", names),
         ...(cutFill.isRefined ? [] : [remark("unrefined")]),
