@@ -9,6 +9,8 @@ import { DEEPEST_REVEAL_M } from "./walls.js";
 
 // A reveal that fades out sooner than this, with no frame, was seen only in part.
 const THINNEST_WALL_M = 0.06;
+// So were two that end at different depths, unless a door leaf explains it.
+const NARROWEST_LEAF_M = 0.35;
 const WALL_BAND_M = 0.3;
 const FRAME_BAND_M = 0.07;
 const FAR_FACE_BAND_M = 0.15;
@@ -64,10 +66,11 @@ export function* revealOf(surface, wall, edges) {
   const beside = yield* alongJambs(surface, wall, levelFace, edges, -WALL_BAND_M);
   const faceM = beside.length > 0 ? medianOf(yield* spreadAlong(surface, beside, wall.out)) : wall.faceM;
 
-  const endM = sharedEnd(faceM, [
+  const endsM = [
     yield* endOfReveal(surface, wall, level, edges.leftM, -1),
     yield* endOfReveal(surface, wall, level, edges.rightM, 1),
-  ]);
+  ];
+  const endM = sharedEnd(faceM, endsM);
   if (endM === undefined) return { faceM, revealM: null };
 
   const withinReveal = between(inwards, FACE_REACH_M - faceM, endM + FACE_GAP_M);
@@ -79,5 +82,9 @@ export function* revealOf(surface, wall, edges) {
   const backM =
     (yield* firstFace(surface, frame, inwards, edges)) ?? (yield* firstFace(surface, farFace, inwards, edges));
   if (backM !== null) return { faceM, revealM: faceM + backM };
-  return { faceM, revealM: faceM + endM >= THINNEST_WALL_M ? faceM + endM : null };
+
+  const bearsItOut = (otherM) =>
+    otherM === null || Math.abs(otherM - endM) <= FACE_GAP_M || otherM - endM >= NARROWEST_LEAF_M;
+  const isSure = faceM + endM >= THINNEST_WALL_M && endsM.every(bearsItOut);
+  return { faceM, revealM: isSure ? faceM + endM : null };
 }

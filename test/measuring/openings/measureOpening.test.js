@@ -23,6 +23,7 @@ const levelAt = (heightM) => [
   ),
 ];
 const FLOOR = levelAt(0);
+const FLOOR_BEYOND = transformShape(turnAndShift(0, [0, 0, -0.6]), FLOOR);
 const wallWith = (...openings) => wall({ left: [0, 0], right: [3, 0], heightM: 2.4, openings });
 
 function measure(shape, standpoint = STANDPOINT) {
@@ -103,9 +104,14 @@ test("a desk under a window is not the floor", () => {
 
 test("a doorway whose head was not scanned has a width but no height", () => {
   const piers = [...box([0, 0, -0.14], [0.6, 1.3, 0]), ...box([1.4, 0, -0.14], [2, 1.3, 0])];
-  const floorBeyond = transformShape(turnAndShift(0, [0, 0, -0.6]), FLOOR);
 
-  expect(measure([...FLOOR, ...floorBeyond, ...piers])).toMatchObject({ widthM: withinMm(3, 0.8), heightM: null });
+  expect(measure([...FLOOR, ...FLOOR_BEYOND, ...piers])).toMatchObject({ widthM: withinMm(3, 0.8), heightM: null });
+});
+
+test("a doorway whose two sides were seen to different depths has no reveal", () => {
+  const piers = [...box([0, 0, -0.1], [0.6, 2, 0]), ...box([1.4, 0, -0.25], [2, 2, 0])];
+
+  expect(measure([...FLOOR, ...FLOOR_BEYOND, ...piers]).revealM).toBeNull();
 });
 
 test("a bare wall is refused", () => {
