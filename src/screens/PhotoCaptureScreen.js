@@ -19,8 +19,7 @@ import { Refusal } from "../utils/refusal.js";
 export default function PhotoCaptureScreen({ navigation, route }) {
   const { captureId } = route.params;
   const app = useApp();
-  const format = useFormat();
-  const { t } = format;
+  const { t } = useFormat();
   const record = useRecord(captureId);
   const frames = record.photoFrames;
   const aim = useAim({ snaps: false });
@@ -30,7 +29,7 @@ export default function PhotoCaptureScreen({ navigation, route }) {
   const toWorld = useFrameSample(({ camera }) => sourceOf(record).toWorld(record, anchors, positionOf(camera)));
   const guide = useMemo(() => ({ plan, toWorld }), [plan, toWorld]);
   const next = useGuidance(guide, ({ shot, step }) => ({ shot, isThere: step !== "walk", isAimed: step === "shoot" }));
-  const shapes = useMemo(() => planShapes(guide, next, format), [guide, next, format]);
+  const shapes = useMemo(() => planShapes(guide, next), [guide, next]);
 
   useEffect(() => {
     if (next?.isAimed) app.services.haptics.tap();

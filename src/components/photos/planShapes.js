@@ -14,26 +14,23 @@ const ringAround = (point) =>
     add(point, fromPlan(rotate2([POINT_RADIUS_M, 0], (2 * Math.PI * side) / RING_SIDES), 0)),
   );
 
-/** The free floor, the capture points that are in use, and the next shot's point or direction, as shapes in the world. */
-export function planShapes({ plan, toWorld }, next, { t }) {
+/** The free floor, the capture points that are in use, and the next shot's direction, as shapes in the world. */
+export function planShapes({ plan, toWorld }, next) {
   if (!plan || !toWorld) return [];
   const inWorld = (point) => transformPoint(toWorld, point);
   const points = new Set([...plan.ownPoints, ...plan.shots.map((shot) => shot.point)]);
   const colour = colours.violet.DEFAULT;
 
-  function nextShape({ shot, isThere }) {
-    if (isThere) return { colour, dots: [inWorld(moveAlong(shot.point, shot.direction, HORIZON_M))] };
-    return { colour, labels: [{ point: inWorld(shot.point), text: t("photos.standHere") }] };
+  function pointShape(point) {
+    const line = ringAround(point).map(inWorld);
+    return point === next?.shot.point
+      ? { colour, line, filled: true, dots: [inWorld(point)] }
+      : { colour, line, dashed: true };
   }
 
   return [
     ...plan.survey.outlines.map((line) => ({ colour: colours.blue.DEFAULT, filled: true, line: line.map(inWorld) })),
-    ...[...points].map((point) => ({
-      colour,
-      filled: true,
-      line: ringAround(point).map(inWorld),
-      dots: [inWorld(point)],
-    })),
-    ...(next ? [nextShape(next)] : []),
+    ...[...points].map(pointShape),
+    { colour, dots: next?.isThere ? [inWorld(moveAlong(next.shot.point, next.shot.direction, HORIZON_M))] : [] },
   ];
 }

@@ -6,13 +6,12 @@ export const photos = {
   keep: "Keep",
   full: "A model takes at most %{most} photos. To take another, tap one in the row and delete it.",
   notTaken: "The photo could not be taken. Check that the device has free space, and try again.",
-  notFreeFloor: "A capture point must lie on scanned, free floor. Tap inside the blue area.",
-  standOnFreeFloor: "Photos are taken from scanned, free floor. Step into the blue area.",
+  notFreeFloor: "A capture point must lie on scanned, free floor. Tap inside the blue line.",
+  standOnFreeFloor: "Photos are taken from scanned, free floor. Step inside the blue line.",
   noFreeFloor: "The scan has no free floor to take photos from. Make a new scan that takes in the floor.",
   placeNotFound:
     "The scanned place was not recognised, so no photos can be added yet. Stand where you scanned, in similar light, and try again.",
   build: "Build model",
-  standHere: "Stand here",
   suggested: { one: "%{count} more suggested", other: "%{count} more suggested" },
   steps: {
     planning: "Finding free floor and good views…",
@@ -32,7 +31,7 @@ export const photos = {
     },
     {
       title: "Your own capture points",
-      text: "The blue area is scanned, free floor, and photos are taken only from there. Tap it to add a point, and tap that point to remove it. You may also shoot in any direction you like.",
+      text: "The blue line marks scanned, free floor, and photos are taken only from there. Tap the floor to add a point, and tap that point to remove it. You may also shoot in any direction you like.",
     },
     {
       title: "Taking one again",

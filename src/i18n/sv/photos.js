@@ -6,13 +6,12 @@ export const photos = {
   keep: "Behåll",
   full: "En modell rymmer högst %{most} foton. Tryck på ett i raden och radera det för att ta ett nytt.",
   notTaken: "Fotot kunde inte tas. Kontrollera att enheten har ledigt utrymme och försök igen.",
-  notFreeFloor: "En fotopunkt måste ligga på skannad, fri golvyta. Tryck inom det blå området.",
-  standOnFreeFloor: "Foton tas från skannad, fri golvyta. Ställ dig i det blå området.",
+  notFreeFloor: "En fotopunkt måste ligga på skannad, fri golvyta. Tryck innanför den blå linjen.",
+  standOnFreeFloor: "Foton tas från skannad, fri golvyta. Ställ dig innanför den blå linjen.",
   noFreeFloor: "Skanningen har ingen fri golvyta att fotografera från. Gör en ny skanning där golvet kommer med.",
   placeNotFound:
     "Platsen kändes inte igen, så det går inte att lägga till foton än. Ställ dig där du skannade, i liknande ljus, och försök igen.",
   build: "Bygg modell",
-  standHere: "Stå här",
   suggested: { one: "%{count} förslag kvar", other: "%{count} förslag kvar" },
   steps: {
     planning: "Söker fri golvyta och bra vyer…",
@@ -32,7 +31,7 @@ export const photos = {
     },
     {
       title: "Egna fotopunkter",
-      text: "Det blå området är skannad, fri golvyta, och foton tas bara därifrån. Tryck på ytan för att lägga till en punkt, och på punkten för att ta bort den. Du kan också fotografera åt vilket håll du vill.",
+      text: "Den blå linjen visar skannad, fri golvyta, och foton tas bara därifrån. Tryck på ytan för att lägga till en punkt, och på punkten för att ta bort den. Du kan också fotografera åt vilket håll du vill.",
     },
     {
       title: "Ta om ett foto",
