@@ -21,7 +21,7 @@ export default function PhotoModelRow({ captureId }) {
   if (job) {
     const label = t(record.photoFrames.length > 0 ? "photoModel.building" : "captures.processing");
     return (
-      <View className="flex-row items-center gap-3 pl-2">
+      <View key="progress" className="flex-row items-center gap-3 pl-2">
         <View className="flex-1 gap-1">
           <AppText variant="tiny">{label}</AppText>
           <ProgressBar label={label} fraction={job.progress} />

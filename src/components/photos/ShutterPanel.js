@@ -6,14 +6,14 @@ import FrameStrip from "./FrameStrip.js";
 import Shutter from "./Shutter.js";
 
 /** The panel for taking photos: a hint, the frames so far, the shutter, and the button that builds the model. */
-export default function ShutterPanel({ hint, frames, isAimed, canBuild, onShoot, onBuild }) {
+export default function ShutterPanel({ hint, frames, isAimed, canBuild, buildLabel, onShoot, onBuild }) {
   const { t } = useFormat();
   const actions = (
     <>
       <View className="flex-1" />
       <Shutter isAimed={isAimed} onPress={onShoot} />
       <View className="flex-1 justify-center">
-        <Button label={t("photos.build")} tone="tinted" disabled={!canBuild} onPress={onBuild} />
+        <Button label={buildLabel ?? t("photos.build")} tone="tinted" disabled={!canBuild} onPress={onBuild} />
       </View>
     </>
   );

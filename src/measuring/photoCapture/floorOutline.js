@@ -1,20 +1,18 @@
-import { mean } from "d3-array";
+import { least } from "d3-array";
 import { ringsAbove } from "../../geometry/heightGridShapes.js";
 import { areaOf } from "../../geometry/polygon.js";
 import { simplifyLine } from "../../geometry/simplify.js";
-import { fromPlan } from "../../geometry/vector2.js";
-import { cellsAround } from "./freeFloor.js";
+import { distance2, fromPlan, toPlan } from "../../geometry/vector2.js";
+import { cellsAround, pointOfCell } from "./freeFloor.js";
 
 const LEAST_AREA_M2 = 0.1;
 
 /** Closed lines round the free floor, to draw over the camera. A hole's line runs the other way round. */
 export function* outlinesOfFloor(floor) {
   function onFloor(corner) {
-    const cells = cellsAround(floor, fromPlan(corner, 0), floor.cellM);
-    return fromPlan(
-      corner,
-      mean(cells, (cell) => floor.heights[cell]),
-    );
+    const freeCells = cellsAround(floor, fromPlan(corner, 0), floor.cellM).filter((cell) => floor.seen[cell]);
+    const nearest = least(freeCells, (cell) => distance2(toPlan(pointOfCell(floor, cell)), corner));
+    return fromPlan(corner, floor.heights[nearest]);
   }
 
   const outlines = [];
