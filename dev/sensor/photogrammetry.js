@@ -1,4 +1,5 @@
-import { compose, fromAxes, positionOf, transformPoint } from "../../src/geometry/transform.js";
+import { scaling } from "../../src/geometry/similarity.js";
+import { compose, positionOf, transformPoint } from "../../src/geometry/transform.js";
 import { meshOfShape } from "../scenes/sampling.js";
 import { noteOf } from "./pictures.js";
 import { modelFilesOf } from "./modelFiles.js";
@@ -8,19 +9,10 @@ const BUILD_TICKS = 30;
 const MODEL_EDGE_M = 0.01;
 
 /** Photos tell neither size nor gravity, so the model comes at any scale and turn. */
-function arbitraryFrame(random) {
+export function arbitraryFrame(random) {
   const anyPoint = () => [random.noise(1), random.noise(1), random.noise(1)];
   const turn = eyeOf({ at: anyPoint(), towards: anyPoint() });
-  const size = random.between(1.5, 4);
-  const scaling = fromAxes(
-    [
-      [size, 0, 0],
-      [0, size, 0],
-      [0, 0, size],
-    ],
-    [0, 0, 0],
-  );
-  const toModel = compose(turn, scaling);
+  const toModel = compose(turn, scaling(random.between(1.5, 4)));
   const poseInModel = (chip) => [...compose(turn, chip).slice(0, 12), ...transformPoint(toModel, positionOf(chip)), 1];
   return { toModel, poseInModel };
 }

@@ -3,6 +3,7 @@ import { runJob } from "../utils/jobs.js";
 import { buildPhotoModel } from "./buildPhotoModel.js";
 import { exportMesh } from "./exportMesh.js";
 import { createMeshGatherer } from "./meshGatherer.js";
+import { createReconstruction } from "./reconstruction.js";
 import { startMeshScan } from "./scanning.js";
 import { createSession } from "./session.js";
 import { createSnapping } from "./snapping.js";
@@ -24,6 +25,7 @@ export function createDepthAr(sensor) {
   return {
     ...session,
     ...createSnapping(sensor, session),
+    ...createReconstruction(sensor, session),
     isDepthSupported: () => sensor.isDepthSupported(),
     hitTest: (x, y) => sensor.hitTest(x, y),
     snapshot: (uri) => sensor.snapshot(uri),

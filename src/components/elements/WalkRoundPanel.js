@@ -8,12 +8,9 @@ import { EMPTY_RING, ringAfter } from "../../measuring/furniture/ring.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { startProcessing } from "../../state/processing.js";
 import { useFrameSample } from "../camera/hooks.js";
+import WalkRings, { inTurnSteps } from "../camera/WalkRings.js";
 import ScanPanel from "../scanning/ScanPanel.js";
 import { useScanRun } from "../scanning/useScanRun.js";
-import WalkRing from "./WalkRing.js";
-
-// The ring turns in steps, so that a trembling hand causes no render.
-const TURN_STEP_RADIANS = 0.1;
 
 function useWalk(picked) {
   const { ar } = useApp();
@@ -21,7 +18,7 @@ function useWalk(picked) {
   const walk = useFrameSample(({ camera }) => {
     if (canMeasure(ar.status.getState())) ring.current = ringAfter(ring.current, picked, camera);
     const [x, , z] = subtract(positionOf(camera), picked);
-    return { ring: ring.current, standRadians: TURN_STEP_RADIANS * Math.round(Math.atan2(z, x) / TURN_STEP_RADIANS) };
+    return { ring: ring.current, standRadians: inTurnSteps(Math.atan2(z, x)) };
   });
   return walk ?? { ring: EMPTY_RING, standRadians: 0 };
 }
@@ -42,7 +39,7 @@ export default function WalkRoundPanel({ captureId, picked }) {
 
   return (
     <>
-      <WalkRing {...walk} />
+      <WalkRings rings={[walk.ring]} standRadians={walk.standRadians} icon="bed-outline" className="self-end" />
       <ScanPanel
         run={run}
         hint={t(fraction === 1 ? "furniture.allSidesSeen" : "furniture.walkHint")}

@@ -42,11 +42,12 @@ export default function ExportModal({ captureId, onClose }) {
   return (
     <SheetModal title={record.capture.name} onClose={onClose}>
       {percent > 0 && <ProgressBar label={t("exporting.writing")} fraction={percent / 100} />}
-      {Object.keys(filesOf(project, record)).map((formatName) => (
+      {Object.entries(filesOf(project, record)).map(([formatName, { caveatKey }]) => (
         <ChoiceRow
           key={formatName}
           {...(LOOKS[formatName] ?? MODEL_LOOK)}
           {...t(`exporting.formats.${formatName}`)}
+          {...(caveatKey && { explanation: t(caveatKey) })}
           disabled={Boolean(writing)}
           onPress={() => share(formatName)}
         />

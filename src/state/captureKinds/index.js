@@ -27,6 +27,8 @@ import { terrain } from "./terrain.js";
  *                                    its own part of the report and the CSV
  *   snapshotShapes(record, format)   what it draws on the report's pictures, beside the measurements
  *   files(record)                    its other exports, by format: `{ extension, write(app, record, format, run) }`
+ *                                    A file's `caveatKey` is shown beside it, and added to its name
+ *   quantities                       those that its measurements are shown in: see exports/quantities.js
  *   amounts(record, format)          what Materials can start from
  */
 export const CAPTURE_KINDS = {

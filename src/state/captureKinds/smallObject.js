@@ -1,1 +1,24 @@
-export const smallObject = { type: "scan", subType: "smallObject" };
+import { BOX_SIZES, boxShapes } from "../../exports/elements/furniture.js";
+import { objectSections } from "../../exports/smallObject/objectSections.js";
+import { buildObject } from "../smallObject/build.js";
+import { objectFiles } from "../smallObject/objectFiles.js";
+
+function summary({ objectModels: [model], photoFrames }, { t, show }) {
+  if (!model) return t("smallObject.photoCount", { count: photoFrames.length });
+  if (!model.box) return t("smallObject.notToScale");
+  return BOX_SIZES.map((name) => show("joinery", model.box[name])).join(" × ");
+}
+
+export const smallObject = {
+  type: "scan",
+  subType: "smallObject",
+  screenFor: ({ capture }) => (capture.status === "capturing" ? "SmallObjectCapture" : "SmallObject"),
+  resumeScreen: "SmallObjectCapture",
+  summary,
+  process: buildObject,
+  hasResults: ({ objectModels, photoFrames }) => objectModels.length > 0 || photoFrames.length > 0,
+  quantities: { length: "joinery", area: "smallArea" },
+  sections: (_app, record, format) => objectSections(record, format),
+  snapshotShapes: ({ objectModels: [model] }, format) => (model?.box ? boxShapes(model.box, format) : []),
+  files: objectFiles,
+};

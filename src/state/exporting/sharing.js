@@ -40,9 +40,9 @@ export function filesOf(project, record) {
 }
 
 /** Stores an export in the project's folder, in place of the last one like it, and opens the share sheet. */
-async function keepAndShare(app, { project, capture, formatName, extension, content }) {
+async function keepAndShare(app, { project, capture, formatName, caveat = "", extension, content }) {
   const owner = { projectId: project.id, captureId: capture?.id ?? null };
-  const name = fileName(capture ? [project.name, capture.name] : [project.name], extension);
+  const name = fileName(capture ? [project.name, capture.name, caveat] : [project.name], extension);
   const { result: path } = await app.store.save(owner, async (change) => {
     for (const earlier of await app.store.select("exports", "projectId", project.id)) {
       if (earlier.captureId === owner.captureId && earlier.format === formatName) change.remove("exports", earlier.id);
@@ -63,10 +63,11 @@ async function recordWithDraftKept(app, captureId) {
 export async function shareCapture(app, captureId, formatName, format, control = {}) {
   const { project } = app.projects.getState();
   const record = await recordWithDraftKept(app, captureId);
-  const { extension, write } = filesOf(project, record)[formatName];
+  const { extension, write, caveatKey } = filesOf(project, record)[formatName];
   const content = await write(app, record, format, (job) => runJob(job, control));
   if (control.signal?.aborted) throw new Cancelled();
-  await keepAndShare(app, { project, capture: record.capture, formatName, extension, content });
+  const caveat = caveatKey ? format.t(caveatKey) : "";
+  await keepAndShare(app, { project, capture: record.capture, formatName, caveat, extension, content });
 }
 
 export async function shareScreenshot(app, capture, jpeg) {

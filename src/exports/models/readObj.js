@@ -1,0 +1,147 @@
+// The bytes are read as they are: a phone has no quick way to turn megabytes into text.
+import { inChunks, stage } from "../../utils/jobs.js";
+import { Refusal } from "../../utils/refusal.js";
+
+const BYTES_PER_CHUNK = 50_000;
+const CORNERS_PER_CHUNK = 10_000;
+
+const codesOf = (letters) => [...letters].map((letter) => letter.charCodeAt(0));
+const [NEWLINE, SPACE, MINUS, DOT, SLASH, ZERO, E, F, T, V] = codesOf("\n -./0eftv");
+
+const damaged = () => new Refusal("storage.scanDamaged");
+
+const newList = (NumberArray) => ({ numbers: new NumberArray(0), length: 0 });
+const numbersOf = ({ numbers, length }) => numbers.subarray(0, length);
+
+function makeRoom(list, count) {
+  if (list.length + count <= list.numbers.length) return;
+  const larger = new list.numbers.constructor(2 * (list.length + count));
+  larger.set(numbersOf(list));
+  list.numbers = larger;
+}
+
+/** Adds the `count` numbers that start at `at`, each like "-1.5" or "2e-05", and returns where they end. */
+function readDecimals(bytes, at, count, list) {
+  const { numbers, length } = list;
+  for (let index = 0; index < count; index++) {
+    while (bytes[at] === SPACE) at++;
+    let divisor = bytes[at] === MINUS ? -1 : 1;
+    if (divisor < 0) at++;
+    const start = at;
+    let digits = 0;
+    let digit;
+    for (; (digit = bytes[at] - ZERO) >= 0 && digit <= 9; at++) digits = 10 * digits + digit;
+    if (bytes[at] === DOT) {
+      while ((digit = bytes[++at] - ZERO) >= 0 && digit <= 9) {
+        digits = 10 * digits + digit;
+        divisor *= 10;
+      }
+    }
+    if (at === start) throw damaged();
+    if (bytes[at] === E) {
+      const exponentStart = ++at;
+      while (bytes[at] > SPACE) at++;
+      divisor /= 10 ** Number(String.fromCharCode(...bytes.subarray(exponentStart, at)));
+    }
+    numbers[length + index] = digits / divisor;
+  }
+  list.length += count;
+  return at;
+}
+
+/** Adds a face as a fan of triangles, and returns where it ends. A corner is "point/place" or "point/place/normal". */
+function readFace(bytes, at, corners) {
+  const { numbers, length: first } = corners;
+  let end = first;
+  let byte = bytes[at];
+  while (byte === SPACE) byte = bytes[++at];
+  while (byte > SPACE) {
+    let point = 0;
+    let place = 0;
+    for (; byte >= ZERO; byte = bytes[++at]) point = 10 * point + byte - ZERO;
+    if (byte !== SLASH) throw damaged();
+    for (byte = bytes[++at]; byte >= ZERO; byte = bytes[++at]) place = 10 * place + byte - ZERO;
+    while (byte > SPACE) byte = bytes[++at];
+    while (byte === SPACE) byte = bytes[++at];
+
+    if (end - first >= 6) {
+      numbers.copyWithin(end, first, first + 2).copyWithin(end + 2, end - 2, end);
+      end += 4;
+    }
+    numbers[end++] = point - 1;
+    numbers[end++] = place - 1;
+  }
+  if (end - first < 6) throw damaged();
+  corners.length = end;
+  return at;
+}
+
+function readLines(bytes, start, end, { points, places, corners }) {
+  for (let at = start; at < end; at++) {
+    const first = bytes[at];
+    const second = bytes[at + 1];
+    if (first === F && second === SPACE) at = readFace(bytes, at + 2, corners);
+    else if (first === V && second === SPACE) at = readDecimals(bytes, at + 2, 3, points);
+    else if (first === V && second === T) at = readDecimals(bytes, at + 2, 2, places);
+    while (at < end && bytes[at] !== NEWLINE) at++;
+  }
+}
+
+/** The file's points in space, its places in the picture, and for each corner of a triangle the index of both. */
+function* readLists(bytes) {
+  const lists = { points: newList(Float32Array), places: newList(Float32Array), corners: newList(Uint32Array) };
+  for (let start = 0; start < bytes.length;) {
+    const end = bytes.indexOf(NEWLINE, start + BYTES_PER_CHUNK) + 1 || bytes.length;
+    // The densest line is a long face, where the four bytes of "1/1 " add six numbers.
+    for (const list of Object.values(lists)) makeRoom(list, 2 * (end - start));
+    readLines(bytes, start, end, lists);
+    start = end;
+    yield end / bytes.length;
+  }
+  return { points: numbersOf(lists.points), places: numbersOf(lists.places), corners: numbersOf(lists.corners) };
+}
+
+/** A point on a seam of the picture has several places in it, and becomes a vertex for each. */
+function* meshOfLists({ points, places, corners }) {
+  const [pointCount, placeCount] = [points.length / 3, places.length / 2];
+  const faces = new Uint32Array(corners.length / 2);
+  const [positions, uvs] = [newList(Float32Array), newList(Float32Array)];
+  const firstPlaceOf = new Int32Array(pointCount).fill(-1);
+  const firstVertexOf = new Uint32Array(pointCount);
+  const seamVertices = new Map();
+
+  function addVertex(point, place) {
+    for (let axis = 0; axis < 3; axis++) positions.numbers[positions.length++] = points[3 * point + axis];
+    for (let axis = 0; axis < 2; axis++) uvs.numbers[uvs.length++] = places[2 * place + axis];
+    return positions.length / 3 - 1;
+  }
+
+  function seamVertex(point, place) {
+    const key = point * placeCount + place;
+    if (!seamVertices.has(key)) seamVertices.set(key, addVertex(point, place));
+    return seamVertices.get(key);
+  }
+
+  yield* inChunks(faces.length, CORNERS_PER_CHUNK, (start, end) => {
+    makeRoom(positions, 3 * (end - start));
+    makeRoom(uvs, 2 * (end - start));
+    for (let corner = start; corner < end; corner++) {
+      const point = corners[2 * corner];
+      const place = corners[2 * corner + 1];
+      if (point >= pointCount || place >= placeCount) throw damaged();
+      if (firstPlaceOf[point] < 0) {
+        firstPlaceOf[point] = place;
+        firstVertexOf[point] = addVertex(point, place);
+      }
+      faces[corner] = firstPlaceOf[point] === place ? firstVertexOf[point] : seamVertex(point, place);
+    }
+  });
+  return { positions: numbersOf(positions), faces, uvs: numbersOf(uvs) };
+}
+
+/** A job that reads an OBJ file with one picture as `{ positions, faces, uvs }`. */
+export function* readObj(bytes) {
+  const lists = yield* stage(0, 0.8, readLists(bytes));
+  if (lists.corners.length === 0) throw damaged();
+  return yield* stage(0.8, 1, meshOfLists(lists));
+}

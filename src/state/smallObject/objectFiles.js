@@ -1,0 +1,63 @@
+import { writePhotosZip } from "../../exports/smallObject/photosZip.js";
+import { vertexCountOf } from "../../geometry/mesh.js";
+import { Refusal } from "../../utils/refusal.js";
+import { loadScan, prepareScanEdit } from "../scanning/scanFiles.js";
+import { modelFiles } from "../viewer/models.js";
+
+const ROLE = "object";
+const UV_BYTES = 2 * Float32Array.BYTES_PER_ELEMENT;
+
+/** Gives the edit that stores what placeObject made of these frames, in place of any earlier model. */
+export async function prepareObjectEdit({ mesh, ...facts }, texture, frames) {
+  const asset = { role: ROLE, photoFrames: frames.length, rebuiltAt: new Date().toISOString() };
+  const storeMesh = await prepareScanEdit(mesh, asset);
+  const { buffer, byteOffset, byteLength } = mesh.uvs;
+
+  return async (change, record) => {
+    await storeMesh(change, record);
+    for (const { id } of record.objectModels) change.remove("objectModels", id);
+    for (const { id } of record.snapshots) change.remove("snapshots", id);
+    change.insert("objectModels", {
+      ...facts,
+      texturePath: await change.writeFile(texture.extension, texture.bytes),
+      uvsPath: await change.writeFile("uvs", new Uint8Array(buffer, byteOffset, byteLength)),
+      frames: frames.map(({ id, camera }) => ({ id, camera })),
+    });
+  };
+}
+
+/** The model's mesh, with its `uvs`. */
+export async function loadObject(app, record) {
+  const mesh = await loadScan(app, record, ROLE);
+  const bytes = await app.store.readFile(record.objectModels[0].uvsPath);
+  if (bytes.length !== UV_BYTES * vertexCountOf(mesh)) throw new Refusal("storage.scanDamaged");
+  return { ...mesh, uvs: new Float32Array(bytes.slice().buffer) };
+}
+
+const texturedWriter = (formatName) => async (app, record, _, run) => {
+  const { texturePath } = record.objectModels[0];
+  const picture = { bytes: await app.store.readFile(texturePath), extension: texturePath.split(".").at(-1) };
+  return run(app.ar.exportMesh(formatName, { parts: [{ ...(await loadObject(app, record)), picture }] }));
+};
+
+async function writePhotos(app, record, _, run) {
+  const photos = [];
+  for (const { path, camera } of record.photoFrames) photos.push({ bytes: await app.store.readFile(path), camera });
+  return run(writePhotosZip(photos));
+}
+
+function filesOfModel({ scaleFault }) {
+  const caveatKey = scaleFault && "smallObject.notToScale";
+  return {
+    photoUsdz: { extension: "usdz", write: texturedWriter("usdz"), caveatKey },
+    photoObj: { extension: "zip", write: texturedWriter("obj"), caveatKey },
+    ply: { ...modelFiles(["ply"], loadObject).ply, caveatKey },
+  };
+}
+
+export function objectFiles({ objectModels: [model], photoFrames }) {
+  return {
+    ...(model && filesOfModel(model)),
+    ...(photoFrames.length > 0 && { photos: { extension: "photos.zip", write: writePhotos } }),
+  };
+}
