@@ -1,7 +1,9 @@
 import { View } from "react-native";
 import { itemFacts, itemRemarks, takeoffSection } from "../../exports/measurements/itemSections.js";
 import { itemName } from "../../exports/measurements/itemShapes.js";
+import { formatIn } from "../../exports/quantities.js";
 import { itemsOf } from "../../measuring/tools/items.js";
+import { kindOf } from "../../state/captureKinds/index.js";
 import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import { deleteItem, labelItem } from "../../state/measure/items.js";
 import AppText from "../AppText.js";
@@ -18,10 +20,10 @@ import SectionCard from "../SectionCard.js";
 /** All readings of one measurement or marker, with its label and deletion. */
 export default function ItemModal({ captureId, space, itemId, onShowMap, onClose }) {
   const app = useApp();
-  const format = useFormat();
+  const record = useRecord(captureId);
+  const format = formatIn(kindOf(record.capture).quantities, useFormat());
   const { t } = format;
   const showModal = useModal();
-  const record = useRecord(captureId);
   const item = itemsOf(record).find(({ id }) => id === itemId);
   if (!item) return null;
   const title = `${item.number}. ${itemName(item, format)}`;

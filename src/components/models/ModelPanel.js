@@ -7,7 +7,7 @@ import ToolGroups from "./ToolGroups.js";
 import WorkProgress from "./WorkProgress.js";
 
 /** The model viewer's panel. `tools` comes from useModelTools, and `nextLook` is the button that changes the look. */
-export default function ModelPanel({ tools, extraTools, toolsOffReason, nextLook, onExport, children }) {
+export default function ModelPanel({ tools, toolGroups, extraTools, toolsOffReason, nextLook, onExport, children }) {
   const { t } = useFormat();
   const { work, tool } = tools;
   const smallAction = tool.smallAction ?? nextLook;
@@ -45,7 +45,7 @@ export default function ModelPanel({ tools, extraTools, toolsOffReason, nextLook
       actions={work.isBusy ? <WorkProgress work={work} /> : actions}
     >
       {tool.options ?? children}
-      <ToolGroups tool={tools.name} extraTools={extraTools} onChoose={tools.choose} />
+      <ToolGroups tool={tools.name} groups={toolGroups} extraTools={extraTools} onChoose={tools.choose} />
     </ToolPanel>
   );
 }

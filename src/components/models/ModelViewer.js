@@ -15,7 +15,7 @@ import { useLoaded } from "./useLoaded.js";
  *   looks                   the ways to show it, which a button steps through: see looks.js
  *   shapes                  drawn beside the measurements. Keep the list's identity between renders
  *   legend, children        more for the top left corner, and more rows for the panel
- *   extraTools              see ToolGroups.js
+ *   toolGroups, extraTools  see ToolGroups.js
  *   toolsOffReason          a text that stands in place of the tools
  *   tipsKey
  */

@@ -15,7 +15,7 @@ const GROUPS = {
 export const GROUND_TOOLS = ["cutFill", "remove"];
 
 /** The viewer's tools, one group at a time. */
-export default function ToolGroups({ tool, extraTools = [], onChoose }) {
+export default function ToolGroups({ tool, groups = Object.keys(GROUPS), extraTools = [], onChoose }) {
   const format = useFormat();
   const { t } = format;
   const group = Object.keys(GROUPS).find((name) => GROUPS[name].includes(tool));
@@ -25,7 +25,7 @@ export default function ToolGroups({ tool, extraTools = [], onChoose }) {
       <ToolRow tools={toolChoices(names, format)} activeName={tool} onChoose={onChoose} />
       <Segments
         label={t("models.tools")}
-        options={Object.keys(GROUPS).map((value) => ({ value, label: t(`models.groups.${value}`) }))}
+        options={groups.map((value) => ({ value, label: t(`models.groups.${value}`) }))}
         value={group}
         onChange={(chosen) => onChoose(GROUPS[chosen][0])}
       />
