@@ -3,7 +3,7 @@ import { table } from "../../../dev/scenes/furniture.js";
 import { room, ROOM } from "../../../dev/scenes/room.js";
 import { emptyRoom, wall } from "../../../dev/scenes/roomShapes.js";
 import { meshOfShape, pointsOfShape } from "../../../dev/scenes/sampling.js";
-import { box, facing, rectangle, transformShape } from "../../../dev/scenes/shapes.js";
+import { areaVectorOf, box, facing, rectangle, transformShape } from "../../../dev/scenes/shapes.js";
 import { transformPoint, turnAndShift } from "../../../src/geometry/transform.js";
 import { fromPlan } from "../../../src/geometry/vector2.js";
 import { distance, UP } from "../../../src/geometry/vector3.js";
@@ -110,8 +110,9 @@ test("a doorway whose head was not scanned has a width but no height", () => {
 
 test("a doorway whose two sides were seen to different depths has no reveal", () => {
   const piers = [...box([0, 0, -0.1], [0.6, 2, 0]), ...box([1.4, 0, -0.25], [2, 2, 0])];
+  const seenFaces = piers.filter(({ corners }) => areaVectorOf(corners)[2] >= 0);
 
-  expect(measure([...FLOOR, ...FLOOR_BEYOND, ...piers]).revealM).toBeNull();
+  expect(measure([...FLOOR, ...FLOOR_BEYOND, ...seenFaces]).revealM).toBeNull();
 });
 
 test("a bare wall is refused", () => {
