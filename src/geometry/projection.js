@@ -44,7 +44,10 @@ function cutAtSide(line, side) {
     }
     if (room[index] > 0) kept.push(to);
   }
-  return kept;
+  // A ring must stay closed, or the next side would not cut its last stretch.
+  const last = line[line.length - 1];
+  const wasRingOpened = kept.length > 0 && room[0] <= 0 && line[0].x === last.x && line[0].y === last.y;
+  return wasRingOpened ? [...kept, kept[0]] : kept;
 }
 
 /** A point's place in the view, from its top left. Null outside the view and behind the camera. */

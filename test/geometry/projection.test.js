@@ -21,6 +21,17 @@ test("a line that passes to the right of the camera leaves the view on the right
   expect(end[0]).toBeGreaterThan(100);
 });
 
+test("a ring that starts outside the view is still closed after the cut", () => {
+  const places = lineInView(VIEW, [
+    [9, 0, -1],
+    [0, 0.5, -1],
+    [0, -0.5, -1],
+    [9, 0, -1],
+  ]);
+
+  expect(places.at(-1)).toEqual(places[0]);
+});
+
 test("a line with both ends outside the view is still drawn across it", () => {
   const [start, end] = lineInView(VIEW, [
     [-9, 0, -1],
