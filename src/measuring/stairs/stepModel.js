@@ -19,7 +19,7 @@ const BLOCK_FACES = BLOCK_SIDES.flatMap(([a, b, c, d]) => [a, b, c, a, c, d]);
 const CORNERS_PER_BLOCK = 8;
 
 /** The steps with each nosing moved to where the rises and goings put it. The first stays where it was scanned. */
-function layOut(steps) {
+export function layOutSteps(steps) {
   let { middle } = steps[0];
   return steps.map((step, index) => {
     const below = steps[index - 1];
@@ -52,7 +52,7 @@ function treadTop(step, next) {
 
 /** A mesh with a block for each step, where the stair stands in the scan. */
 export function stepMeshOf(steps) {
-  const corners = layOut(steps).flatMap((step, index, laidOut) => {
+  const corners = layOutSteps(steps).flatMap((step, index, laidOut) => {
     const top = (step.goingM === null ? landingTop : treadTop)(step, laidOut[index + 1]);
     return [...top, ...top.map((corner) => moveAlong(corner, UP, -step.riseM))];
   });

@@ -26,7 +26,7 @@ async function process(app, record, { run }) {
 }
 
 async function sections(_app, record, format, { withPictures }) {
-  const sketch = withPictures ? [await sketchSection(drawingOf(record, format), format)] : [];
+  const sketch = withPictures ? [await sketchSection(drawingOf(record, format), format, "whole")] : [];
   return [flightSection(record, format), stepsSection(record.stairSteps, format), ...sketch];
 }
 
