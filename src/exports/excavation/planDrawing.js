@@ -17,16 +17,22 @@ function sideLabels(ring, format, options) {
   return edgesOf(ring).map((side) => labelAlong(...side, format.show("length", distance2(...side)), options));
 }
 
-/** The corners' numbers and the sides' lengths stand inside the layout. */
-function layoutItems(corners, firstCornerNumber, format) {
+/** Each corner's number stands inside the layout. */
+function numberedCorners(corners, firstCornerNumber) {
   const winding = Math.sign(signedAreaOf(corners));
-  const numbers = corners.flatMap((corner, index) => {
+  return corners.flatMap((corner, index) => {
     const past = direction2(corners.at(index - 1), corners[(index + 1) % corners.length]);
     const towards = scale2(perpendicular2(past), winding);
-    return [mark(corner, "dot"), label(corner, [], { heading: String(firstCornerNumber + index), towards })];
+    const number = label(corner, [], { heading: String(firstCornerNumber + index), towards, isSmall: true });
+    return [mark(corner, "dot"), number];
   });
-  const anticlockwise = winding > 0 ? corners : [...corners].reverse();
-  return [polygon(corners), ...numbers, ...sideLabels(anticlockwise, format, { isSmall: true })];
+}
+
+/** With no working space, the layout's sides are the bottom's, which have their lengths already. */
+function layoutItems(corners, { firstCornerNumber, workingSpaceM }, format) {
+  const anticlockwise = signedAreaOf(corners) > 0 ? corners : [...corners].reverse();
+  const lengths = workingSpaceM > 0 ? sideLabels(anticlockwise, format, { isSmall: true }) : [];
+  return [polygon(corners), ...numberedCorners(corners, firstCornerNumber), ...lengths];
 }
 
 function overallDimensions(rings, format) {
@@ -47,7 +53,8 @@ function sectionLineItems(ends) {
 }
 
 /** The second argument is what `planAndSection` gives. */
-export function planDrawing({ layout, firstCornerNumber }, { top, bottom, sectionLine }, format) {
+export function planDrawing(excavation, { top, bottom, sectionLine }, format) {
+  const { layout } = excavation;
   const toDrawing = planFrame(layout[0], rightwardsOf(layout));
   const [topRings, bottomRings] = [top, bottom].map((rings) => rings.map((ring) => ring.map(toDrawing)));
   const bottomLabels = bottomRings.flatMap((ring) => sideLabels(ring, format, { priority: 1 }));
@@ -58,13 +65,12 @@ export function planDrawing({ layout, firstCornerNumber }, { top, bottom, sectio
       name: "LAYOUT",
       tone: "blue",
       isDashed: true,
-      items: layoutItems(layout.map(toDrawing), firstCornerNumber, format),
+      items: layoutItems(layout.map(toDrawing), excavation, format),
     },
     {
       name: "SECTION_LINE",
       tone: "pink",
       stroke: "medium",
-      keepsLabelsOff: true,
       items: sectionLineItems(sectionLine.map(toDrawing)),
     },
     { name: "DIMENSIONS", items: [...bottomLabels, ...overallDimensions([...topRings, ...bottomRings], format)] },

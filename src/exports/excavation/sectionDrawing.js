@@ -1,5 +1,5 @@
 // A profile is a list of `[alongM, heightM]`. In the drawing, heights are counted from the bottom of the dig.
-import { bisector, max, pairs } from "d3-array";
+import { bisector, pairs } from "d3-array";
 import { subtractShape } from "../../geometry/shapes.js";
 import { clamp } from "../../utils/limits.js";
 import { dimension, label, line, shape } from "../drawings/drawing.js";
@@ -9,6 +9,8 @@ export const SECTION_ENDS = ["S1", "S2"];
 // Less than this is the scan's own noise.
 const LEAST_SHOWN_DEPTH_M = 0.02;
 const UP = [0, 1];
+const LEFT = [-1, 0];
+const RIGHT = [1, 0];
 
 const byDistance = bisector(([alongM]) => alongM);
 
@@ -34,8 +36,8 @@ function groundLayers(ground, unseenSpans, lengthM) {
   const seenSpans = pairs([[0, 0], ...unseenSpans, [lengthM, lengthM]], (before, after) => [before[1], after[0]]);
   const linesOf = (spans) => spans.filter(([fromM, toM]) => toM > fromM).map((span) => stretchOfProfile(ground, span));
   return [
-    { name: "GROUND", stroke: "medium", items: linesOf(seenSpans) },
-    { name: "GROUND_ASSUMED", stroke: "medium", isDashed: true, items: linesOf(unseenSpans) },
+    { name: "GROUND", stroke: "medium", keepsLabelsOff: true, items: linesOf(seenSpans) },
+    { name: "GROUND_ASSUMED", stroke: "medium", keepsLabelsOff: true, isDashed: true, items: linesOf(unseenSpans) },
   ];
 }
 
@@ -58,17 +60,25 @@ function widthDimensions({ bottomSpans, topSpans }, ground, format) {
   ];
 }
 
+/** The text lies level beside its line, since few digs are as deep on paper as it is long. */
+function depthItems([alongM, depthM], towards, format) {
+  if (Math.abs(depthM) < LEAST_SHOWN_DEPTH_M) return [];
+  const [foot, middle, top] = [0, depthM / 2, depthM].map((heightM) => [alongM, heightM]);
+  return [line([foot, top]), label(middle, format.show("length", Math.abs(depthM)), { towards })];
+}
+
 /** At each edge of the bottom, and at the deepest place if that is deeper still. */
 function depthDimensions({ bottomSpans, deepest }, ground, format) {
-  const atEdges = bottomSpans.flat().map((alongM) => pointOnProfile(ground, alongM));
-  const atDeepest = pointOnProfile(ground, deepest.alongM);
-  const isOverBottom = bottomSpans.some(([fromM, toM]) => deepest.alongM > fromM && deepest.alongM < toM);
-  const isDeeperStill = isOverBottom && atDeepest[1] > max(atEdges, ([, depthM]) => depthM) + LEAST_SHOWN_DEPTH_M;
-  return (isDeeperStill ? [atDeepest, ...atEdges] : atEdges)
-    .filter(([, depthM]) => Math.abs(depthM) >= LEAST_SHOWN_DEPTH_M)
-    .map((point) =>
-      dimension([point[0], 0], point, format.show("length", Math.abs(point[1])), { row: 0, priority: 1 }),
-    );
+  const groundAt = (alongM) => pointOnProfile(ground, alongM);
+  return bottomSpans.flatMap(([fromM, toM]) => {
+    const [left, right, deepestPlace] = [fromM, toM, clamp(deepest.alongM, fromM, toM)].map(groundAt);
+    const isDeeperStill = deepestPlace[1] > Math.max(left[1], right[1]) + LEAST_SHOWN_DEPTH_M;
+    return [
+      ...depthItems(left, RIGHT, format),
+      ...depthItems(right, LEFT, format),
+      ...(isDeeperStill ? depthItems(deepestPlace, RIGHT, format) : []),
+    ];
+  });
 }
 
 /** The second argument is what `planAndSection` gives. */
@@ -80,11 +90,12 @@ export function sectionDrawing({ basis }, { section }, format) {
   const ends = [ground[0], ground.at(-1)].map((end, index) =>
     label(end, [], { heading: SECTION_ENDS[index], towards: UP }),
   );
+  const dugStretches = topSpans.map((span) => dugStretch(ground, dug, span));
   const dimensions = [...widthDimensions(section, ground, format), ...depthDimensions(section, ground, format)];
   const layers = [
     { name: "CUT", tone: "violet", stroke: "none", fill: "tint", items: areasBetween(ground, dug) },
     { name: "FILL", tone: "cyan", fill: "tint", items: areasBetween(dug, ground) },
-    { name: "DIG", tone: "violet", stroke: "thick", items: topSpans.map((span) => dugStretch(ground, dug, span)) },
+    { name: "DIG", tone: "violet", stroke: "thick", keepsLabelsOff: true, items: dugStretches },
     ...groundLayers(ground, unseenSpans, lengthM),
     { name: "SECTION_ENDS", tone: "pink", items: ends },
     { name: "DIMENSIONS", items: dimensions },
