@@ -1,4 +1,4 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, useWindowDimensions } from "react-native";
 import PlanAndSection from "../components/excavation/PlanAndSection.js";
 import { useExcavationView } from "../components/excavation/useExcavationView.js";
 import ExportButton from "../components/exporting/ExportButton.js";
@@ -12,6 +12,7 @@ import { useFormat } from "../state/hooks.js";
 export default function ExcavationSectionScreen({ route }) {
   const { captureId } = route.params;
   const { t } = useFormat();
+  const { width, height } = useWindowDimensions();
   const { excavation, view, failure } = useExcavationView(captureId, loadPlanAndSection);
 
   const tools = (
@@ -20,7 +21,8 @@ export default function ExcavationSectionScreen({ route }) {
       <TipsButton tipsKey="excavation.section.tips" />
     </>
   );
-  const footer = <ExportButton captureId={captureId} className="flex-1" />;
+  // In landscape, the drawings need all of the height.
+  const footer = height > width && <ExportButton captureId={captureId} className="flex-1" />;
 
   return (
     <Page title={t("excavation.section.title")} tools={tools} footer={footer} scrolls={false}>

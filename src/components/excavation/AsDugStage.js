@@ -18,7 +18,7 @@ import MainFigures from "./MainFigures.js";
 
 const PANEL_HEIGHT = 215;
 
-/** The finished dig in 3D. `dug` is what `loadAsDug` gives. The report gets the view from which it is exported. */
+/** The finished dig in 3D. `dug` is what `asDug` gives. The report gets the view from which it is exported. */
 export default function AsDugStage({ excavation, dug }) {
   const app = useApp();
   const format = useFormat();

@@ -9,7 +9,7 @@ export default function DesignFields({ form }) {
   const propsOf = (name) => ({ ...form.field(name), label: t(`excavation.inputs.${name}`) });
   return (
     <Card>
-      <NumberField {...propsOf("depthM")} />
+      <NumberField {...propsOf("depthM")} hint={t("excavation.toTheBottom")} />
       <View className="flex-row gap-3">
         <NumberField {...propsOf("workingSpaceM")} hint={t("excavation.onEverySide")} className="flex-1" />
         <SlopeField {...propsOf("slopeHV")} className="flex-1" />

@@ -35,7 +35,7 @@ export default function ExcavationPage({ title, excavation }) {
   const wayTo = (screen) => ({
     disabled: !showsFigures,
     onPress: () => navigation.navigate(screen, { captureId }),
-    className: "min-w-[76px] grow-0 rounded-2xl bg-white",
+    className: "grow-0 rounded-2xl bg-white px-4",
   });
   const footer = (
     <>

@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import { groundNote } from "../../exports/excavation/excavationSections.js";
 import { levelReachM } from "../../measuring/excavation/dig.js";
 import { BASES } from "../../measuring/excavation/figures.js";
@@ -11,7 +10,7 @@ import Banner from "../Banner.js";
 import Card from "../Card.js";
 import Segments from "../Segments.js";
 import ScanMoreButton from "./ScanMoreButton.js";
-import Volume from "./Volume.js";
+import VolumePair from "./VolumePair.js";
 
 /** The level and the scanned cut side by side, with the choice between them, or what to scan to have that choice. */
 export default function GroundCard({ excavation }) {
@@ -20,22 +19,14 @@ export default function GroundCard({ excavation }) {
   const { t } = format;
   const { captureId, scanned, scannedShare } = excavation;
   const siteId = useProjects(({ records }) => siteIdOf(excavation, records));
+  const cuts = BASES.map((basis) => [t(`excavation.bases.${basis}.name`), excavation[basis]?.cutM3]);
   const whatToScan = siteId
     ? t("excavation.ground.whatToScan", { reach: amount("length", levelReachM(excavation)) })
     : t("excavation.ground.siteGone");
 
   return (
     <Card title={t("excavation.figures.cutM3")}>
-      <View className="flex-row gap-3">
-        {BASES.map((basis) => (
-          <Volume
-            key={basis}
-            name={t(`excavation.bases.${basis}.name`)}
-            volumeM3={excavation[basis]?.cutM3}
-            variant="heading"
-          />
-        ))}
-      </View>
+      <VolumePair volumes={cuts} />
       {scanned ? (
         <>
           <Segments

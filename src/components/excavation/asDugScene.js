@@ -1,9 +1,11 @@
+import { extent, transpose } from "d3-array";
+import { intoBox } from "../../geometry/box.js";
 import { direction2, fromPlan } from "../../geometry/vector2.js";
 import { colours } from "../../utils/theme.js";
 
 const UNTOUCHED_GROUND_COLOUR = "#A9A395";
 // Seen from towards a corner, a dig shows two of its sides.
-const SIDELONG_RADIANS = 0.45;
+const SIDELONG_RADIANS = 0.35;
 
 const closed = (ring) => [...ring, ring[0]];
 
@@ -13,21 +15,29 @@ function planHeadingOf(layout) {
   return Math.atan2(-z, x);
 }
 
+function boxAround(points, heading) {
+  const coordinates = transpose(points.map((point) => intoBox({ heading }, point)));
+  const [min, max] = transpose(coordinates.map((values) => extent(values)));
+  return { min, max, heading };
+}
+
 /** A Viewer's props for the dig coloured by its depth, with its edges and the layout on its bottom. */
-export function asDugScene(excavation, { mesh, cutDepthsM, topEdge, bottomEdge, bottomHeightM, bounds }) {
-  const { layout, firstCornerNumber, basis, fillM3 } = excavation;
-  const deepestFillM = fillM3 > 0 ? bottomHeightM - bounds.min[1] : 0;
+export function asDugScene(excavation, { mesh, cutDepthsM, topEdge, bottomEdge, bottomHeightM }) {
+  const { layout, firstCornerNumber, basis } = excavation;
+  const edges = [...topEdge, ...bottomEdge];
+  const bounds = boxAround(edges.flat(), planHeadingOf(layout));
+  const deepestFillM = bottomHeightM - bounds.min[1];
   const colouring = { ramp: "height", from: -deepestFillM, to: excavation[basis].greatestDepthM };
   const corners = layout.map((corner) => fromPlan(corner, bottomHeightM));
   return {
     layers: [
       { scan: mesh, values: cutDepthsM, colour: UNTOUCHED_GROUND_COLOUR, ...colouring },
-      { lines: [...topEdge, ...bottomEdge].map(closed), colour: colours.ink.DEFAULT },
+      { lines: edges.map(closed), colour: colours.ink.DEFAULT },
       { lines: [closed(corners)], colour: colours.white },
     ],
     scale: { name: "depth", quantity: "length", ...colouring },
     captions: corners.map((point, index) => ({ point, lines: [String(firstCornerNumber + index)] })),
     bounds,
-    heading: planHeadingOf(layout) + SIDELONG_RADIANS,
+    heading: bounds.heading + SIDELONG_RADIANS,
   };
 }

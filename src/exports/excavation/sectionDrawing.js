@@ -60,11 +60,11 @@ function widthDimensions({ bottomSpans, topSpans }, ground, format) {
   ];
 }
 
-/** The text lies level beside its line, since few digs are as deep on paper as it is long. */
+/** The text lies level beside its line, since few digs are as deep on paper as it is long. Fill is negative. */
 function depthItems([alongM, depthM], towards, format) {
   if (Math.abs(depthM) < LEAST_SHOWN_DEPTH_M) return [];
   const [foot, middle, top] = [0, depthM / 2, depthM].map((heightM) => [alongM, heightM]);
-  return [line([foot, top]), label(middle, format.show("length", Math.abs(depthM)), { towards })];
+  return [line([foot, top]), label(middle, format.show("length", depthM), { towards })];
 }
 
 /** At each edge of the bottom, and at the deepest place if that is deeper still. */

@@ -7,6 +7,8 @@ export const excavation = {
   design: "Design",
   volumes: "Volumes and depths",
   bottomAndDepths: "Bottom and depths",
+  loads: { one: "%{count} truckload", other: "%{count} truckloads" },
+  toTheBottom: "From the ground to the bottom",
   onEverySide: "On every side",
   safety: "Tumstock does not judge whether a slope is safe. Have cables and pipes located before you dig.",
   inputs: {
@@ -51,7 +53,7 @@ export const excavation = {
       cut: "Dug volume, scanned ground",
       counted: "Against the scanned ground",
       depth: "The bottom lies the given depth under the mean ground level inside the layout.",
-      sectionKey: "Violet is cut, blue is fill. Dashed ground was not scanned.",
+      sectionKey: "Violet is cut, blue is fill. Dashes are unscanned.",
     },
   },
   ground: {

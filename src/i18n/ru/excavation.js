@@ -7,6 +7,8 @@ export const excavation = {
   design: "Исходные данные",
   volumes: "Объёмы и глубины",
   bottomAndDepths: "Дно и глубины",
+  loads: { one: "%{count} рейс", few: "%{count} рейса", many: "%{count} рейсов", other: "%{count} рейса" },
+  toTheBottom: "От уровня земли до дна",
   onEverySide: "С каждой стороны",
   safety: "Tumstock не оценивает устойчивость откоса. До начала работ выясните, где проходят кабели и трубы.",
   inputs: {

@@ -7,6 +7,8 @@ export const excavation = {
   design: "Förutsättningar",
   volumes: "Volymer och djup",
   bottomAndDepths: "Botten och djup",
+  loads: { one: "%{count} lass", other: "%{count} lass" },
+  toTheBottom: "Från marken till schaktbotten",
   onEverySide: "På varje sida",
   safety: "Tumstock bedömer inte om en slänt är säker. Begär ledningsanvisning för kablar och rör innan du gräver.",
   inputs: {

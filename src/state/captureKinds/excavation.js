@@ -1,6 +1,6 @@
 import { writeDxf } from "../../exports/drawings/dxf/writeDxf.js";
 import { drawingFigures } from "../../exports/drawings/figures.js";
-import { excavationSections, truckloadsText } from "../../exports/excavation/excavationSections.js";
+import { excavationSections } from "../../exports/excavation/excavationSections.js";
 import { planDrawing } from "../../exports/excavation/planDrawing.js";
 import { sectionDrawing, sectionKey } from "../../exports/excavation/sectionDrawing.js";
 import { hasFigures } from "../../measuring/excavation/figures.js";
@@ -16,7 +16,7 @@ function summary(record, format) {
   const excavation = excavationOf(record);
   if (!excavation) return format.t("stakeout.noLayoutYet");
   if (!hasFigures(excavation)) return format.t("excavation.noSizesYet");
-  return `${format.show("volume", excavation.cutM3)} · ${truckloadsText(excavation, format)}`;
+  return `${format.show("volume", excavation.cutM3)} · ${format.t("excavation.loads", { count: excavation.truckloads })}`;
 }
 
 async function drawingsOf(app, excavation, format) {
