@@ -16,9 +16,17 @@ export default function PageView({ html, onMessage, style }) {
     return () => window.removeEventListener("message", forward);
   }, [onMessage]);
 
+  // Each page gets a new frame: Chromium leaves one blank for good if its page changes while the first is loading.
   return (
     <View style={[{ flex: 1, overflow: "hidden" }, style]}>
-      <iframe ref={frameRef} title="Page" sandbox="allow-scripts" srcDoc={PAGE_START + html} style={FRAME_STYLE} />
+      <iframe
+        key={html}
+        ref={frameRef}
+        title="Page"
+        sandbox="allow-scripts"
+        srcDoc={PAGE_START + html}
+        style={FRAME_STYLE}
+      />
     </View>
   );
 }
