@@ -33,6 +33,7 @@ export default function ModelStage({
   model,
   isCurrent,
   looks = [HEIGHT_LOOK],
+  heading = model.box.heading,
   shapes,
   legend,
   tipsKey,
@@ -73,7 +74,7 @@ export default function ModelStage({
       scale={scale}
       {...overlay}
       bounds={model.box}
-      heading={model.box.heading + SIDELONG_RADIANS}
+      heading={heading + SIDELONG_RADIANS}
       covered={useCovered(PANEL_HEIGHT)}
       clipBox={tools.clipBox}
       pickIndex={model.pickIndex}

@@ -13,6 +13,7 @@ import { useLoaded } from "./useLoaded.js";
  *   loadScan(app, record)   gives the scan to measure on, where that is not the capture's raw one.
  *                           It is called again when `scanKey` changes
  *   looks                   the ways to show it, which a button steps through: see looks.js
+ *   heading                 the side to open it from, where that is not the one that most of it faces
  *   shapes                  drawn beside the measurements. Keep the list's identity between renders
  *   legend, children        more for the top left corner, and more rows for the panel
  *   toolGroups, extraTools  see ToolGroups.js

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useLayoutEffect, useMemo } from "react";
+import { useEffect, useImperativeHandle, useLayoutEffect, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
@@ -60,6 +60,8 @@ export default function Viewer({ ref, shapes, captions, onPick, ...scene }) {
   useImperativeHandle(ref, () => viewing, [viewing]);
   useLayoutEffect(() => viewing.update({ ...scene, size }));
   useLayoutEffect(() => viewing.detach, [viewing, sizeKey]);
+  // A view that has been laid out again may have lost its picture. This runs after the view's own effects.
+  useEffect(() => viewing.drawSoon(), [viewing, size]);
 
   return (
     <GestureDetector gesture={gesturesOf(viewing, onPick)}>

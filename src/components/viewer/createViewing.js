@@ -66,7 +66,7 @@ export function createViewing(gl, { onView, onFailure }) {
   }
 
   function update(next) {
-    const hasChanged = ["size", "bounds", "clipBox", "heading"].some((name) => next[name] !== props?.[name]);
+    const hasChanged = ["bounds", "clipBox", "heading"].some((name) => next[name] !== props?.[name]);
     props = next;
     frame = frameIn(props.size, props.covered);
     showLayers();
@@ -119,6 +119,7 @@ export function createViewing(gl, { onView, onFailure }) {
     update,
     attach,
     detach,
+    drawSoon,
     pickAt,
     centreOn,
     snapshot,
