@@ -79,7 +79,9 @@ function numberSideOf({ points, isClosed }, index) {
 /** A long row has a number only at every few posts. */
 function targetItems(layout) {
   const stride = Math.ceil(layout.points.length / MOST_NUMBERED_TARGETS);
-  return layout.points.flatMap((point, index) => {
+  // An outline that does not close ends short of its first corner, at a place that is no target.
+  const points = layout.missesItsStart ? layout.points.slice(0, -1) : layout.points;
+  return points.flatMap((point, index) => {
     const number = { heading: String(layout.targets[index].number), towards: numberSideOf(layout, index) };
     return index % stride === 0 ? [mark(point, "ring"), label(point, [], number)] : [mark(point, "ring")];
   });

@@ -68,7 +68,8 @@ export const TEMPLATES = {
 export function sketchOf(template, { inputs, isValid }, quadrant) {
   if (isValid) {
     const { points, problem } = TEMPLATES[template].design(inputs, quadrant);
-    return { template, points, problem, isClosed: TEMPLATES[template].isClosed && !problem };
+    const { isClosed } = TEMPLATES[template];
+    return problem ? { template, points, problem, missesItsStart: isClosed } : { template, points, isClosed };
   }
   const hasStart = Number.isFinite(inputs.fromAM) && Number.isFinite(inputs.fromBM);
   const points = hasStart ? fromFirstCorner(quadrant, inputs, "A", walkSides(leadingSidesOf(inputs.sides))) : [];
