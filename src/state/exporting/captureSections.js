@@ -1,5 +1,6 @@
 import { estimatesSection } from "../../exports/materials/materialSections.js";
 import { itemSections, shapesInSnapshot, snapshotFigure } from "../../exports/measurements/itemSections.js";
+import { formatIn, sectionIn } from "../../exports/quantities.js";
 import { itemsOf } from "../../measuring/tools/items.js";
 import { usefulSnapshots } from "../../measuring/tools/snapshots.js";
 import { runJob } from "../../utils/jobs.js";
@@ -11,8 +12,9 @@ const MOST_PICTURES = 24;
 
 /** All that is drawn on one of a capture's snapshots. */
 export function shapesOnSnapshot(record, snapshot, format) {
-  const own = kindOf(record.capture).snapshotShapes?.(record, format) ?? [];
-  return [...own, ...shapesInSnapshot(snapshot, itemsOf(record), format)];
+  const { snapshotShapes, quantities } = kindOf(record.capture);
+  const own = snapshotShapes?.(record, format) ?? [];
+  return [...own, ...shapesInSnapshot(snapshot, itemsOf(record), formatIn(quantities, format))];
 }
 
 async function pictureSections(app, record, format) {
@@ -36,5 +38,5 @@ export async function captureSections(app, record, format, { withPictures }) {
     ...(withPictures ? await pictureSections(app, record, format) : []),
     ...itemSections(record, format),
     ...(estimates.length > 0 ? [estimatesSection(estimates, format)] : []),
-  ];
+  ].map((section) => sectionIn(kindOf(record.capture).quantities, section));
 }

@@ -10,6 +10,7 @@ import { takeSnapshot } from "./snapshots.js";
 
 // A second point this near the last one is a double tap.
 const SAME_POINT_M = 0.01;
+const SAME_POINT_ON_SMALL_OBJECT_M = 0.001;
 const MOST_POINTS = 200;
 
 function addItem(change, record, { id, tool, points, heightM, isInferred = false }) {
@@ -53,10 +54,11 @@ async function withPatchNoted(space, draft) {
 
 function isDoubleTap(record, tool, point) {
   const { draft } = record.capture;
-  if (draft) return distance(draft.points.at(-1), point) < SAME_POINT_M;
+  const samePointM = record.objectModels.length > 0 ? SAME_POINT_ON_SMALL_OBJECT_M : SAME_POINT_M;
+  if (draft) return distance(draft.points.at(-1), point) < samePointM;
   const last = itemsOf(record).at(-1);
   const takesOneTap = tool === "height" || TOOLS[tool].mostPoints === 1;
-  return takesOneTap && last?.tool === tool && distance(last.points[0], point) < SAME_POINT_M;
+  return takesOneTap && last?.tool === tool && distance(last.points[0], point) < samePointM;
 }
 
 /** Runs an edit that says whether it has finished an item, and then takes that item's picture for the report. */
