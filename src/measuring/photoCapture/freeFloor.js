@@ -1,14 +1,7 @@
 // Free floor is a height grid whose `seen` cells are scanned, have headroom, and can be walked to from where the user
 // stood. A seat or a table top has headroom too, but it is more than a step up.
 import { quantile } from "d3-array";
-import {
-  cellAt,
-  emptyGrid,
-  frameAround,
-  keepCells,
-  xOfColumn,
-  zOfRow,
-} from "../../geometry/heightGrid.js";
+import { cellAt, emptyGrid, frameAround, keepCells, xOfColumn, zOfRow } from "../../geometry/heightGrid.js";
 import { findRegions } from "../../geometry/heightGridRegions.js";
 import { toPlan } from "../../geometry/vector2.js";
 import { inChunks } from "../../utils/jobs.js";
