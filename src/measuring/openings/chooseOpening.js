@@ -4,12 +4,12 @@ import { dot } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { edgesOfGap } from "./edges.js";
 import { findGaps } from "./gaps.js";
-import { wallIn, withLip } from "./walls.js";
+import { NEAR_DEPTH_M, wallIn, withLip } from "./walls.js";
 
 // The user stands in front of the opening, or at most this far to its side for each metre from the wall.
 const MOST_ASIDE_PER_M = 0.5;
 // Reveals are looked for deeper in only where none are found near the face: one side of a door may be set back.
-const LIP_DEPTHS_M = [0.07, 0.18];
+const LIP_DEPTHS_M = [0.07, NEAR_DEPTH_M];
 // Clutter is full of gaps. One without two plain jambs must be tall, and if seen only in part, be like a door too.
 const PLAIN_JAMB_DEPTH_M = 0.025;
 const TALL_M = 0.6;

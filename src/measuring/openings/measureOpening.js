@@ -69,7 +69,7 @@ export function* measureOpening(scan, standpoint) {
   const { wall, edges } = opening;
   const { leftM, rightM, bottomM, topM } = edges;
   const floorM = yield* stage(0.9, 0.9, floorBefore(surface, samples, opening, standpoint));
-  const { faceM, revealM } = yield* stage(0.95, 0.95, revealOf(surface, wall, edges));
+  const { faceM, revealM } = yield* stage(0.95, 0.95, revealOf(surface, samples, opening));
   const cornerAt = (alongM, heightM) => moveAlong(moveAlong([0, heightM, 0], wall.out, faceM), wall.right, alongM);
   return {
     kind: kindOf(edges, floorM),

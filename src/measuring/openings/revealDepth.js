@@ -5,8 +5,8 @@ import { between, facing, joinSamples, samplesThatAre } from "../../geometry/sla
 import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/spread.js";
 import { scale, UP } from "../../geometry/vector3.js";
 import { COVER_STEP_M, LIP_COSINE, REVEAL_REACH_M } from "./gaps.js";
-import { DEEPEST_REVEAL_M } from "./walls.js";
 
+const DEEPEST_REVEAL_M = 0.9;
 // A reveal that fades out sooner than this, with no frame, was seen only in part.
 const THINNEST_WALL_M = 0.06;
 // So were two that end at different depths, unless a door leaf explains it.
@@ -58,10 +58,11 @@ function* alongJambs(surface, wall, samples, { leftM, rightM }, widthM) {
 }
 
 /** Gives `{ faceM, revealM }`: where the wall's face lies beside the opening, and the depth, or null if not seen. */
-export function* revealOf(surface, wall, edges) {
+export function* revealOf(surface, samples, { wall, edges }) {
   const inwards = scale(wall.out, -1);
   const atItsHeight = between(UP, edges.bottomM, edges.topM);
-  const level = yield* samplesThatAre(surface, wall.near, atItsHeight);
+  const behindFace = between(wall.out, wall.faceM - DEEPEST_REVEAL_M, wall.faceM);
+  const level = yield* samplesThatAre(surface, samples, behindFace, atItsHeight);
   const levelFace = yield* samplesThatAre(surface, wall.face, atItsHeight);
   const beside = yield* alongJambs(surface, wall, levelFace, edges, -WALL_BAND_M);
   const faceM = beside.length > 0 ? medianOf(yield* spreadAlong(surface, beside, wall.out)) : wall.faceM;

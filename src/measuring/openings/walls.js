@@ -6,7 +6,8 @@ import { findPlanes } from "../../geometry/planeFinder.js";
 import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
 import { cross, dot, normalize, UP } from "../../geometry/vector3.js";
 
-export const DEEPEST_REVEAL_M = 0.9;
+/** How far behind its face the samples near a wall reach. */
+export const NEAR_DEPTH_M = 0.18;
 
 const PLANE_OPTIONS = { cellM: 0.08, toleranceM: 0.015, leastAreaM2: 0.1 };
 const UPRIGHT_SINE = Math.sin(toRadians(10));
@@ -43,7 +44,7 @@ export function* wallIn(surface, samples, { normal, centre }) {
   const out = normalize([normal[0], 0, normal[2]]);
   const faceM = dot(centre, out);
   const behindBy = (depthM, proudM) => between(out, faceM - depthM, faceM + proudM);
-  const near = yield* samplesThatAre(surface, samples, behindBy(DEEPEST_REVEAL_M, TRIM_M));
+  const near = yield* samplesThatAre(surface, samples, behindBy(NEAR_DEPTH_M, TRIM_M));
   const face = yield* samplesThatAre(surface, near, behindBy(FACE_REACH_M, TRIM_M), facing(out));
   return { out, right: cross(UP, out), faceM, near, face };
 }
