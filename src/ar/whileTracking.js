@@ -5,9 +5,11 @@ const SLOWER_WHEN_HOT = 3;
 /**
  * Runs an async task again and again while tracking is good, `restS` apart, and less often on a hot phone.
  * A run never starts before the last has ended, so frames are skipped sooner than queued. Returns `stop`.
+ * A task that keeps failing is reported once, or its message would come back faster than the user can close it.
  */
 export function repeatWhileTracking({ on, emit, status }, restS, task) {
   let isRunning = false;
+  let isFailing = false;
   let restingSinceS = -Infinity;
 
   return on("frame", async (frame) => {
@@ -21,8 +23,10 @@ export function repeatWhileTracking({ on, emit, status }, restS, task) {
     restingSinceS = frame.timeS;
     try {
       await task(frame);
+      isFailing = false;
     } catch (error) {
-      emit("failure", error);
+      if (!isFailing) emit("failure", error);
+      isFailing = true;
     } finally {
       isRunning = false;
     }

@@ -1,8 +1,8 @@
 import { canMeasure } from "../ar/session.js";
 import { Refusal } from "../utils/refusal.js";
 import { inBackground } from "./failures.js";
-import { isEmptyRecord, readRecord } from "./records.js";
-import { keepWorldMap, saveWorldMap } from "./worldMap.js";
+import { editCapture, isEmptyRecord, readRecord } from "./records.js";
+import { forgetWorldMap, keepWorldMap, saveWorldMap } from "./worldMap.js";
 
 async function closeCamera(app) {
   const { captureId, stopKeepingMap } = app.camera.getState();
@@ -18,9 +18,9 @@ async function closeCamera(app) {
 
 async function openCamera(app, captureId, options) {
   const record = await readRecord(app, captureId);
-  if (!record) return;
-  app.camera.setState({ captureId, stopKeepingMap: keepWorldMap(app, captureId) });
   const { worldMapPath } = record.capture;
+  if (worldMapPath && isEmptyRecord(record)) await editCapture(app, captureId, forgetWorldMap);
+  app.camera.setState({ captureId, stopKeepingMap: keepWorldMap(app, captureId) });
   if (isEmptyRecord(record)) await app.ar.startSession(options);
   else await app.ar.relocalize(worldMapPath && app.services.files.uriOf(worldMapPath), options);
 }

@@ -1,7 +1,7 @@
 import { unusedName } from "../utils/typedNames.js";
 import { CAPTURE_KINDS, kindOf } from "./captureKinds/index.js";
 import { keepDraftIfComplete } from "./measure/drafts.js";
-import { editCapture, isEmptyRecord, readRecord, refreshRecord } from "./records.js";
+import { editCapture, isEmptyRecord, showRecord } from "./records.js";
 
 /** Adds a capture to the open project, and returns its id. `fill(change, captureId)` may give it its first rows. */
 export function createCapture(app, kindName, { t }, fill) {
@@ -11,11 +11,11 @@ export function createCapture(app, kindName, { t }, fill) {
     const { type, subType } = CAPTURE_KINDS[kindName];
     const takenNames = Object.values(records).map((record) => record.capture.name);
     const name = unusedName(t(`captures.kinds.${kindName}.baseName`), takenNames);
-    await app.store.save(owner, async (change) => {
+    const { changed } = await app.store.save(owner, async (change) => {
       change.insert("captures", { id: owner.captureId, type, subType, name, status: "capturing" });
       await fill?.(change, owner.captureId);
     });
-    await refreshRecord(app, owner);
+    showRecord(app, owner, changed);
     return owner.captureId;
   });
 }
@@ -29,18 +29,19 @@ export async function deleteCapture(app, captureId) {
   app.jobs.getState()[captureId]?.cancel();
 }
 
-function restingStatus({ capture }) {
-  if (capture.status === "processing") return { status: "failed", failure: { key: "captures.cutOff" } };
+function restingStatus(app, capture) {
+  const isCutOff = capture.status === "processing" && !app.jobs.getState()[capture.id];
+  if (isCutOff) return { status: "failed", failure: { key: "captures.cutOff" } };
   if (capture.status !== "capturing") return null;
   return kindOf(capture).process ? { status: "failed", failure: { key: "captures.unfinished" } } : { status: "ready" };
 }
 
 /** Puts a capture to rest when its screens have closed, or when the app quit with them open. */
 export async function settleCapture(app, captureId) {
-  const record = await readRecord(app, captureId);
-  if (!record || app.jobs.getState()[captureId]) return;
-  if (record.capture.status === "capturing" && isEmptyRecord(record)) return deleteCapture(app, captureId);
-  if (record.capture.draft) await keepDraftIfComplete(app, captureId);
-  const fields = restingStatus(record);
-  if (fields) await changeCapture(app, captureId, fields);
+  await keepDraftIfComplete(app, captureId);
+  await editCapture(app, captureId, (change, record) => {
+    if (record.capture.status === "capturing" && isEmptyRecord(record)) return change.remove("captures", captureId);
+    const fields = restingStatus(app, record.capture);
+    if (fields) change.update("captures", captureId, fields);
+  });
 }

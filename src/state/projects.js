@@ -2,18 +2,11 @@ export async function loadProjectCards(app) {
   app.projects.setState({ cards: await app.store.listProjects() });
 }
 
-async function readProject(app, projectId) {
-  const [project] = await app.store.select("projects", "id", projectId);
-  return project;
-}
-
 export function openProject(app, projectId) {
   return app.enqueueEdit(async () => {
-    const records = {};
-    for (const { id } of await app.store.select("captures", "projectId", projectId)) {
-      records[id] = await app.store.readCapture(id);
-    }
-    app.projects.setState({ project: await readProject(app, projectId), records });
+    const records = await app.store.readCapturesOf(projectId);
+    const [project] = await app.store.select("projects", "id", projectId);
+    app.projects.setState({ project, records });
   });
 }
 
@@ -33,15 +26,16 @@ export async function createProject(app, name) {
 export async function changeProject(app, fields) {
   const projectId = app.projects.getState().project.id;
   await app.store.save({ projectId }, (change) => change.update("projects", projectId, fields));
-  const project = await readProject(app, projectId);
-  if (app.projects.getState().project?.id === projectId) app.projects.setState({ project });
+  const { project } = app.projects.getState();
+  if (project?.id === projectId) app.projects.setState({ project: { ...project, ...fields } });
 }
 
 export function deleteProject(app, projectId) {
   return app.enqueueEdit(async () => {
     const captures = await app.store.select("captures", "projectId", projectId);
     await app.store.deleteProject(projectId);
+    closeProject(app);
     for (const { id } of captures) app.jobs.getState()[id]?.cancel();
-    await loadProjectCards(app);
+    app.projects.setState(({ cards }) => ({ cards: cards.filter(({ id }) => id !== projectId) }));
   });
 }

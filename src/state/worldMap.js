@@ -18,7 +18,7 @@ const succeeds = (promise) =>
 export async function saveWorldMap(app, captureId) {
   const { ar, store } = app;
   const record = await readRecord(app, captureId);
-  if (!record || isEmptyRecord(record) || !canSaveWorldMap(ar.status.getState())) return false;
+  if (isEmptyRecord(record) || !canSaveWorldMap(ar.status.getState())) return false;
 
   async function saveThrough(map, picture) {
     const [hasMap, hasPicture] = await Promise.all([ar.saveWorldMap(map.uri), ar.snapshot(picture.uri)].map(succeeds));
@@ -34,6 +34,11 @@ export async function saveWorldMap(app, captureId) {
   return store.withScratchFile((map) => store.withScratchFile((picture) => saveThrough(map, picture)));
 }
 
+/** Part of an edit, for a capture that starts over in a new frame. Its old map would lead back to the old one. */
+export function forgetWorldMap(change, { capture }) {
+  change.update("captures", capture.id, { worldMapPath: null, viewpointPath: null });
+}
+
 /** Saves the map again soon after each new anchor, so that a crash does not lose the place. Returns `stop`. */
 export function keepWorldMap(app, captureId) {
   let isStale = true;
@@ -43,8 +48,12 @@ export function keepWorldMap(app, captureId) {
   const stopSaving = repeatWhileTracking(app.ar, MAP_REST_S, async () => {
     if (!isStale) return;
     isStale = false;
-    const isSaved = await saveWorldMap(app, captureId);
-    if (!isSaved) isStale = true;
+    let isSaved = false;
+    try {
+      isSaved = await saveWorldMap(app, captureId);
+    } finally {
+      isStale ||= !isSaved;
+    }
   });
   return () => {
     stopListening();

@@ -1,4 +1,5 @@
 import { projectFolder } from "./paths.js";
+import { isPathColumn } from "./rows.js";
 
 /**
  * Collects what one action saves. Files are written at once, under new names, and rows only when the change is
@@ -31,13 +32,15 @@ export function createChange({ owner, rows, files, newId }) {
     },
 
     update(table, id, fields) {
-      const freesFiles = Object.keys(fields).some((name) => /path$/i.test(name));
-      edits.push({ table, freesFiles, apply: () => rows.update(table, id, fields) });
+      const freesFiles = Object.keys(fields).some(isPathColumn);
+      edits.push({ table, freesFiles, isUpdate: true, apply: () => rows.update(table, id, fields) });
     },
 
     remove(table, id) {
-      edits.push({ table, freesFiles: true, cascades: true, apply: () => rows.remove(table, id) });
+      edits.push({ table, freesFiles: true, apply: () => rows.remove(table, id) });
     },
+
+    removeAll: (table, removed) => removed.forEach(({ id }) => change.remove(table, id)),
 
     /** These three return the new file's path. */
     writeFile: (extension, content) => write(newPath(`.${extension}`), content),

@@ -7,6 +7,13 @@ const COLUMNS_QUERY = `
   FROM sqlite_master AS tables, pragma_table_info(tables.name) AS columns
   WHERE tables.type = 'table'`;
 
+const REFERENCES_QUERY = `
+  SELECT tables.name AS child, keys."table" AS parent
+  FROM sqlite_master AS tables, pragma_foreign_key_list(tables.name) AS keys
+  WHERE tables.type = 'table'`;
+
+export const isPathColumn = (name) => name === "path" || name.endsWith("Path");
+
 function toStored(value, type) {
   if (value === null || value === undefined) return null;
   if (type === "JSON_TEXT") return JSON.stringify(value);
@@ -28,26 +35,42 @@ export async function openRows(database) {
     (column) => column.tableName,
     (column) => column.name,
   );
-  const pathsQuery = columns
-    .filter(({ name }) => name === "path" || name.endsWith("Path"))
-    .map(({ tableName, name }) => `SELECT ${name} AS path FROM ${tableName} WHERE ${name} IS NOT NULL`)
-    .join(" UNION ");
+  const references = await database.getAllAsync(REFERENCES_QUERY, []);
+  const pathColumns = columns.filter(({ name }) => isPathColumn(name));
 
+  const hasColumn = (table, name) => types.get(table).has(name);
+  const inProject = (table) =>
+    hasColumn(table, "projectId") ? "projectId = ?1" : "captureId IN (SELECT id FROM captures WHERE projectId = ?1)";
   const namesOf = (fields) => Object.keys(fields).map((name) => `"${name}"`);
   const valuesOf = (table, fields) =>
     Object.entries(fields).map(([name, value]) => toStored(value, types.get(table).get(name)));
 
-  return {
-    hasColumn: (table, name) => types.get(table).has(name),
-    tablesWithColumn: (name) => columns.filter((column) => column.name === name).map((column) => column.tableName),
+  async function selectWhere(table, condition, value) {
+    const stored = await database.getAllAsync(`SELECT * FROM ${table} WHERE ${condition} ORDER BY rowid`, [value]);
+    const tableTypes = [...types.get(table)];
+    return stored.map((row) =>
+      Object.fromEntries(tableTypes.map(([name, type]) => [name, fromStored(row[name], type)])),
+    );
+  }
 
-    async select(table, column, value) {
-      const stored = await database.getAllAsync(`SELECT * FROM ${table} WHERE ${column} = ? ORDER BY rowid`, [value]);
-      const tableTypes = [...types.get(table)];
-      return stored.map((row) =>
-        Object.fromEntries(tableTypes.map(([name, type]) => [name, fromStored(row[name], type)])),
-      );
-    },
+  async function pathsWhere(conditionOf, values) {
+    const queries = pathColumns.map(
+      ({ tableName, name }) =>
+        `SELECT ${name} AS path FROM ${tableName} WHERE ${name} IS NOT NULL AND ${conditionOf(tableName)}`,
+    );
+    const found = await database.getAllAsync(queries.join(" UNION "), values);
+    return found.map((row) => row.path);
+  }
+
+  return {
+    hasColumn,
+    tablesWithColumn: (name) => columns.filter((column) => column.name === name).map((column) => column.tableName),
+    refersTo: (child, parent) => references.some((each) => each.child === child && each.parent === parent),
+
+    select: (table, column, value) => selectWhere(table, `${column} = ?`, value),
+    selectInProject: (table, projectId) => selectWhere(table, inProject(table), projectId),
+    allPaths: () => pathsWhere(() => "TRUE", []),
+    pathsInProject: (projectId) => pathsWhere(inProject, [projectId]),
 
     insert(table, row) {
       const names = namesOf(row);
@@ -61,10 +84,5 @@ export async function openRows(database) {
     },
 
     remove: (table, id) => database.runAsync(`DELETE FROM ${table} WHERE id = ?`, [id]),
-
-    async pathsInUse() {
-      const found = await database.getAllAsync(pathsQuery, []);
-      return new Set(found.map((row) => row.path));
-    },
   };
 }

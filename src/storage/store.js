@@ -1,3 +1,4 @@
+import { difference, group } from "d3-array";
 import { v4 as uuid } from "uuid";
 import { Cancelled } from "../utils/jobs.js";
 import { createQueue } from "../utils/queue.js";
@@ -16,7 +17,8 @@ const PROJECT_CARDS_QUERY = `
       ORDER BY rowid DESC LIMIT 1) AS thumbnailPath
   FROM projects ORDER BY updatedAt DESC, rowid DESC`;
 
-async function orRefuse(key, work) {
+/** Gives what `work` does. A failure that has no message of its own gets the one named `key`. */
+export async function orRefuse(key, work) {
   try {
     return await work();
   } catch (error) {
@@ -32,44 +34,27 @@ export function createStore({ openDatabase, files, randomBytes }) {
   const newId = () => uuid({ random: randomBytes(16) });
   let database;
   let rows;
+  // The tables whose rows make up a capture's record.
+  let recordTables;
 
   // A file that cannot be deleted now is a stray, and goes at the next launch.
   const discard = (paths) => Promise.allSettled(paths.map((path) => files.remove(entryOf(path))));
+
+  async function clearStrays() {
+    const entriesInUse = new Set((await rows.allPaths()).map(entryOf));
+    const strays = (await files.list()).filter((path) => !entriesInUse.has(entryOf(path)));
+    await discard([...strays, SCRATCH_FOLDER]);
+  }
 
   async function open() {
     database ??= await openDatabase();
     await prepareDatabase(database);
     rows = await openRows(database);
-    const entriesInUse = new Set([...(await rows.pathsInUse())].map(entryOf));
-    const strays = (await files.list()).filter((path) => !entriesInUse.has(entryOf(path)));
-    await discard([...strays, SCRATCH_FOLDER]);
+    recordTables = rows.tablesWithColumn("captureId").filter((table) => table !== "exports");
+    await clearStrays();
   }
 
-  /** Returns the paths that no row uses afterwards. */
-  async function applyEdits(edits, newPaths) {
-    const earlierPaths = edits.some((edit) => edit.freesFiles) ? await rows.pathsInUse() : [];
-    for (const edit of edits) await edit.apply();
-    const candidates = [...earlierPaths, ...newPaths];
-    if (candidates.length === 0) return [];
-    const inUse = await rows.pathsInUse();
-    return candidates.filter((path) => !inUse.has(path));
-  }
-
-  async function save(owner, build) {
-    const { change, edits, newPaths } = createChange({ owner, rows, files, newId });
-    let unusedPaths = newPaths;
-    try {
-      const result = await build(change);
-      if (edits.length > 0) change.update("projects", owner.projectId, { updatedAt: change.time });
-      unusedPaths = await enqueue(() => inTransaction(database, () => applyEdits(edits, newPaths)));
-      const isChanged = (table) => edits.some((edit) => edit.table === table || edit.cascades);
-      return { result, changedTables: rows.tablesWithColumn("captureId").filter(isChanged) };
-    } finally {
-      await discard(unusedPaths);
-    }
-  }
-
-  async function readCapture(captureId, tables = rows.tablesWithColumn("captureId")) {
+  async function readCapture(captureId, tables) {
     const [capture] = await rows.select("captures", "id", captureId);
     if (!capture) return null;
     const record = { capture };
@@ -77,17 +62,61 @@ export function createStore({ openDatabase, files, randomBytes }) {
     return record;
   }
 
+  async function readCapturesOf(projectId) {
+    const captures = await rows.selectInProject("captures", projectId);
+    const records = Object.fromEntries(captures.map((capture) => [capture.id, { capture }]));
+    for (const table of recordTables) {
+      const byCapture = group(await rows.selectInProject(table, projectId), (row) => row.captureId);
+      for (const { id } of captures) records[id][table] = byCapture.get(id) ?? [];
+    }
+    return records;
+  }
+
+  /** Returns the paths that no row uses afterwards. */
+  async function applyEdits(projectId, edits, newPaths) {
+    const earlierPaths = edits.some((edit) => edit.freesFiles) ? await rows.pathsInProject(projectId) : [];
+    for (const edit of edits) await edit.apply();
+    const candidates = [...earlierPaths, ...newPaths];
+    return candidates.length === 0 ? [] : [...difference(candidates, await rows.pathsInProject(projectId))];
+  }
+
+  /** The rows are read back before the commit, so that a change is never saved without the screens learning of it. */
+  async function applyAndReadBack({ projectId, captureId }, edits, newPaths) {
+    const isChanged = (table) =>
+      edits.some((edit) => edit.table === table || (!edit.isUpdate && rows.refersTo(table, edit.table)));
+    return {
+      freedPaths: await applyEdits(projectId, edits, newPaths),
+      changed: captureId ? await readCapture(captureId, recordTables.filter(isChanged)) : null,
+    };
+  }
+
+  async function save(owner, build) {
+    const { change, edits, newPaths } = createChange({ owner, rows, files, newId });
+    let unusedPaths = newPaths;
+    try {
+      const result = await build(change);
+      if (edits.length === 0) return { result, changed: {} };
+      change.update("projects", owner.projectId, { updatedAt: change.time });
+      const commit = () => inTransaction(database, () => applyAndReadBack(owner, edits, newPaths));
+      const { freedPaths, changed } = await enqueue(commit);
+      unusedPaths = freedPaths;
+      return { result, changed };
+    } finally {
+      await discard(unusedPaths);
+    }
+  }
+
   async function deleteProject(projectId) {
     await rows.remove("projects", projectId);
     await discard([projectFolder(projectId)]);
   }
 
-  /** Lends `use({ path, uri })` a place for the sensor to write in. What no change has adopted by its end is deleted. */
-  async function withScratchFile(use) {
+  /** Lends `work({ path, uri })` a place for the sensor to write in. What no change has adopted by its end is deleted. */
+  async function withScratchFile(work) {
     const path = `${SCRATCH_FOLDER}/${newId()}`;
     await orRefuse("storage.writeFailed", () => files.makeFolder(SCRATCH_FOLDER));
     try {
-      return await use({ path, uri: files.uriOf(path) });
+      return await work({ path, uri: files.uriOf(path) });
     } finally {
       await discard([path]);
     }
@@ -105,11 +134,16 @@ export function createStore({ openDatabase, files, randomBytes }) {
     listProjects: () => read(() => database.getAllAsync(PROJECT_CARDS_QUERY, [])),
     select: (table, column, value) => read(() => rows.select(table, column, value)),
     /** A capture's record: `{ capture }` and its rows under each table's name. Null if it is gone. */
-    readCapture: (captureId, tables) => read(() => readCapture(captureId, tables)),
+    readCapture: (captureId) => read(() => readCapture(captureId, recordTables)),
+    /** The records of a project's captures, by id, from the oldest to the newest. */
+    readCapturesOf: (projectId) => read(() => readCapturesOf(projectId)),
     readFile: (path) => orRefuse("storage.fileMissing", () => files.read(path)),
     readFileAsBase64: (path) => orRefuse("storage.fileMissing", () => files.readBase64(path)),
 
-    /** Commits what `build(change)` collects. Gives its `result`, and the capture's `changedTables`. */
+    /**
+     * Commits what `build(change)` collects. Gives its `result`, and the `changed` parts of the capture's record,
+     * which are null if the capture is gone.
+     */
     save: (owner, build) => orRefuse("storage.writeFailed", () => save(owner, build)),
     deleteProject: (projectId) => write(() => deleteProject(projectId)),
     setUnitSystemOfAllProjects: (unitSystem) =>

@@ -1,9 +1,10 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
+import { frameOfAnchor } from "../../ar/anchors.js";
 import { groundPlacer } from "../../exports/stakeout/siteShapes.js";
 import { layoutsOf } from "../../measuring/stakeout/layouts.js";
 import { useApp, useArStatus, useRecord } from "../../state/hooks.js";
-import { frameOfAnchor, liveAnchorOf } from "../../state/stakeout/siteFrame.js";
+import { liveAnchorOf } from "../../state/stakeout/siteFrame.js";
 
 export const useVisit = (select) => useStore(useApp().siteVisit, select);
 

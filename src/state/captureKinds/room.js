@@ -4,7 +4,7 @@ import { roomFiles, roomSections } from "../../exports/rooms/roomDocuments.js";
 import { floorAreaM2 } from "../../measuring/rooms/room.js";
 import { roomsOf } from "../../measuring/rooms/roomRows.js";
 import { withPhotoModel } from "../photos/photoModel.js";
-import { discardUnfinishedScan, findNewRoom } from "../rooms/newRoom.js";
+import { discardUnfinishedScan, findNewRoom, hasUnfinishedScan } from "../rooms/newRoom.js";
 
 const hasRooms = (record) => record.rooms.length > 0;
 
@@ -19,6 +19,7 @@ export const room = withPhotoModel({
   summary,
   process: findNewRoom,
   hasResults: hasRooms,
+  hasUnfinishedScan,
   resumeScreen: "Room",
   discardUnfinished: discardUnfinishedScan,
   sections: roomSections,

@@ -27,7 +27,7 @@ export function tapeStep(app, captureId, index, sizes) {
 /** Throws an element's scan and its fit away, for a new scan in the same capture. */
 export function startElementOver(app, captureId) {
   return editCapture(app, captureId, (change, record) => {
-    for (const table of TABLES_OF_A_SCAN) record[table].forEach((row) => change.remove(table, row.id));
+    for (const table of TABLES_OF_A_SCAN) change.removeAll(table, record[table]);
     change.update("captures", captureId, { status: "capturing", failure: null });
   });
 }

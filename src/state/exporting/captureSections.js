@@ -18,7 +18,9 @@ export function shapesOnSnapshot(record, snapshot, format) {
 }
 
 async function pictureSections(app, record, format) {
-  const useful = usefulSnapshots(record.snapshots, itemsOf(record));
+  const candidates = usefulSnapshots(record.snapshots, itemsOf(record));
+  const drawnOn = candidates.filter((snapshot) => shapesOnSnapshot(record, snapshot, format).length > 0);
+  const useful = drawnOn.length > 0 ? drawnOn : candidates;
   const figures = [];
   for (const snapshot of useful.slice(-MOST_PICTURES)) {
     // A lost picture must not keep the numbers from being shared. The note says that one is left out.

@@ -57,7 +57,7 @@ export function deleteRoom(app, captureId, roomId) {
     if (!room) return;
     const scan = assetOf(record, roleOfRoom(room));
     if (scan) change.remove("meshAssets", scan.id);
-    for (const { id } of room.markers) change.remove("markers", id);
+    change.removeAll("markers", room.markers);
     change.remove("rooms", roomId);
   });
 }

@@ -12,7 +12,7 @@ import { roleOfRoom } from "./roomScans.js";
 export const hasUnfinishedScan = (record) => Boolean(assetOf(record, RAW_SCAN));
 
 function forgetOutline(change, record) {
-  for (const { id } of record.tappedOutlines) change.remove("tappedOutlines", id);
+  change.removeAll("tappedOutlines", record.tappedOutlines);
 }
 
 function addRoom(app, change, record, found, anchorPoint) {

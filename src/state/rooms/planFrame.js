@@ -1,11 +1,11 @@
 // All that a room capture stores lies in the plan's frame. One anchor at its origin ties it to the AR session, and one
 // more in each room, because tracking corrects its drift by moving far-apart anchors differently.
 import { least } from "d3-array";
+import { frameOfAnchor } from "../../ar/anchors.js";
 import { repeatWhileTracking } from "../../ar/whileTracking.js";
 import { compose, invertRigid, positionOf, transformPoint, translation } from "../../geometry/transform.js";
 import { distance, scale } from "../../geometry/vector3.js";
-import { editCapture, isEmptyRecord, readRecord } from "../records.js";
-import { frameOfAnchor } from "../stakeout/siteFrame.js";
+import { isEmptyRecord, readRecord } from "../records.js";
 
 // Plane detection would flatten the mesh that the walls are measured on.
 export const ROOM_SESSION = { mesh: true, planes: false };
@@ -43,8 +43,6 @@ async function pinWhatIsLoose(app, captureId, { camera }) {
     }
   } else if (isEmptyRecord(record)) {
     await ar.addAnchor(ORIGIN.id, translation(positionOf(camera)));
-    // A map that is left from rooms since deleted holds another frame.
-    await editCapture(app, captureId, (change) => change.update("captures", captureId, { worldMapPath: null }));
   }
 }
 

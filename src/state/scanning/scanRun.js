@@ -1,22 +1,24 @@
 import { createStore } from "zustand/vanilla";
+import { fillInMesh } from "../../geometry/fillInMesh.js";
 import { vertexCountOf } from "../../geometry/mesh.js";
+import { runJob } from "../../utils/jobs.js";
 import { createQueue } from "../../utils/queue.js";
 import { Refusal } from "../../utils/refusal.js";
 import { inBackground } from "../failures.js";
-import { editCapture } from "../records.js";
-import { prepareScanEdit, RAW_SCAN } from "./scanFiles.js";
+import { editCapture, readRecord } from "../records.js";
+import { loadScan, prepareScanEdit, RAW_SCAN } from "./scanFiles.js";
 
 // Saving a large scan takes some seconds, and no more than 30 s of scanning may ever be unsaved.
 const CHECKPOINT_EVERY_S = 20;
 // Whoever backs out sooner than this opened the wrong mode, and wants no failed capture for it.
+// After that the scan is saved at once, since a capture with nothing in it gets no world map.
 const GLANCE_S = 4;
 
 /**
- * One scan for a capture, saved as it grows. `mode` is "mesh" or "points", and `role` names its mesh asset.
- * The other options go to `startMeshScan`.
+ * One scan for a capture, saved as it grows. `mode` is "mesh" or "points". The other options go to `startMeshScan`.
  * `status` holds `{ count, limit, stoppedBy }`, where `stoppedBy` is "heat" or "limit" once it has stopped by itself.
  */
-export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gatherOptions }) {
+export function createScanRun(app, captureId, { mode, ...gatherOptions }) {
   const status = createStore(() => ({ count: 0, limit: Infinity, stoppedBy: null }));
   const inTurn = createQueue();
   let scanning = null;
@@ -24,6 +26,15 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
   let hasUnsaved = false;
   let checkpointTimeS;
   let isGlance = true;
+  let earlierScan;
+
+  /** A new session has no mesh, so a scan that goes on in a lasting frame takes over what was saved before it. */
+  async function withEarlierScan(scan) {
+    if (!gatherOptions.frameOf) return scan;
+    if (earlierScan === undefined)
+      earlierScan = await loadScan(app, await readRecord(app, captureId)).catch(() => null);
+    return earlierScan ? runJob(fillInMesh(scan, earlierScan)) : scan;
+  }
 
   async function writeScan() {
     if (!hasUnsaved) return;
@@ -31,7 +42,7 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
     try {
       const { scan, ...places } = await scanning.read();
       if (vertexCountOf(scan) === 0) return;
-      const storeScan = await prepareScanEdit(scan, { role, ...places });
+      const storeScan = await prepareScanEdit(await withEarlierScan(scan), { role: RAW_SCAN, ...places });
       await editCapture(app, captureId, async (change, record) => {
         await storeScan(change, record);
         change.update("captures", captureId, { status: "capturing", failure: null });
@@ -75,8 +86,8 @@ export function createScanRun(app, captureId, { mode, role = RAW_SCAN, ...gather
   function onFrame({ timeS }) {
     if (app.ar.status.getState().tracking.thermal === "critical") return stopBy("heat");
     checkpointTimeS ??= timeS;
-    if (timeS - checkpointTimeS >= GLANCE_S) isGlance = false;
-    if (timeS - checkpointTimeS < CHECKPOINT_EVERY_S) return;
+    if (timeS - checkpointTimeS < (isGlance ? GLANCE_S : CHECKPOINT_EVERY_S)) return;
+    isGlance = false;
     checkpointTimeS = timeS;
     inBackground(app, save());
   }

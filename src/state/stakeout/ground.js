@@ -64,7 +64,7 @@ export function keepGround(app, captureId, onGround) {
 
   async function readEarlier() {
     const record = await readRecord(app, captureId);
-    earlierVertexCount = (record && assetOf(record, GROUND)?.vertexCount) ?? 0;
+    earlierVertexCount = assetOf(record, GROUND)?.vertexCount ?? 0;
     earlier = await readStoredGround(app, record);
     if (earlier) onGround(earlier.ground);
   }
@@ -101,5 +101,5 @@ export async function loadGround(app, captureId) {
   const visit = app.siteVisit.getState();
   if (visit.captureId === captureId) await visit.saveGround();
   const record = await app.enqueueCameraStep(() => readRecord(app, captureId));
-  return record && assetOf(record, GROUND) ? loadScan(app, record, GROUND) : null;
+  return assetOf(record, GROUND) ? loadScan(app, record, GROUND) : null;
 }

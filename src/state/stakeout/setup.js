@@ -5,7 +5,7 @@ import { Refusal } from "../../utils/refusal.js";
 import { inBackground } from "../failures.js";
 import { editCapture } from "../records.js";
 import { assetOf } from "../scanning/scanFiles.js";
-import { saveWorldMap } from "../worldMap.js";
+import { forgetWorldMap, saveWorldMap } from "../worldMap.js";
 import { GROUND } from "./ground.js";
 import { foundSite, hasSite, siteAnchorId } from "./siteFrame.js";
 import { takePin } from "./takePin.js";
@@ -20,7 +20,7 @@ export async function takeSitePin(app, captureId) {
 }
 
 export function replaceLines(change, record, lines) {
-  for (const { id } of record.referenceLines) change.remove("referenceLines", id);
+  change.removeAll("referenceLines", record.referenceLines);
   for (const line of lines) change.insert("referenceLines", line);
 }
 
@@ -81,7 +81,8 @@ export function deleteControlPoint(app, captureId, controlPointId) {
 export function clearSetup(app, captureId) {
   return editCapture(app, captureId, (change, record) => {
     replaceLines(change, record, []);
-    for (const { id } of record.controlPoints) change.remove("controlPoints", id);
+    change.removeAll("controlPoints", record.controlPoints);
     dropGroundIfBare(change, { ...record, referenceLines: [], controlPoints: [] });
+    forgetWorldMap(change, record);
   });
 }

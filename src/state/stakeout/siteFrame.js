@@ -1,10 +1,11 @@
 // All that a stake-out stores is in its site frame, which one anchor ties to the AR session. A jump in tracking moves
 // that anchor, and a correction or pinning the lines again replaces it. None of them changes a stored place.
-import { invertRigid, positionOf, transformPoint, translation, turnAndShift } from "../../geometry/transform.js";
+import { frameOfAnchor } from "../../ar/anchors.js";
+import { invertRigid, positionOf, transformPoint, translation } from "../../geometry/transform.js";
 import { toPlan } from "../../geometry/vector2.js";
 import { Refusal } from "../../utils/refusal.js";
 import { requireTracking } from "../camera.js";
-import { editCapture } from "../records.js";
+import { readRecord } from "../records.js";
 
 // Plane detection would flatten the ground.
 export const SITE_SESSION = { mesh: true, planes: false };
@@ -12,9 +13,6 @@ export const SITE_SESSION = { mesh: true, planes: false };
 export const siteAnchorId = (captureId) => `site:${captureId}`;
 
 export const hasSite = (record) => record.referenceLines.length > 0 || record.controlPoints.length > 0;
-
-/** The transform from an anchor's frame to the session's. Tracking can tilt an anchor a little, but a plan is level. */
-export const frameOfAnchor = (anchor) => turnAndShift(Math.atan2(-anchor[2], anchor[0]), positionOf(anchor));
 
 export const intoFrame = (frame, sessionPoint) => transformPoint(invertRigid(frame), sessionPoint);
 
@@ -50,10 +48,6 @@ export function anchorHere(app, anchorId) {
 /** Gives a capture that has pinned nothing its site frame. */
 export async function foundSite(app, captureId) {
   if (siteFrameOf(app, captureId)) return;
-  await editCapture(app, captureId, (change, record) => {
-    if (hasSite(record)) throw new Refusal("ar.notTracking");
-    // A map that is left from pins since undone holds another frame.
-    change.update("captures", captureId, { worldMapPath: null });
-  });
+  if (hasSite(await readRecord(app, captureId))) throw new Refusal("ar.notTracking");
   await anchorHere(app, siteAnchorId(captureId));
 }
