@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import CameraStage from "../components/camera/CameraStage.js";
 import ElementScanPanel from "../components/elements/ElementScanPanel.js";
 import FitPanel from "../components/elements/FitPanel.js";
-import { shapesInWorld } from "../components/rooms/shapes.js";
+import { moveShapes } from "../exports/measurements/moveShapes.js";
 import { kindOf } from "../state/captureKinds/index.js";
 import { useArStatus, useFormat, useRecord } from "../state/hooks.js";
 import { assetOf, RAW_SCAN, scanToWorld } from "../state/scanning/scanFiles.js";
@@ -19,7 +19,7 @@ export default function ElementScanScreen({ navigation, route }) {
   const shapes = useMemo(() => {
     if (record.capture.status !== "ready") return [];
     const inScan = kindOf(record.capture).snapshotShapes(record, format);
-    return shapesInWorld(inScan, scanToWorld(assetOf(record, RAW_SCAN), anchors));
+    return moveShapes(inScan, scanToWorld(assetOf(record, RAW_SCAN), anchors));
   }, [record, anchors, format]);
 
   // The mesh is not measured. It only shows what the camera has covered.

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 import { ActivityIndicator } from "react-native";
-import { useJobResult } from "../components/drawings/useJobResult.js";
 import EstimatePage from "../components/materials/EstimatePage.js";
 import Page from "../components/Page.js";
+import { useJobResult } from "../components/useJobResult.js";
 import { useFormat, useRecord } from "../state/hooks.js";
 import { amountsOf } from "../state/materials/estimates.js";
 

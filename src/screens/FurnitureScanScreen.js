@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
-import Button from "../components/Button.js";
 import CameraStage from "../components/camera/CameraStage.js";
 import { useAim } from "../components/camera/hooks.js";
 import WalkRoundPanel from "../components/elements/WalkRoundPanel.js";
+import MainButton from "../components/stage/MainButton.js";
 import ToolPanel from "../components/stage/ToolPanel.js";
 import { useFormat } from "../state/hooks.js";
 import { colours } from "../utils/theme.js";
@@ -15,12 +15,7 @@ export default function FurnitureScanScreen({ navigation, route }) {
   const shapes = useMemo(() => (picked ? [{ colour: colours.violet.DEFAULT, dots: [picked] }] : []), [picked]);
   const picking = picked ? {} : { aim, onPick: setPicked };
   const pickButton = (
-    <Button
-      icon="locate"
-      label={t("furniture.thisPiece")}
-      onPress={() => setPicked(aim.point())}
-      className="min-h-[60px] flex-1"
-    />
+    <MainButton icon="locate" label={t("furniture.thisPiece")} onPress={() => setPicked(aim.point())} />
   );
 
   return (

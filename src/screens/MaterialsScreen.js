@@ -1,13 +1,13 @@
 import { useCallback } from "react";
 import AppText from "../components/AppText.js";
 import ChoiceRow from "../components/ChoiceRow.js";
-import { useJobResult } from "../components/drawings/useJobResult.js";
 import ExportButton from "../components/exporting/ExportButton.js";
 import EstimateCard from "../components/materials/EstimateCard.js";
 import { MATERIAL_LOOKS } from "../components/materials/materialLooks.js";
 import Page from "../components/Page.js";
 import SectionCard from "../components/SectionCard.js";
 import UnitToggle from "../components/UnitToggle.js";
+import { useJobResult } from "../components/useJobResult.js";
 import { MATERIALS } from "../measuring/materials/materials.js";
 import { useApp, useFormat, useProjects } from "../state/hooks.js";
 import { estimateRooms, estimatesOf, projectShoppingSection } from "../state/materials/estimates.js";

@@ -1,7 +1,6 @@
 import { useCallback, useState } from "react";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import Button from "../components/Button.js";
-import { useJobResult } from "../components/drawings/useJobResult.js";
 import ExportButton from "../components/exporting/ExportButton.js";
 import MaterialsButton from "../components/materials/MaterialsButton.js";
 import Message from "../components/Message.js";
@@ -13,6 +12,7 @@ import Segments from "../components/Segments.js";
 import ToolButton from "../components/stage/ToolButton.js";
 import TipsButton from "../components/TipsButton.js";
 import UnitToggle from "../components/UnitToggle.js";
+import { useJobResult } from "../components/useJobResult.js";
 import { facesOf } from "../exports/rooms/elevation.js";
 import { planOf } from "../measuring/plans/plan.js";
 import { useFormat, useRecord } from "../state/hooks.js";

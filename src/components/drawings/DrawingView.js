@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { drawingPage } from "../../exports/drawings/page.js";
 import { useServices } from "../../state/hooks.js";
 import { mergeClasses } from "../../utils/mergeClasses.js";
+import { useJobResult } from "../useJobResult.js";
 import { useViewSize } from "../useViewSize.js";
-import { useJobResult } from "./useJobResult.js";
 
 /**
  * A drawing, fitted into the view and zoomable. Memoise `drawing`: a new one loads the page again.

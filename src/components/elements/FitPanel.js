@@ -10,7 +10,8 @@ import Glass from "../Glass.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import { useModal } from "../modals/useModal.js";
 import ProcessingStatus from "../scanning/ProcessingStatus.js";
-import ToolButton from "../stage/ToolButton.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import UnitToggle from "../UnitToggle.js";
 
@@ -49,8 +50,8 @@ export default function FitPanel({ record }) {
 
   const actions = (
     <>
-      <ToolButton icon="refresh" label={t("elements.scanAgain")} onPress={askToStartOver} className="min-w-16 grow-0" />
-      <Button icon="checkmark-circle" label={t("elements.keep")} onPress={accept} className="min-h-[60px] flex-1" />
+      <SideButton icon="refresh" label={t("elements.scanAgain")} onPress={askToStartOver} />
+      <MainButton icon="checkmark-circle" label={t("elements.keep")} onPress={accept} />
     </>
   );
   return (

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useLoaded } from "../models/useLoaded.js";
+import { useLoaded } from "../useLoaded.js";
 
 /** Does `action()` at first, whenever `key` changes, and on `retry()`. `failure` is the message of its last failure. */
 export function useAttempt(key, action) {

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { useFormat, useRecord } from "../../state/hooks.js";
 import { amountsOf } from "../../state/materials/estimates.js";
 import Button from "../Button.js";
-import { useJobResult } from "../drawings/useJobResult.js";
+import { useJobResult } from "../useJobResult.js";
 import { MATERIALS_LOOK } from "./materialLooks.js";
 
 /**

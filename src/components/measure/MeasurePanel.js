@@ -5,10 +5,11 @@ import { useApp, useArStatus, useFormat, useRecord, useSettings } from "../../st
 import { takeSnapshot } from "../../state/measure/snapshots.js";
 import { changeSettings } from "../../state/settings.js";
 import { saveWorldMap } from "../../state/worldMap.js";
-import Button from "../Button.js";
 import ExportModal from "../exporting/ExportModal.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import { useModal } from "../modals/useModal.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import UnitToggle from "../UnitToggle.js";
@@ -46,27 +47,19 @@ export default function MeasurePanel({ captureId, space, aim, measuring }) {
 
   const actions = (
     <>
-      <ToolButton
-        icon="arrow-undo"
-        label={t("common.undo")}
-        disabled={!measuring.canUndo}
-        onPress={measuring.undo}
-        className="min-w-16 grow-0"
-      />
-      <Button
+      <SideButton icon="arrow-undo" label={t("common.undo")} disabled={!measuring.canUndo} onPress={measuring.undo} />
+      <MainButton
         icon="add-circle"
         label={t("measure.addPoint")}
         disabled={!isTracking}
         onPress={() => measuring.place(aim.point())}
-        className="min-h-[60px] flex-1"
       />
-      <ToolButton
+      <SideButton
         icon="checkmark"
         label={t("common.done")}
         isActive={measuring.canFinish}
         disabled={!measuring.canFinish}
         onPress={measuring.finish}
-        className="min-w-16 grow-0"
       />
     </>
   );

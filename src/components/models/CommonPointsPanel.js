@@ -5,7 +5,7 @@ import { useApp, useFormat } from "../../state/hooks.js";
 import { addCutFill, residualOf, undoCommonPoint } from "../../state/viewer/cutFill.js";
 import { amount } from "../../utils/units.js";
 import Button from "../Button.js";
-import ToolButton from "../stage/ToolButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import { useWork } from "./useWork.js";
 import WorkProgress from "./WorkProgress.js";
@@ -38,12 +38,11 @@ export default function CommonPointsPanel({ pair, models, picked }) {
 
   const actions = (
     <>
-      <ToolButton
+      <SideButton
         icon="arrow-undo"
         label={t("common.undo")}
         disabled={picked.earlier.length + picked.later.length === 0}
         onPress={() => undoCommonPoint(app, pair)}
-        className="min-w-16 grow-0"
       />
       <Button icon="swap-vertical" label={t("models.cutFill.calculate")} onPress={calculate} className="flex-1" />
     </>

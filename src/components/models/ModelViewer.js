@@ -3,9 +3,9 @@ import { undoRemoval } from "../../state/viewer/edits.js";
 import { currentScanPath, modelOfScan, openModel } from "../../state/viewer/models.js";
 import Button from "../Button.js";
 import Stage from "../stage/Stage.js";
+import { useLoaded } from "../useLoaded.js";
 import ModelStage from "./ModelStage.js";
 import OpeningCard from "./OpeningCard.js";
-import { useLoaded } from "./useLoaded.js";
 
 /**
  * A whole screen: a capture's scan with all the tools. Only `captureId` is needed.

@@ -1,8 +1,8 @@
 import { reportFailure } from "../../state/failures.js";
 import { useApp, useRecord } from "../../state/hooks.js";
 import { loadMap } from "../../state/viewer/analyses.js";
+import { useLoaded } from "../useLoaded.js";
 import { layerOnScale } from "./looks.js";
-import { useLoaded } from "./useLoaded.js";
 
 /** The `{ layers, scale, captions }` to draw: the chosen tool's own, or else its result's map, or else the `look`. */
 export function useColouring(captureId, model, look, { tool, result }) {

@@ -1,5 +1,5 @@
 import { range } from "d3-array";
-import { transformPoint } from "../../geometry/transform.js";
+import { moveShapes } from "../../exports/measurements/moveShapes.js";
 import { fromPlan, rotate2 } from "../../geometry/vector2.js";
 import { add, moveAlong } from "../../geometry/vector3.js";
 import { colours } from "../../utils/theme.js";
@@ -16,21 +16,19 @@ const ringAround = (point) =>
 
 /** The free floor, the capture points that are in use, and the next shot's direction, as shapes in the world. */
 export function planShapes({ plan, toWorld }, next) {
-  if (!plan || !toWorld) return [];
-  const inWorld = (point) => transformPoint(toWorld, point);
+  if (!plan) return [];
   const points = new Set([...plan.ownPoints, ...plan.shots.map((shot) => shot.point)]);
   const colour = colours.violet.DEFAULT;
 
   function pointShape(point) {
-    const line = ringAround(point).map(inWorld);
-    return point === next?.shot.point
-      ? { colour, line, filled: true, dots: [inWorld(point)] }
-      : { colour, line, dashed: true };
+    const line = ringAround(point);
+    return point === next?.shot.point ? { colour, line, filled: true, dots: [point] } : { colour, line, dashed: true };
   }
 
-  return [
-    ...plan.survey.outlines.map((line) => ({ colour: colours.blue.DEFAULT, filled: true, line: line.map(inWorld) })),
+  const shapes = [
+    ...plan.survey.outlines.map((line) => ({ colour: colours.blue.DEFAULT, filled: true, line })),
     ...[...points].map(pointShape),
-    { colour, dots: next?.isThere ? [inWorld(moveAlong(next.shot.point, next.shot.direction, HORIZON_M))] : [] },
+    { colour, dots: next?.isThere ? [moveAlong(next.shot.point, next.shot.direction, HORIZON_M)] : [] },
   ];
+  return moveShapes(shapes, toWorld);
 }

@@ -1,7 +1,7 @@
 import { reportFailure } from "../../state/failures.js";
 import { useApp } from "../../state/hooks.js";
 import { framesOfModel, hasPhotoModel, loadPhotoParts } from "../../state/photos/photoModel.js";
-import { useLoaded } from "../models/useLoaded.js";
+import { useLoaded } from "../useLoaded.js";
 
 const layerOf = ({ photo, colour, ...scan }) => (photo ? { scan, picturePath: photo.smallPath } : { scan, colour });
 

@@ -4,8 +4,8 @@ import { suggestShots } from "../../measuring/photoCapture/suggestShots.js";
 import { MOST_PHOTOS } from "../../measuring/photoModel/photo.js";
 import { useApp } from "../../state/hooks.js";
 import { loadPhotoSurvey } from "../../state/photos/photoCapture.js";
-import { useJobResult } from "../drawings/useJobResult.js";
-import { useLoaded } from "../models/useLoaded.js";
+import { useJobResult } from "../useJobResult.js";
+import { useLoaded } from "../useLoaded.js";
 
 function* suggestedOnceSurveyed(survey, photoPoints) {
   const ownPoints = photoPoints.map((point) => point.position);

@@ -6,14 +6,14 @@ import { itemsOf } from "../../measuring/tools/items.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { placePoint } from "../../state/measure/drafts.js";
 import { deleteItem } from "../../state/measure/items.js";
-import Button from "../Button.js";
 import ItemLegend from "../measure/ItemLegend.js";
 import { toolChoices } from "../measure/toolLooks.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import ToolRow from "../stage/ToolRow.js";
 import { ELEMENT_LOOKS } from "./elementLooks.js";
 import RoomStage from "./RoomStage.js";
-import SideButton from "./SideButton.js";
 import { usePicking } from "./usePicking.js";
 
 const MARKERS = ["socket", "switch", "light"];
@@ -59,7 +59,7 @@ export default function AddStage({ review: { captureId, room, space, correct, se
         disabled={!firstCorner && items.length === 0}
         onPress={undo}
       />
-      <Button label={t("rooms.placeHere")} {...picking.button} />
+      <MainButton label={t("rooms.placeHere")} {...picking.button} />
       <SideButton icon="checkmark" label={t("common.done")} isActive onPress={onDone} />
     </>
   );

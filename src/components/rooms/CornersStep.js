@@ -1,14 +1,14 @@
 import { useMemo } from "react";
+import { moveShapes } from "../../exports/measurements/moveShapes.js";
 import { useApp, useArStatus, useFormat, useRecord } from "../../state/hooks.js";
 import { startProcessing } from "../../state/processing.js";
 import { roomToWorld } from "../../state/rooms/planFrame.js";
 import { addCorner, setOutlineClosed, tappedCornersOf, undoCorner } from "../../state/rooms/tappedOutline.js";
 import { colours } from "../../utils/theme.js";
-import Button from "../Button.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import RoomStage from "./RoomStage.js";
-import { shapesInWorld } from "./shapes.js";
-import SideButton from "./SideButton.js";
 import { usePicking } from "./usePicking.js";
 
 const FEWEST_CORNERS = 3;
@@ -25,7 +25,7 @@ export default function CornersStep({ captureId, goTo }) {
   const shapes = useMemo(() => {
     if (corners.length === 0) return [];
     const outline = { colour: colours.blue.DEFAULT, line: corners, dots: corners };
-    return shapesInWorld([outline], roomToWorld(record.rooms, anchors, { anchorPoint: corners.at(-1) }));
+    return moveShapes([outline], roomToWorld(record.rooms, anchors, { anchorPoint: corners.at(-1) }));
   }, [corners, record.rooms, anchors]);
 
   async function findRoom() {
@@ -41,7 +41,7 @@ export default function CornersStep({ captureId, goTo }) {
       ) : (
         <SideButton icon="close" label={t("common.cancel")} onPress={() => goTo("scan")} />
       )}
-      <Button label={t("rooms.addCorner")} {...picking.button} />
+      <MainButton label={t("rooms.addCorner")} {...picking.button} />
       <SideButton
         icon="checkmark"
         label={t("common.done")}

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { edgesFor, placeEdge } from "../../measuring/rooms/corrections/correct.js";
 import { useFormat } from "../../state/hooks.js";
-import Button from "../Button.js";
 import Segments from "../Segments.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import RoomStage from "./RoomStage.js";
-import SideButton from "./SideButton.js";
 import { usePicking } from "./usePicking.js";
 
 /** Places one edge of the element under review again. */
@@ -22,7 +22,7 @@ export default function EdgeStage({ review: { room, element, space, correct }, s
   const actions = (
     <>
       <SideButton icon="close" label={t("common.cancel")} onPress={onDone} />
-      <Button label={t("rooms.placeHere")} {...picking.button} />
+      <MainButton label={t("rooms.placeHere")} {...picking.button} />
     </>
   );
 

@@ -6,13 +6,13 @@ import { kindsFor, setKind, setSizes } from "../../measuring/rooms/corrections/c
 import { findElement, sizesOfElement } from "../../measuring/rooms/elements.js";
 import { useFormat } from "../../state/hooks.js";
 import AppText from "../AppText.js";
+import FormButtons from "../forms/FormButtons.js";
 import GlassModal from "../modals/GlassModal.js";
 import { useModal } from "../modals/useModal.js";
 import RoundButton from "../RoundButton.js";
 import Segments from "../Segments.js";
 import ToolButton from "../stage/ToolButton.js";
 import { allSizeNames, ELEMENT_LOOKS } from "./elementLooks.js";
-import FormButtons from "./FormButtons.js";
 import { useCorrect, useRooms } from "./hooks.js";
 import NewOpeningModal from "./NewOpeningModal.js";
 import SizeFields from "./SizeFields.js";

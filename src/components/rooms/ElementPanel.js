@@ -5,13 +5,13 @@ import { accept, acceptAll, setSizes } from "../../measuring/rooms/corrections/c
 import { sizesOfElement } from "../../measuring/rooms/elements.js";
 import { useFormat } from "../../state/hooks.js";
 import AppText from "../AppText.js";
-import Button from "../Button.js";
 import { useModal } from "../modals/useModal.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import { mainSizeNames } from "./elementLooks.js";
 import ElementModal from "./ElementModal.js";
-import SideButton from "./SideButton.js";
 import SizeFields from "./SizeFields.js";
 import { useDeleteQuestion } from "./useDeleteQuestion.js";
 import { useSizesForm } from "./useSizesForm.js";
@@ -48,10 +48,9 @@ export default function ElementPanel({ review, onTool }) {
         {...leadingOn(() => setIndex(index - 1))}
         disabled={index === 0 || !form.isValid}
       />
-      <Button
+      <MainButton
         icon="checkmark-circle"
         label={t("rooms.accept")}
-        className="min-h-[60px] flex-1"
         {...leadingOn(
           () => setIndex(index + 1),
           (saved) => accept(saved, element.id),

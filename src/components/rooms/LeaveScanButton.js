@@ -2,8 +2,8 @@ import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import { discardUnfinishedScan } from "../../state/rooms/newRoom.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import { useModal } from "../modals/useModal.js";
+import SideButton from "../stage/SideButton.js";
 import { useShowPlan } from "./hooks.js";
-import SideButton from "./SideButton.js";
 
 /** Gives up a later room, with its `run` if it is still being scanned, and shows the plan of the finished ones. */
 export default function LeaveScanButton({ captureId, run }) {

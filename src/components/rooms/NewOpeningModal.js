@@ -1,9 +1,9 @@
 import { addOpening } from "../../measuring/rooms/corrections/correct.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import AppText from "../AppText.js";
+import FormButtons from "../forms/FormButtons.js";
 import GlassModal from "../modals/GlassModal.js";
 import { allSizeNames } from "./elementLooks.js";
-import FormButtons from "./FormButtons.js";
 import SizeFields from "./SizeFields.js";
 import { useSizesForm } from "./useSizesForm.js";
 

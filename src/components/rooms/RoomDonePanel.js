@@ -3,8 +3,8 @@ import { floorAreaM2 } from "../../measuring/rooms/room.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { renameRoom } from "../../state/rooms/editRooms.js";
 import { unusedName } from "../../utils/typedNames.js";
-import Button from "../Button.js";
 import { useSpaceCheck } from "../projects/useSpaceCheck.js";
+import MainButton from "../stage/MainButton.js";
 import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import Chips from "./Chips.js";
@@ -35,13 +35,8 @@ export default function RoomDonePanel({ review: { captureId, rooms, room, count,
 
   const actions = (
     <>
-      <Button
-        label={t("rooms.nextRoom")}
-        tone="tinted"
-        onPress={() => afterSpaceCheck(onScan)}
-        className="min-h-[60px] flex-1"
-      />
-      <Button label={t("rooms.showPlan")} onPress={showPlan} className="min-h-[60px] flex-1" />
+      <MainButton label={t("rooms.nextRoom")} tone="tinted" onPress={() => afterSpaceCheck(onScan)} />
+      <MainButton label={t("rooms.showPlan")} onPress={showPlan} />
     </>
   );
 

@@ -9,8 +9,8 @@ import { setOutlineClosed } from "../../state/rooms/tappedOutline.js";
 import { useFrameSample } from "../camera/hooks.js";
 import ScanPanel from "../scanning/ScanPanel.js";
 import { useScanRun } from "../scanning/useScanRun.js";
+import SideButton from "../stage/SideButton.js";
 import LeaveScanButton from "./LeaveScanButton.js";
-import SideButton from "./SideButton.js";
 import { useWhereabouts } from "./useWhereabouts.js";
 
 // The sensor's range, and the width of a mesh block.

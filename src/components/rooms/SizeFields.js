@@ -7,9 +7,6 @@ function labelKeyOf(name, names) {
   return name === "maxHeightM" && names.length === 1 ? "plans.columns.heightM" : `plans.columns.${name}`;
 }
 
-/** Feet and inches carry their own signs, and need the whole width of the field. */
-const withoutSpareUnit = (props) => (/['"]/.test(props.value) ? { ...props, unit: "" } : props);
-
 /** The fields of a form from useSizesForm, two to a row. Those in the first row are large. */
 export default function SizeFields({ form: { names, field } }) {
   const { t } = useFormat();
@@ -21,7 +18,7 @@ export default function SizeFields({ form: { names, field } }) {
           label={t(labelKeyOf(name, names))}
           isLarge={index < 2}
           className="w-2/5 grow"
-          {...withoutSpareUnit(field(name))}
+          {...field(name)}
         />
       ))}
     </View>

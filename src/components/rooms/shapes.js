@@ -1,7 +1,6 @@
 // A room as shapes over the camera (see exports/measurements/itemShapes.js), in the plan's frame.
 import { greatest } from "d3-array";
 import polylabel from "polylabel";
-import { transformPoint } from "../../geometry/transform.js";
 import { distance2, meanPoint2, midpoint2 } from "../../geometry/vector2.js";
 import { pointOnCeiling, shapeOfCeiling, soffitEdgesOf } from "../../measuring/rooms/ceilings.js";
 import { findElement, listOf } from "../../measuring/rooms/elements.js";
@@ -40,16 +39,4 @@ export function soffitEdgeShapes(room, { t }) {
       labels: segment === longest ? [label] : [],
     }));
   });
-}
-
-/** Nothing is drawn until there is a `toWorld`. */
-export function shapesInWorld(shapes, toWorld) {
-  if (!toWorld) return [];
-  const move = (point) => transformPoint(toWorld, point);
-  return shapes.map((shape) => ({
-    ...shape,
-    line: shape.line?.map(move),
-    dots: shape.dots?.map(move),
-    labels: shape.labels?.map((label) => ({ ...label, point: move(label.point) })),
-  }));
 }

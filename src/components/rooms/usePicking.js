@@ -15,11 +15,6 @@ export function usePicking(onPick) {
 
   return {
     stage: { aim, onPick: pick },
-    button: {
-      icon: "add-circle",
-      disabled: !isTracking,
-      onPress: () => pick(aim.point()),
-      className: "min-h-[60px] flex-1",
-    },
+    button: { icon: "add-circle", disabled: !isTracking, onPress: () => pick(aim.point()) },
   };
 }

@@ -1,12 +1,13 @@
 import { useMemo } from "react";
 import { itemShape } from "../../exports/measurements/itemShapes.js";
+import { moveShapes } from "../../exports/measurements/moveShapes.js";
 import { elementsOf, listOf } from "../../measuring/rooms/elements.js";
 import { itemsOf } from "../../measuring/tools/items.js";
 import { useArStatus, useFormat } from "../../state/hooks.js";
 import { roomToWorld } from "../../state/rooms/planFrame.js";
 import { colours } from "../../utils/theme.js";
 import { ELEMENT_LOOKS, sizesText } from "./elementLooks.js";
-import { frameOf, shapesInWorld, shapesOfFrame, soffitEdgeShapes } from "./shapes.js";
+import { frameOf, shapesOfFrame, soffitEdgeShapes } from "./shapes.js";
 
 const isUnsure = ({ inferred, open }) => Boolean(inferred || open);
 
@@ -41,7 +42,7 @@ export function useReviewShapes({ rooms, room, element }, showsCeilings) {
 
   return useMemo(() => {
     const toWorld = roomToWorld(rooms, anchors, room);
-    const shapes = shapesInWorld([...quiet, ...(isHidden ? [] : highlight.shapes), ...edges], toWorld);
+    const shapes = moveShapes([...quiet, ...(isHidden ? [] : highlight.shapes), ...edges], toWorld);
     return { shapes, highlight, toWorld };
   }, [rooms, room, anchors, quiet, edges, highlight, isHidden]);
 }

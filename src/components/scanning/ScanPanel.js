@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { canMeasure } from "../../ar/session.js";
 import { useArStatus, useFormat } from "../../state/hooks.js";
 import AppText from "../AppText.js";
-import Button from "../Button.js";
 import ProgressBar from "../ProgressBar.js";
+import MainButton from "../stage/MainButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 
 /**
@@ -24,7 +24,7 @@ export default function ScanPanel({ run, hint, progress, before, after, onFinish
   const actions = (
     <>
       {before}
-      <Button icon="checkmark-circle" label={t("scanning.finish")} onPress={finish} className="min-h-[60px] flex-1" />
+      <MainButton icon="checkmark-circle" label={t("scanning.finish")} onPress={finish} />
       {after}
     </>
   );

@@ -2,8 +2,8 @@ import { canMeasure } from "../../ar/session.js";
 import { useApp, useArStatus, useFormat, useRecord } from "../../state/hooks.js";
 import { addControlPoint } from "../../state/stakeout/setup.js";
 import AppText from "../AppText.js";
-import Button from "../Button.js";
-import ToolButton from "../stage/ToolButton.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 
 /** Control points come before the lines, since no check can find drift that gathered before they were added. */
@@ -16,18 +16,12 @@ export default function ControlFirstPanel({ captureId, onSkip }) {
 
   const actions = (
     <>
-      <ToolButton
-        icon="play-skip-forward"
-        label={t("stakeout.guide.skip")}
-        onPress={onSkip}
-        className="min-w-16 grow-0"
-      />
-      <Button
+      <SideButton icon="play-skip-forward" label={t("stakeout.guide.skip")} onPress={onSkip} />
+      <MainButton
         icon="add-circle"
         label={t("stakeout.control.add")}
         disabled={!isTracking}
         onPress={() => addControlPoint(app, captureId)}
-        className="min-h-[60px] flex-1"
       />
     </>
   );

@@ -12,6 +12,7 @@ import Button from "../Button.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import MenuModal from "../modals/MenuModal.js";
 import { useModal } from "../modals/useModal.js";
+import SideButton from "../stage/SideButton.js";
 import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import AddControlButton from "./AddControlButton.js";
@@ -39,11 +40,10 @@ function MarkingActions({ captureId, aim, target, isOnTarget }) {
 
   return (
     <>
-      <ToolButton
+      <SideButton
         icon="play-skip-forward"
         label={t("stakeout.guide.skip")}
         onPress={() => skipTarget(app, captureId, target)}
-        className="min-w-16 grow-0"
       />
       <Button
         icon="flag"
@@ -64,12 +64,11 @@ function FinishingActions({ captureId, onCompare }) {
   const hasPicture = useRecord(captureId).snapshots.length > 0;
   return (
     <>
-      <ToolButton
+      <SideButton
         icon={hasPicture ? "camera" : "camera-outline"}
         label={t(hasPicture ? "stakeout.guide.retake" : "stakeout.guide.picture")}
         disabled={!isTracking}
         onPress={() => takeSitePicture(app, captureId).then(() => app.services.haptics.tap())}
-        className="min-w-16 grow-0"
       />
       <Button icon="list" label={t("stakeout.comparison.open")} onPress={onCompare} className="min-h-[64px] flex-1" />
     </>

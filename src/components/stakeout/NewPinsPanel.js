@@ -2,8 +2,8 @@ import { canMeasure } from "../../ar/session.js";
 import { turnOfLinesDeg } from "../../measuring/stakeout/referenceLines.js";
 import { useArStatus, useFormat } from "../../state/hooks.js";
 import Banner from "../Banner.js";
-import Button from "../Button.js";
-import ToolButton from "../stage/ToolButton.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import PinningPanel from "./PinningPanel.js";
 
@@ -26,14 +26,9 @@ export default function NewPinsPanel({ savedLines, newPins: { lines, match, pin,
 
   const actions = (
     <>
-      <ToolButton icon="arrow-undo" label={t("common.undo")} onPress={undo} className="min-w-16 grow-0" />
-      <Button
-        label={t("stakeout.resume.accept")}
-        disabled={!isTracking}
-        onPress={accept}
-        className="min-h-[60px] flex-1"
-      />
-      <ToolButton icon="sync" label={t("stakeout.resume.turn")} onPress={turnAround} className="min-w-16 grow-0" />
+      <SideButton icon="arrow-undo" label={t("common.undo")} onPress={undo} />
+      <MainButton label={t("stakeout.resume.accept")} disabled={!isTracking} onPress={accept} />
+      <SideButton icon="sync" label={t("stakeout.resume.turn")} onPress={turnAround} />
     </>
   );
   return (

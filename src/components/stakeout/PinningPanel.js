@@ -2,8 +2,8 @@ import { canMeasure } from "../../ar/session.js";
 import { ADVISED_PIN_GAP_M, PIN_NAMES, pinsOf } from "../../measuring/stakeout/referenceLines.js";
 import { useArStatus, useFormat } from "../../state/hooks.js";
 import { amount } from "../../utils/units.js";
-import Button from "../Button.js";
-import ToolButton from "../stage/ToolButton.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import { useVisit } from "./hooks.js";
 import PinSteps from "./PinSteps.js";
@@ -18,20 +18,8 @@ export default function PinningPanel({ lines, hintsKey, advice, canUndo, onPin, 
 
   const actions = (
     <>
-      <ToolButton
-        icon="arrow-undo"
-        label={t("common.undo")}
-        disabled={!canUndo || isAveraging}
-        onPress={onUndo}
-        className="min-w-16 grow-0"
-      />
-      <Button
-        icon="pin"
-        label={t("stakeout.setup.pin", { name })}
-        disabled={!isTracking}
-        onPress={onPin}
-        className="min-h-[60px] flex-1"
-      />
+      <SideButton icon="arrow-undo" label={t("common.undo")} disabled={!canUndo || isAveraging} onPress={onUndo} />
+      <MainButton icon="pin" label={t("stakeout.setup.pin", { name })} disabled={!isTracking} onPress={onPin} />
     </>
   );
   return (

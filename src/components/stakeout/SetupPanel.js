@@ -6,8 +6,8 @@ import { arePinned } from "../../measuring/stakeout/referenceLines.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { canUndoPin, pinLine, undoPin } from "../../state/stakeout/setup.js";
 import { isDriftChecked } from "../../state/stakeout/visit.js";
-import Button from "../Button.js";
-import ToolButton from "../stage/ToolButton.js";
+import MainButton from "../stage/MainButton.js";
+import SideButton from "../stage/SideButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import UnitToggle from "../UnitToggle.js";
 import AddControlButton from "./AddControlButton.js";
@@ -65,17 +65,15 @@ export default function SetupPanel({ captureId, isForDigging, onPinAgain }) {
 
   const actions = (
     <>
-      <ToolButton
+      <SideButton
         icon={hasLayout ? "pin-outline" : "arrow-undo"}
         label={t(hasLayout ? "stakeout.resume.pinAgainShort" : "common.undo")}
         onPress={hasLayout ? onPinAgain : undo}
-        className="min-w-16 grow-0"
       />
-      <Button
+      <MainButton
         icon={hasLayout ? "checkmark" : "shapes-outline"}
         label={t(hasLayout ? "common.done" : "stakeout.chooseLayout")}
         onPress={goOn}
-        className="min-h-[60px] flex-1"
       />
     </>
   );

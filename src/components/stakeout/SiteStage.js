@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from "react";
-import { moveShapes } from "../../exports/stakeout/siteShapes.js";
+import { moveShapes } from "../../exports/measurements/moveShapes.js";
 import { inBackground } from "../../state/failures.js";
 import { useApp, useArStatus } from "../../state/hooks.js";
 import { startProvisionalSession } from "../../state/stakeout/resuming.js";

@@ -1,11 +1,6 @@
 import { useMemo, useState } from "react";
-import {
-  groundPlacer,
-  layoutShape,
-  lineShape,
-  moveShapes,
-  referenceShapes,
-} from "../../exports/stakeout/siteShapes.js";
+import { moveShapes } from "../../exports/measurements/moveShapes.js";
+import { groundPlacer, layoutShape, lineShape, referenceShapes } from "../../exports/stakeout/siteShapes.js";
 import { compose } from "../../geometry/transform.js";
 import { layoutsOf } from "../../measuring/stakeout/layouts.js";
 import { withoutLastPin } from "../../measuring/stakeout/referenceLines.js";

@@ -1,7 +1,6 @@
 // What a stake-out draws over the camera and on its picture, in the site frame. See measurements/itemShapes.js.
 import { range, sum } from "d3-array";
 import { heightAt, isSeenAt } from "../../geometry/heightGrid.js";
-import { transformPoint } from "../../geometry/transform.js";
 import { add2, distance2, fromPlan, rotate2, toPlan } from "../../geometry/vector2.js";
 import { midpoint } from "../../geometry/vector3.js";
 import { guidedTargetOf, isMarked } from "../../measuring/stakeout/layouts.js";
@@ -82,14 +81,4 @@ export function guideShapes(layout, onGround, { isOnTarget, heightM }) {
   // The target's own number would hide the spot that is being aimed at.
   const labels = design.labels.filter((label) => label.point !== foot);
   return [{ ...design, labels }, marks, targetShape(foot, isOnTarget)];
-}
-
-export function moveShapes(shapes, transform) {
-  const move = (point) => transformPoint(transform, point);
-  return shapes.map((shape) => ({
-    ...shape,
-    line: shape.line?.map(move),
-    dots: shape.dots?.map(move),
-    labels: shape.labels?.map((label) => ({ ...label, point: move(label.point) })),
-  }));
 }

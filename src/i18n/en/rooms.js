@@ -26,6 +26,7 @@ export const rooms = {
   cornerHint: "Place corner %{number}, in order along the walls. Any height will do",
   lastCornerHint: "Place corner %{number}, or tap Done if that was the last",
   position: "%{name} (%{number} of %{total})",
+  turnThisWay: "Turn this way to see it",
   previous: "Previous",
   accept: "Accept",
   acceptAll: "Accept all",

@@ -26,6 +26,7 @@ export const rooms = {
   cornerHint: "Поставьте угол %{number}, по порядку вдоль стен. Высота не важна",
   lastCornerHint: "Поставьте угол %{number} или нажмите «Готово», если углов больше нет",
   position: "%{name} (%{number} из %{total})",
+  turnThisWay: "Повернитесь сюда, чтобы увидеть контур",
   previous: "Пред.",
   accept: "Принять",
   acceptAll: "Принять все",

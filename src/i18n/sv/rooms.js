@@ -26,6 +26,7 @@ export const rooms = {
   cornerHint: "Sätt hörn %{number}, i tur och ordning längs väggarna. Höjden kvittar",
   lastCornerHint: "Sätt hörn %{number}, eller tryck på Klar om det var det sista",
   position: "%{name} (%{number} av %{total})",
+  turnThisWay: "Vrid hitåt för att se ramen",
   previous: "Förra",
   accept: "Godkänn",
   acceptAll: "Godkänn alla",

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { messageOf } from "../../state/failures.js";
+import { messageOf } from "../state/failures.js";
 
 /**
  * Calls `load()` again whenever `key` changes, and gives `{ value, failure, isCurrent }`.

@@ -1,4 +1,4 @@
-import ToolButton from "../stage/ToolButton.js";
+import ToolButton from "./ToolButton.js";
 
 /** Stands beside a panel's main button. */
 export default function SideButton(props) {
