@@ -1,4 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { inChunks, runJob } from "../utils/jobs.js";
+
+const BYTES_PER_WRITE = 1024 * 1024;
 
 // The database lies in the documents folder too, and must never be taken for a stray file.
 const root = new Directory(Paths.document, "files/");
@@ -18,12 +21,23 @@ function pathsIn(folder) {
   });
 }
 
+// The library writes on the JavaScript thread, so a scan of 40 MB goes in pieces. They go through a handle, since
+// `write` with `append` meets a full disk with an Objective-C exception.
+async function writeBytes(file, bytes) {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open();
+  try {
+    await runJob(inChunks(bytes.length, BYTES_PER_WRITE, (start, end) => handle.writeBytes(bytes.slice(start, end))));
+  } finally {
+    handle.close();
+  }
+}
+
 /** The app's own files, by paths relative to their folder. */
 export const files = {
   async write(path, bytesOrText) {
-    const file = fileAt(path);
-    ensure(file.parentDirectory);
-    file.write(bytesOrText);
+    const bytes = typeof bytesOrText === "string" ? new TextEncoder().encode(bytesOrText) : bytesOrText;
+    await writeBytes(fileAt(path), bytes);
   },
   read: async (path) => fileAt(path).bytes(),
   readBase64: async (path) => fileAt(path).base64(),

@@ -1,3 +1,4 @@
+import { Buffer } from "node:buffer";
 import { files } from "../../src/services/files.js";
 
 // These run against the file system in memory that expo-file-system ships for Jest.
@@ -11,6 +12,22 @@ test("bytes come back as they were written, from a folder that did not exist", a
   await files.write("project/scan/mesh.ply", Uint8Array.of(1, 2, 3));
 
   expect(await files.read("project/scan/mesh.ply")).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test("a file of several megabytes comes back whole and in order", async () => {
+  const bytes = new Uint8Array(2_500_000).map((_, index) => index % 251);
+
+  await files.write("project/mesh.ply", bytes);
+
+  expect(Buffer.compare(await files.read("project/mesh.ply"), bytes)).toBe(0);
+});
+
+test("text is written as UTF-8, in place of what the file held", async () => {
+  await files.write("project/walls.csv", "a longer text");
+
+  await files.write("project/walls.csv", "ö");
+
+  expect(await files.read("project/walls.csv")).toEqual(Uint8Array.of(0xc3, 0xb6));
 });
 
 test("a name with characters that mean something in an address is listed as it was written", async () => {
