@@ -1,8 +1,9 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import Banner from "../components/Banner.js";
 import Button from "../components/Button.js";
+import FormScrollView from "../components/forms/FormScrollView.js";
 import ConfirmModal from "../components/modals/ConfirmModal.js";
 import { useModal } from "../components/modals/useModal.js";
 import Page from "../components/Page.js";
@@ -74,7 +75,13 @@ export default function StakeoutLayoutScreen({ navigation, route }) {
 
   // The preview stays put while the fields scroll, so that it shows above the keyboard.
   return (
-    <Page title={t(`stakeout.templates.${template}.short`)} tools={<UnitToggle />} footer={footer} scrolls={false}>
+    <Page
+      title={t(`stakeout.templates.${template}.short`)}
+      tools={<UnitToggle />}
+      footer={footer}
+      scrolls={false}
+      hasFields
+    >
       <View className="h-[38%] w-full max-w-page self-center px-4 pb-2 pt-1">
         <LayoutPreview
           lines={lines}
@@ -84,14 +91,9 @@ export default function StakeoutLayoutScreen({ navigation, route }) {
           onFlip={(lineName) => setQuadrant(flipAcross(quadrant, lineName))}
         />
       </View>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1"
-      >
+      <FormScrollView contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1">
         <Fields form={form} firstNumber={firstNumber} />
-      </ScrollView>
+      </FormScrollView>
       {problem && (
         <View role="alert" className="w-full max-w-page self-center px-4 pt-2">
           <Banner tone="red" text={t(problem.key, problem.values)} />

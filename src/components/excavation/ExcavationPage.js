@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { hasFigures } from "../../measuring/excavation/figures.js";
 import { LOOSE_VOLUME } from "../../state/captureKinds/excavation.js";
 import { useFormat } from "../../state/hooks.js";
 import AppText from "../AppText.js";
 import Card from "../Card.js";
 import ExportButton from "../exporting/ExportButton.js";
+import FormScrollView from "../forms/FormScrollView.js";
 import MaterialsButton from "../materials/MaterialsButton.js";
 import Page from "../Page.js";
 import ToolButton from "../stage/ToolButton.js";
@@ -47,7 +48,7 @@ export default function ExcavationPage({ title, excavation }) {
 
   // The main figures stay put while the fields scroll, so that they show above the keyboard.
   return (
-    <Page title={title} tools={tools} footer={footer} scrolls={false}>
+    <Page title={title} tools={tools} footer={footer} scrolls={false} hasFields>
       <View className="w-full max-w-page self-center px-4 pb-2 pt-1">
         <Card className="gap-1.5 py-3">
           {form.failure ? (
@@ -57,12 +58,7 @@ export default function ExcavationPage({ title, excavation }) {
           )}
         </Card>
       </View>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1"
-      >
+      <FormScrollView contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1">
         <DesignFields form={form} />
         {showsFigures && (
           <>
@@ -74,7 +70,7 @@ export default function ExcavationPage({ title, excavation }) {
         <AppText variant="note" className="px-1">
           {t("excavation.safety")}
         </AppText>
-      </ScrollView>
+      </FormScrollView>
     </Page>
   );
 }

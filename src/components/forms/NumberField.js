@@ -20,6 +20,8 @@ export default function NumberField({ rule, value, hint, ...props }) {
       problem={isEmpty ? null : message}
       hint={hint ?? message}
       keyboardType={needsSigns ? "numbers-and-punctuation" : "decimal-pad"}
+      // The decimal pad has no return key. The button that stands in for it says "Done" unless it is told otherwise.
+      inputAccessoryViewButtonLabel={t("common.done")}
       autoCapitalize="none"
       autoCorrect={false}
       selectTextOnFocus

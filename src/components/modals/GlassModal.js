@@ -1,7 +1,8 @@
 import { BlurView } from "expo-blur";
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { mergeClasses } from "../../utils/mergeClasses.js";
+import FormScrollView from "../forms/FormScrollView.js";
 import Glass from "../Glass.js";
 
 /**
@@ -21,13 +22,9 @@ export default function GlassModal({ isSheet, onDismiss, children }) {
           style={{ marginTop: insets.top, marginBottom: insets.bottom }}
         >
           <Glass className={mergeClasses("w-full shrink", isSheet ? "max-w-panel" : "max-w-dialog")}>
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 p-4"
-            >
+            <FormScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 p-4">
               {children}
-            </ScrollView>
+            </FormScrollView>
           </Glass>
         </View>
       </KeyboardAvoidingView>

@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useFormat } from "../../state/hooks.js";
 import { colours } from "../../utils/theme.js";
 import AppText from "../AppText.js";
+import FormScrollView from "../forms/FormScrollView.js";
 import Glass from "../Glass.js";
 import Icon from "../Icon.js";
 import Touchable from "../Touchable.js";
@@ -28,13 +29,9 @@ export default function ToolPanel({ hint, actions, children }) {
         )}
       </View>
       {children && !isFolded && (
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 pb-2"
-        >
+        <FormScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 pb-2">
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       <View className="flex-row gap-2">{actions}</View>
     </Glass>
