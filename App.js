@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import CrashGuard from "./src/components/CrashGuard.js";
 import FormatProvider from "./src/components/FormatProvider.js";
 import Launch from "./src/components/Launch.js";
 import Navigator from "./src/screens/Navigator.js";
@@ -18,7 +19,9 @@ export default function App({ services }) {
           <FormatProvider>
             <StatusBar style="dark" />
             <Launch>
-              <Navigator />
+              <CrashGuard>
+                <Navigator />
+              </CrashGuard>
             </Launch>
           </FormatProvider>
         </AppContext>

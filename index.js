@@ -15,6 +15,7 @@ import PageView from "./src/services/PageView.js";
 import { printToPdf } from "./src/services/printToPdf.js";
 import { randomBytes } from "./src/services/randomBytes.js";
 import { share } from "./src/services/share.js";
+import { splash } from "./src/services/splash.js";
 
 const services = {
   sensor,
@@ -30,6 +31,7 @@ const services = {
   haptics,
   keepAwake,
   orientation,
+  splash,
   PageView,
   gl,
 };

@@ -52,6 +52,7 @@ export function createServices(simulator, files, cameraViews) {
     share: async (uri) => download(files, pathOf(uri)),
     // A browser's window has whatever shape its user gives it.
     orientation: { allowTurning: async () => {}, lockUpright: async () => {} },
+    splash: { hide() {} },
     PageView,
     gl: createGl(files),
   };

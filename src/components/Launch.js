@@ -8,9 +8,7 @@ import { View } from "react-native";
 import { messageOf } from "../state/failures.js";
 import { useApp, useFormat } from "../state/hooks.js";
 import { launch } from "../state/launch.js";
-import Button from "./Button.js";
-import Message from "./Message.js";
-import Page from "./Page.js";
+import FailedPage from "./FailedPage.js";
 
 /** Shows its children once the fonts are loaded and the projects are open, or says why they cannot be. */
 export default function Launch({ children }) {
@@ -31,16 +29,12 @@ export default function Launch({ children }) {
     start();
   }, [start]);
 
-  if (!outcome || !(hasFonts || fontError)) return <View className="flex-1 bg-page" />;
+  const isReady = Boolean(outcome && (hasFonts || fontError));
+  useEffect(() => {
+    if (isReady) app.services.splash.hide();
+  }, [app, isReady]);
+
+  if (!isReady) return <View className="flex-1 bg-page" />;
   if (!outcome.failure) return children;
-  return (
-    <Page title="Tumstock" isStart footer={<Button label={t("common.retry")} onPress={start} className="flex-1" />}>
-      <Message
-        icon="alert-circle"
-        tone="red"
-        title={t("storage.cannotOpenTitle")}
-        text={t(outcome.failure.key, outcome.failure.values)}
-      />
-    </Page>
-  );
+  return <FailedPage title={t("storage.cannotOpenTitle")} message={outcome.failure} onRetry={start} />;
 }

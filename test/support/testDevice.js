@@ -52,6 +52,7 @@ export async function createTestDevice({
     haptics: { tap: jest.fn(), success: jest.fn() },
     keepAwake: { start: jest.fn(), stop: jest.fn() },
     orientation: { allowTurning: jest.fn(), lockUpright: jest.fn() },
+    splash: { hide: jest.fn() },
     PageView: viewWithId("page"),
     gl: createTestGl(),
   };
