@@ -3,6 +3,13 @@ import { Image } from "react-native";
 import { files } from "./files.js";
 import { takeCachedFile } from "./takeCachedFile.js";
 
+// three's renderer cannot be made without a FinalizationRegistry, which Hermes lacks. It only tidies up after objects
+// that were never disposed of, and the viewer disposes of all its own, so this one need do nothing.
+globalThis.FinalizationRegistry ??= class {
+  register() {}
+  unregister() {}
+};
+
 export const gl = {
   View: GLView,
 
