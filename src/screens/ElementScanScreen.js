@@ -26,7 +26,7 @@ export default function ElementScanScreen({ navigation, route }) {
   return (
     <CameraStage
       captureId={captureId}
-      session={{ mesh: true, planes: false }}
+      session={{ mesh: true }}
       tipsKey={`elements.tips.${capture.subType}`}
       showMesh={isScanning}
       shapes={shapes}

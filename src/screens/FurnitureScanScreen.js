@@ -21,7 +21,7 @@ export default function FurnitureScanScreen({ navigation, route }) {
   return (
     <CameraStage
       captureId={captureId}
-      session={{ mesh: true, planes: false }}
+      session={{ mesh: true }}
       tipsKey="furniture.tips"
       showMesh={Boolean(picked)}
       shapes={shapes}

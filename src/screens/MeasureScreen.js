@@ -28,7 +28,7 @@ export default function MeasureScreen({ navigation, route }) {
   return (
     <CameraStage
       captureId={captureId}
-      session={{ mesh: true, planes: false }}
+      session={{ mesh: true }}
       tipsKey="measure.tips"
       legend={<ItemLegend captureId={captureId} space={space} items={items} />}
       shapes={shapes}

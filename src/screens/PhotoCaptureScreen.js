@@ -48,7 +48,7 @@ export default function PhotoCaptureScreen({ navigation, route }) {
   return (
     <CameraStage
       captureId={captureId}
-      session={{ mesh: false, planes: false }}
+      session={{ mesh: false }}
       tipsKey="photos.tips"
       badge={
         <FrameCounter count={frames.length} detail={next && t("photos.suggested", { count: plan.shots.length })} />

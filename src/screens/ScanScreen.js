@@ -7,7 +7,7 @@ export default function ScanScreen({ navigation, route }) {
   return (
     <CameraStage
       captureId={captureId}
-      session={{ mesh: true, planes: false }}
+      session={{ mesh: true }}
       tipsKey="models.scanTips"
       showMesh
       onLost={navigation.goBack}

@@ -35,7 +35,7 @@ export default function SmallObjectCaptureScreen({ navigation, route }) {
   return (
     <CameraStage
       captureId={captureId}
-      session={{ mesh: false, planes: false }}
+      session={{ mesh: false }}
       tipsKey="smallObject.tips"
       badge={<FrameCounter count={frames.length} />}
       legend={!isWarning && <RingsMap coverage={coverage} />}

@@ -37,7 +37,7 @@ export async function tick({ simulator }, frames = 1) {
 export async function openCamera(context) {
   const { app, captureId } = context;
   const cameraSteps = () => app.enqueueCameraStep(() => {});
-  const letGo = holdCamera(app, captureId, { mesh: true, planes: false });
+  const letGo = holdCamera(app, captureId, { mesh: true });
   await cameraSteps();
   await tick(context);
   return () => {

@@ -8,10 +8,10 @@ import { useApp, useArStatus } from "../../state/hooks.js";
 const SAMPLE_EVERY_S = 0.09;
 
 /** Keeps the capture's AR session running, and the screen awake, while the component is mounted. */
-export function useHeldCamera(captureId, { mesh, planes }) {
+export function useHeldCamera(captureId, { mesh }) {
   const app = useApp();
   const tag = useId();
-  useEffect(() => holdCamera(app, captureId, { mesh, planes }), [app, captureId, mesh, planes]);
+  useEffect(() => holdCamera(app, captureId, { mesh }), [app, captureId, mesh]);
   useEffect(() => {
     app.services.keepAwake.start(tag);
     return () => {

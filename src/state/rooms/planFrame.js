@@ -8,7 +8,7 @@ import { distance, scale } from "../../geometry/vector3.js";
 import { isEmptyRecord, readRecord } from "../records.js";
 
 // Plane detection would flatten the mesh that the walls are measured on.
-export const ROOM_SESSION = { mesh: true, planes: false };
+export const ROOM_SESSION = { mesh: true };
 
 const ORIGIN = { id: "plan", anchorPoint: [0, 0, 0] };
 const PIN_REST_S = 0.25;

@@ -8,7 +8,7 @@ import { requireTracking } from "../camera.js";
 import { readRecord } from "../records.js";
 
 // Plane detection would flatten the ground.
-export const SITE_SESSION = { mesh: true, planes: false };
+export const SITE_SESSION = { mesh: true };
 
 export const siteAnchorId = (captureId) => `site:${captureId}`;
 
