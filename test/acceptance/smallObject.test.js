@@ -8,6 +8,7 @@ import { until } from "../support/until.js";
 import { holdStill, openApp, press, restart, see, startCapture } from "../support/user.js";
 
 const MODES = ["Measure", "Room", "Element", "3D Scan", "Small object", "Stake-out", "Excavation"];
+const TRUE_SIZES = "200 mm × 120 mm × 180 mm";
 
 async function openWith(faults) {
   const device = await openApp({ scene: SCENES.smallObject(), meshEdgeM: 0.5 });
@@ -38,13 +39,13 @@ async function builtObject() {
   const device = await startObject();
   await takePhotos(device, 10);
   await press("Build model");
-  await waitForText(device, "200 mm");
+  await waitForText(device, TRUE_SIZES);
   return device;
 }
 
 async function measureAlongRidge({ services }) {
   await press("View from above");
-  for (const x of [-0.032, 0.032]) {
+  for (const x of [-0.004, 0.004]) {
     await modelSettles();
     act(() => fireGestureHandler(getByGestureTestId("model-tap"), [services.gl.pixelOf([x, 0.16, 0])]));
   }
@@ -94,17 +95,17 @@ test("a built object has its W × D × H in the list after a restart", async () 
 
   await press("Project 1");
 
-  expect(await see("200 mm × 120 mm × 180 mm")).toBeTruthy();
+  expect(await see(TRUE_SIZES)).toBeTruthy();
 });
 
-test("a distance on the model reads in millimetres, also in the CSV", async () => {
+test("a short distance on the model reads in millimetres, also in the CSV", async () => {
   const device = await builtObject();
   await measureAlongRidge(device);
-  await see("64 mm");
+  await see("8 mm");
 
   for (const label of ["Export", "CSV tables"]) await press(label);
 
-  expect(device.shared[0].text).toContain("Distance,64,mm");
+  expect(device.shared[0].text).toContain("Distance,8,mm");
 });
 
 test("after another photo the model can be rebuilt, and keeps its measurements", async () => {
@@ -113,11 +114,15 @@ test("after another photo the model can be rebuilt, and keeps its measurements",
   await press("More photos");
   await holdStill(device);
   for (const label of ["Take photo", "Back", "Rebuild"]) await press(label);
-  await waitForText(device, "More photos");
+  await until(
+    () => screen.queryAllByText("Processing…").length === 0,
+    () => holdStill(device),
+  );
+  await modelSettles();
 
   for (const label of ["Export", "CSV tables"]) await press(label);
 
-  expect(device.shared[0].text).toMatch(/Photos,11,.*Distance,64,mm/s);
+  expect(device.shared[0].text).toMatch(/Photos,11,.*Distance,8,mm/s);
 });
 
 test("a failed build says why, and is retried from the saved photos after a restart", async () => {
@@ -129,9 +134,9 @@ test("a failed build says why, and is retried from the saved photos after a rest
   await restart(device);
 
   for (const label of ["Project 1", "Object 1", "Retry"]) await press(label);
-  await waitForText(device, "Width");
+  await waitForText(device, /^Width/);
 
-  expect(await see("200 mm")).toBeTruthy();
+  expect(await see(TRUE_SIZES)).toBeTruthy();
 });
 
 test("photos from one spot give a model whose measuring is off, with the reason", async () => {

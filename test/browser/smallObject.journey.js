@@ -14,7 +14,7 @@ test("a toy house is photographed, built at true size, and shared as a USDZ", as
     await expect(page.getByText(`${index + 1} of 50`)).toBeVisible();
   }
   await button("Build model").click();
-  await expect(page.getByText("200 mm", { exact: true })).toBeVisible();
+  await expect(page.getByText("200 mm × 120 mm × 180 mm").filter({ visible: true })).toBeVisible();
   await button("Export").click();
 
   const { name } = await phone.catchShared(() => button("Photo model, USDZ").click());

@@ -4,10 +4,9 @@ import { noScaleText } from "../../exports/smallObject/objectSections.js";
 import { smallObject } from "../../state/captureKinds/smallObject.js";
 import { FormatContext, useFormat } from "../../state/hooks.js";
 import { loadObject } from "../../state/smallObject/objectFiles.js";
-import BoxSizes from "../elements/BoxSizes.js";
 import { HEIGHT_LOOK } from "../models/looks.js";
 import ModelViewer from "../models/ModelViewer.js";
-import RebuildRow from "./RebuildRow.js";
+import ObjectRows from "./ObjectRows.js";
 
 // The analyses work in cells of centimetres, and the markers are for rooms.
 const TOOL_GROUPS = ["measure", "edit"];
@@ -23,7 +22,7 @@ export default function ObjectViewer({ record }) {
   const usualFormat = useFormat();
   const format = useMemo(() => formatIn(smallObject.quantities, usualFormat), [usualFormat]);
   const [model] = record.objectModels;
-  const { id, box, scaleFault, texturePath } = model;
+  const { id, scaleFault, texturePath } = model;
   const looks = useMemo(
     () => [photoLookOf(texturePath), ...(scaleFault ? [] : [HEIGHT_LOOK])],
     [texturePath, scaleFault],
@@ -41,8 +40,7 @@ export default function ObjectViewer({ record }) {
         toolsOffReason={scaleFault && noScaleText(model, format)}
         tipsKey="smallObject.viewerTips"
       >
-        {box && <BoxSizes box={box} />}
-        <RebuildRow record={record} />
+        <ObjectRows record={record} />
       </ModelViewer>
     </FormatContext>
   );

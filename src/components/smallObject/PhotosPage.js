@@ -5,7 +5,7 @@ import Card from "../Card.js";
 import Message from "../Message.js";
 import Page from "../Page.js";
 import ProcessingStatus from "../scanning/ProcessingStatus.js";
-import MorePhotosButton from "./MorePhotosButton.js";
+import { useMorePhotos } from "./useMorePhotos.js";
 
 /** A small object with no model: that is being built, or has failed, or cannot be built on this device. */
 export default function PhotosPage({ record: { capture, photoFrames } }) {
@@ -13,15 +13,16 @@ export default function PhotosPage({ record: { capture, photoFrames } }) {
   const format = useFormat();
   const { t } = format;
   const isBuilding = Boolean(useProcessing(capture.id));
-  const adviceKey = isBuilding ? "smallObject.building" : "smallObject.notBuilt";
+  const morePhotos = useMorePhotos(capture.id);
+  const canBuild = app.ar.canReconstruct();
 
   const actions = (
     <>
-      <MorePhotosButton captureId={capture.id} className="flex-1" />
+      <Button {...morePhotos} tone="tinted" className="flex-1" />
       <Button
         icon="share-outline"
         label={t("smallObject.sharePhotos")}
-        tone={capture.status === "ready" ? "primary" : "tinted"}
+        tone={canBuild ? "tinted" : "primary"}
         disabled={photoFrames.length === 0}
         onPress={() => shareCapture(app, capture.id, "photos", format)}
         className="flex-1"
@@ -34,9 +35,9 @@ export default function PhotosPage({ record: { capture, photoFrames } }) {
       <Message
         icon="images-outline"
         title={t("smallObject.photosSaved", { count: photoFrames.length })}
-        text={t(app.ar.canReconstruct() ? adviceKey : "smallObject.buildElsewhere")}
+        text={canBuild ? isBuilding && t("smallObject.building") : t("smallObject.buildElsewhere")}
       />
-      {capture.status !== "ready" && (
+      {canBuild && capture.status !== "ready" && (
         <Card>
           <ProcessingStatus captureId={capture.id} />
         </Card>

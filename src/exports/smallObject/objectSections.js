@@ -1,6 +1,8 @@
 import { amount } from "../../utils/units.js";
-import { boxSection } from "../elements/furniture.js";
+import { BOX_SIZES, boxSection } from "../elements/furniture.js";
 import { factsTable } from "../table.js";
+
+export const outerSizesText = (box, { show }) => BOX_SIZES.map((name) => show("joinery", box[name])).join(" × ");
 
 /** Why a model cannot be measured, and what to do about it. */
 export function noScaleText({ scaleFault }, { t }) {

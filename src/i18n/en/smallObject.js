@@ -16,7 +16,6 @@ export const smallObject = {
   photoCount: { one: "%{count} photo", other: "%{count} photos" },
   photosSaved: { one: "%{count} photo is saved", other: "%{count} photos are saved" },
   building: "Building the model takes a few minutes. Keep Tumstock open. The build waits while you use the camera.",
-  notBuilt: "There is no model yet. Retry builds it from these photos.",
   buildElsewhere: "This device can’t build the model. Share the photos as a zip, and build it on a computer.",
   morePhotos: "More photos",
   sharePhotos: "Share photos",
@@ -28,6 +27,7 @@ export const smallObject = {
     "These photos gave no true scale, so the earlier model is kept. If the object has been moved, delete the photos taken since, and build again.",
   placeNotFound:
     "The place was not recognised, so no photos can be added. Try again where you took them, in similar light. If the object has been moved, start a new capture.",
+  outerSizes: "Width × depth × height",
   notToScale: "Not to scale",
   noScale: "The true size is unknown, so measuring is off.",
   scaleFaults: {

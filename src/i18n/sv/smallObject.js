@@ -16,7 +16,6 @@ export const smallObject = {
   photoCount: { one: "%{count} foto", other: "%{count} foton" },
   photosSaved: { one: "%{count} foto är sparat", other: "%{count} foton är sparade" },
   building: "Det tar några minuter att bygga modellen. Ha Tumstock öppen. Bygget väntar medan du använder kameran.",
-  notBuilt: "Det finns ingen modell än. Försök igen för att bygga den av de här fotona.",
   buildElsewhere: "Enheten kan inte bygga modellen. Dela fotona som en zip-fil och bygg den på en dator.",
   morePhotos: "Fler foton",
   sharePhotos: "Dela foton",
@@ -28,6 +27,7 @@ export const smallObject = {
     "Fotona gav ingen säker skala, så den tidigare modellen är kvar. Om föremålet har flyttats: radera fotona som togs efteråt och bygg igen.",
   placeNotFound:
     "Platsen kändes inte igen, så det går inte att lägga till foton. Försök igen där du tog dem, i liknande ljus. Börja om ifall föremålet har flyttats.",
+  outerSizes: "Bredd × djup × höjd",
   notToScale: "Ej skalenlig",
   noScale: "Den verkliga storleken är okänd, så det går inte att mäta.",
   scaleFaults: {

@@ -1,12 +1,11 @@
-import { BOX_SIZES, boxShapes } from "../../exports/elements/furniture.js";
-import { objectSections } from "../../exports/smallObject/objectSections.js";
+import { boxShapes } from "../../exports/elements/furniture.js";
+import { objectSections, outerSizesText } from "../../exports/smallObject/objectSections.js";
 import { buildObject } from "../smallObject/build.js";
 import { objectFiles } from "../smallObject/objectFiles.js";
 
-function summary({ objectModels: [model], photoFrames }, { t, show }) {
-  if (!model) return t("smallObject.photoCount", { count: photoFrames.length });
-  if (!model.box) return t("smallObject.notToScale");
-  return BOX_SIZES.map((name) => show("joinery", model.box[name])).join(" × ");
+function summary({ objectModels: [model], photoFrames }, format) {
+  if (!model) return format.t("smallObject.photoCount", { count: photoFrames.length });
+  return model.box ? outerSizesText(model.box, format) : format.t("smallObject.notToScale");
 }
 
 export const smallObject = {
