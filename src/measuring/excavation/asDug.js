@@ -41,7 +41,9 @@ export function* asDug(design, ground) {
   yield* eachCell(site, (cell) => {
     const groundM = site.heights[cell];
     dug.heights[cell] = dugHeightM(dig, site.offsets[cell], groundM);
-    cutDepthsM[cell] = insideTopM(dig, site.offsets[cell], groundM) < 0 ? NaN : groundM - dug.heights[cell];
+    // The vertices just outside get a depth of 0, since they are the top of a vertical side.
+    const isUntouched = insideTopM(dig, site.offsets[cell], groundM) < -site.cellM;
+    cutDepthsM[cell] = isUntouched ? NaN : groundM - dug.heights[cell];
   });
   return {
     mesh: yield* transformScan(site.toWorld, yield* meshOfGrid(dug)),
