@@ -1,11 +1,18 @@
+import { useEffect, useRef } from "react";
 import { TextInput, View } from "react-native";
 import { mergeClasses } from "../../utils/mergeClasses.js";
 import { colours } from "../../utils/theme.js";
 import AppText from "../AppText.js";
 
 /** A labelled field. Under it stands its `problem`, or else its `hint`. */
-export default function TextField({ label, unit, problem, hint, isLarge, className, ...inputProps }) {
+export default function TextField({ label, unit, problem, hint, isLarge, autoFocus, className, ...inputProps }) {
   const remark = problem ?? hint;
+  const input = useRef(null);
+  // TextInput's own `autoFocus` ignores `selectTextOnFocus` on iOS, so typing would add to the old value.
+  useEffect(() => {
+    if (autoFocus) input.current.focus();
+  }, [autoFocus]);
+
   return (
     <View className={mergeClasses("gap-1", className)}>
       <AppText variant="label">{label}</AppText>
@@ -16,6 +23,7 @@ export default function TextField({ label, unit, problem, hint, isLarge, classNa
         )}
       >
         <TextInput
+          ref={input}
           aria-label={label}
           accessibilityHint={remark}
           returnKeyType="done"
