@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { experimental_LayoutConformance as LayoutConformance } from "react-native";
 import App from "./App.js";
 import { sensor } from "./modules/depth-ar/index.js";
 import { cameraPermission } from "./src/services/cameraPermission.js";
@@ -36,8 +37,14 @@ const services = {
   gl,
 };
 
+// By default a phone stretches a view over all its parent's room as soon as one of its children may grow, where CSS
+// fits it to its content. The unit toggle would push the rest of its row off the screen.
 function PhoneApp() {
-  return <App services={services} />;
+  return (
+    <LayoutConformance mode="strict">
+      <App services={services} />
+    </LayoutConformance>
+  );
 }
 
 registerRootComponent(PhoneApp);
