@@ -1,6 +1,7 @@
 import { max, sum } from "d3-array";
 import { useWindowDimensions, View } from "react-native";
 import { numericColumnsOf, rowsAsText } from "../exports/table.js";
+import { NO_VALUE } from "../i18n/format.js";
 import { useFormat } from "../state/hooks.js";
 import { mergeClasses } from "../utils/mergeClasses.js";
 import { colours } from "../utils/theme.js";
@@ -45,13 +46,18 @@ function GridRow({ columns, cells, isHeading }) {
 }
 
 function StackedRow({ columns, cells }) {
+  const filled = columns.filter(({ index }) => !["", NO_VALUE].includes(cells[index]));
   return (
     <View className="py-2">
-      {columns
-        .filter(({ index }) => cells[index] !== "")
-        .map(({ index, heading }) => (
+      {filled.map(({ index, heading, isNumeric }) =>
+        index === 0 && !isNumeric ? (
+          <AppText key={index} variant="strong" className="text-blue-deep">
+            {cells[index]}
+          </AppText>
+        ) : (
           <FactRow key={index} name={heading} value={cells[index]} />
-        ))}
+        ),
+      )}
     </View>
   );
 }

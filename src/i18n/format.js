@@ -6,7 +6,7 @@ import { sv } from "date-fns/locale/sv";
 import { feetAndInches, isLength, unitOf } from "../utils/units.js";
 import { createTranslator } from "./translator.js";
 
-const NO_VALUE = "–";
+export const NO_VALUE = "–";
 const DATE_LOCALES = { metric: { en: enGB, sv, ru }, imperial: { en: enUS, sv, ru } };
 
 /** Everything that turns stored values into text, for one language and one unit system. */

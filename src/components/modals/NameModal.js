@@ -1,9 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { useFormat } from "../../state/hooks.js";
 import { LONGEST_NAME, readName } from "../../utils/typedNames.js";
 import AppText from "../AppText.js";
-import Button from "../Button.js";
+import FormButtons from "../forms/FormButtons.js";
 import TextField from "../forms/TextField.js";
 import { useAction } from "../useAction.js";
 import GlassModal from "./GlassModal.js";
@@ -35,10 +34,7 @@ export default function NameModal({ title, initialName = "", mayBeEmpty, submitL
         autoFocus
         selectTextOnFocus
       />
-      <View className="flex-row gap-3">
-        <Button label={t("common.cancel")} tone="quiet" onPress={onClose} className="flex-1" />
-        <Button label={submitLabel ?? t("common.save")} disabled={!isValid} onPress={submit} className="flex-1" />
-      </View>
+      <FormButtons isValid={isValid} saveLabel={submitLabel} onCancel={onClose} onSave={submit} />
     </GlassModal>
   );
 }
