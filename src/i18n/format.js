@@ -9,6 +9,8 @@ import { createTranslator } from "./translator.js";
 export const NO_VALUE = "–";
 const DATE_LOCALES = { metric: { en: enGB, sv, ru }, imperial: { en: enUS, sv, ru } };
 
+const onOneLine = (text) => text.replaceAll(" ", "\u00A0");
+
 /** Everything that turns stored values into text, for one language and one unit system. */
 export function createFormat({ language, unitSystem }) {
   const translate = createTranslator(language);
@@ -48,12 +50,12 @@ export function createFormat({ language, unitSystem }) {
     return isFeetAndInches ? feetAndInches(value) : plain(quantity, value);
   }
 
-  /** A message. A blank may be filled with `amount(quantity, value)`, which is shown with its unit. */
+  /** A message. A blank may be filled with `amount(quantity, value)`, which is shown with its unit, unbroken. */
   function t(key, values) {
     if (!values) return translate(key);
     const shown = Object.entries(values).map(([name, blank]) => [
       name,
-      blank?.quantity ? show(blank.quantity, blank.value) : blank,
+      blank?.quantity ? onOneLine(show(blank.quantity, blank.value)) : blank,
     ]);
     return translate(key, Object.fromEntries(shown));
   }

@@ -61,7 +61,7 @@ test.each([
 test("an amount in a message is in the user's units", () => {
   const { t } = formatOf("en", "imperial");
 
-  expect(t("typing.mustBeAtMost", { limit: amount("length", 1) })).toBe("Must be at most 3' 3⅜\".");
+  expect(t("typing.mustBeAtMost", { limit: amount("length", 1) })).toBe("Must be at most 3'\u00A03⅜\".");
 });
 
 test("a name in a message stays as it was typed", () => {
