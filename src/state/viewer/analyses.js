@@ -24,8 +24,7 @@ export async function addAnalysis(change, record, measurement, map) {
 
 /** Measures the volume inside the draft, which stays if that is refused. */
 export async function finishVolume(app, captureId, { scan }, baseKind, run) {
-  // In turn, so that a corner that is still being saved counts.
-  const { draft } = (await app.enqueueEdit(() => readRecord(app, captureId))).capture;
+  const { draft } = (await readRecord(app, captureId)).capture;
   if (!draft) return;
   const volume = await run(measureVolume(scan, draft.points, baseKind));
   await editCapture(app, captureId, async (change, record) => {

@@ -63,7 +63,7 @@ export function undoCommonPoint(app, { captureId, otherId }) {
 
 /** Compares the `models`, which are `{ earlier, later }`, and adds the result to the capture's measurements. */
 export async function addCutFill(app, { captureId, otherId }, models, run) {
-  const record = await app.enqueueEdit(() => readRecord(app, captureId));
+  const record = await readRecord(app, captureId);
   const { earlier, later } = inOrderOfTime(record, await readRecord(app, otherId));
   const picked = pickedPoints(record, otherId);
   const cutFill = await run(measureCutFill(models.earlier.scan, models.later.scan, pairsOf(picked)));
