@@ -67,6 +67,8 @@ export default function PlanScreen({ navigation, route }) {
           />
           <View className="flex-row flex-wrap">
             <ToolButton
+              role="switch"
+              aria-checked={showsCeilings}
               icon="layers-outline"
               label={t("plans.planes")}
               isActive={showsCeilings}

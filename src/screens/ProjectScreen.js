@@ -1,12 +1,11 @@
 import AppText from "../components/AppText.js";
 import Button from "../components/Button.js";
 import Message from "../components/Message.js";
-import ConfirmModal from "../components/modals/ConfirmModal.js";
 import MenuModal from "../components/modals/MenuModal.js";
-import NameModal from "../components/modals/NameModal.js";
 import { useModal } from "../components/modals/useModal.js";
 import Page from "../components/Page.js";
 import CaptureCard from "../components/projects/CaptureCard.js";
+import { useRenameAndDelete } from "../components/projects/useRenameAndDelete.js";
 import RoundButton from "../components/RoundButton.js";
 import UnitToggle from "../components/UnitToggle.js";
 import { shareProjectReport } from "../state/exporting/sharing.js";
@@ -40,26 +39,13 @@ export default function ProjectScreen({ navigation, route }) {
   const name = useProjects((state) => state.project?.name);
   const records = Object.values(useProjects((state) => state.records));
 
-  const rename = () =>
-    showModal(NameModal, {
-      title: t("common.rename"),
-      initialName: name,
-      onSubmit: (newName) => changeProject(app, { name: newName }),
-    });
-  const askToDelete = () =>
-    showModal(ConfirmModal, {
-      title: t("common.deleteNamed", { name }),
-      text: t("projects.deleteWarning"),
-      onConfirm: () => deleteProject(app, projectId).then(navigation.goBack),
-    });
-  const openMenu = () =>
-    showModal(MenuModal, {
-      title: name,
-      choices: [
-        { icon: "pencil", tone: "violet", name: t("common.rename"), onPress: rename },
-        { icon: "trash-outline", tone: "red", name: t("common.delete"), onPress: askToDelete },
-      ],
-    });
+  const choices = useRenameAndDelete({
+    name,
+    warning: t("projects.deleteWarning"),
+    onRename: (newName) => changeProject(app, { name: newName }),
+    onDelete: () => deleteProject(app, projectId).then(navigation.goBack),
+  });
+  const openMenu = () => showModal(MenuModal, { title: name, choices });
 
   const tools = (
     <>

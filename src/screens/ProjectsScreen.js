@@ -3,9 +3,9 @@ import { useCallback } from "react";
 import { FlatList } from "react-native";
 import Button from "../components/Button.js";
 import Message from "../components/Message.js";
-import ConfirmModal from "../components/modals/ConfirmModal.js";
 import NameModal from "../components/modals/NameModal.js";
 import { useModal } from "../components/modals/useModal.js";
+import { useQuestions } from "../components/modals/useQuestions.js";
 import Page from "../components/Page.js";
 import ProjectCard from "../components/projects/ProjectCard.js";
 import RoundButton from "../components/RoundButton.js";
@@ -18,6 +18,7 @@ export default function ProjectsScreen({ navigation }) {
   const app = useApp();
   const { t } = useFormat();
   const showModal = useModal();
+  const { askToDelete } = useQuestions();
   const cards = useProjects((state) => state.cards);
   useFocusEffect(useCallback(() => inBackground(app, loadProjectCards(app)), [app]));
 
@@ -37,12 +38,7 @@ export default function ProjectsScreen({ navigation }) {
       onSubmit: async (name) => open(await createProject(app, name)),
     });
 
-  const askToDelete = ({ id, name }) =>
-    showModal(ConfirmModal, {
-      title: t("common.deleteNamed", { name }),
-      text: t("projects.deleteWarning"),
-      onConfirm: () => deleteProject(app, id),
-    });
+  const remove = ({ id, name }) => askToDelete(name, () => deleteProject(app, id), t("projects.deleteWarning"));
 
   return (
     <Page
@@ -61,7 +57,7 @@ export default function ProjectsScreen({ navigation }) {
       <FlatList
         data={cards}
         renderItem={({ item }) => (
-          <ProjectCard project={item} onOpen={() => open(item.id)} onDelete={() => askToDelete(item)} />
+          <ProjectCard project={item} onOpen={() => open(item.id)} onDelete={() => remove(item)} />
         )}
         ListEmptyComponent={<Message icon="distance" title={t("projects.emptyTitle")} text={t("projects.empty")} />}
         contentContainerClassName="w-full max-w-page grow gap-3 self-center px-4 pb-4 pt-2"

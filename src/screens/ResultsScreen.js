@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback } from "react";
 import { ActivityIndicator, FlatList, View } from "react-native";
 import Banner from "../components/Banner.js";
 import Button from "../components/Button.js";
@@ -8,25 +8,20 @@ import Message from "../components/Message.js";
 import Page from "../components/Page.js";
 import SectionCard from "../components/SectionCard.js";
 import UnitToggle from "../components/UnitToggle.js";
+import { useLoaded } from "../components/useLoaded.js";
 import { screenOf } from "../state/captureKinds/index.js";
 import { captureSections } from "../state/exporting/captureSections.js";
-import { reportFailure } from "../state/failures.js";
 import { useApp, useFormat, useRecord } from "../state/hooks.js";
 
 const PICTURE_WIDTH = 170;
 
-/** The sections of the capture's report that have a table. Null until they are worked out. */
+/** The `sections` of the capture's report that have a table, once they are worked out, or the `failure` of that. */
 function useTableSections(record) {
   const app = useApp();
   const format = useFormat();
-  const [sections, setSections] = useState(null);
-  useEffect(() => {
-    captureSections(app, record, format, { withPictures: false }).then(setSections, (error) => {
-      setSections([]);
-      reportFailure(app, error);
-    });
-  }, [app, record, format]);
-  return sections?.filter((section) => section.table);
+  const load = useCallback(() => captureSections(app, record, format, { withPictures: false }), [app, record, format]);
+  const { value, failure } = useLoaded(load, load);
+  return { sections: value?.filter((section) => section.table), failure };
 }
 
 /** Any capture's pictures and tables, read-only and without the camera. */
@@ -34,7 +29,7 @@ export default function ResultsScreen({ navigation, route }) {
   const { captureId, wasLost } = route.params;
   const { t } = useFormat();
   const record = useRecord(captureId);
-  const sections = useTableSections(record);
+  const { sections, failure } = useTableSections(record);
 
   const footer = (
     <>
@@ -54,7 +49,8 @@ export default function ResultsScreen({ navigation, route }) {
   return (
     <Page title={record.capture.name} tools={<UnitToggle />} footer={footer}>
       {wasLost && <Banner title={t("ar.moveSlowly")} text={t("ar.readOnly")} />}
-      {!sections && <ActivityIndicator />}
+      {failure && <Banner tone="red" text={t(failure.key, failure.values)} />}
+      {!sections && !failure && <ActivityIndicator className="flex-1" />}
       {sections?.length === 0 && <Message icon="list" title={t("report.nothingMeasured")} />}
       {sections?.map((section, index) => (
         <SectionCard key={index} section={section} />

@@ -1,22 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { editCapture } from "../../src/state/records.js";
 import { objectsOfDxf, textsOfSvg } from "../support/drawings.js";
-import { recordOfRooms, twoRooms } from "../support/plans.js";
+import { twoRooms } from "../support/plans.js";
 import { roomWithSoffit } from "../support/rooms.js";
+import { appWithRooms } from "../support/savedRooms.js";
 import { findDrawing, tapDrawing } from "../support/tapDrawing.js";
-import { appWithCapture } from "../support/testApp.js";
 import { launchOn, press, see, type } from "../support/user.js";
 
 async function openPlanOf(roomsByName) {
-  const device = await appWithCapture("room");
-  await editCapture(device.app, device.captureId, (change) => {
-    for (const [table, rows] of Object.entries(recordOfRooms(roomsByName))) {
-      for (const row of rows) change.insert(table, row);
-    }
-    change.update("captures", device.captureId, { name: "Flat", status: "ready" });
-  });
-  await launchOn(device);
-  for (const label of ["Villa", "Flat"]) await press(label);
+  const device = await launchOn(await appWithRooms(roomsByName));
+  for (const label of ["Villa", "Floor plan 1"]) await press(label);
   await findDrawing();
   return device;
 }
@@ -64,7 +56,7 @@ test("the plan is shared as a DXF with its elevations", async () => {
   await press("Export");
   await press("DXF drawing");
 
-  expect(shared[0].name).toBe("Villa - Flat.dxf");
+  expect(shared[0].name).toBe("Villa - Floor plan 1.dxf");
   expect(objectsOfDxf(shared[0].text).filter(({ layer }) => layer === "ELEV-WALLS")).toHaveLength(8);
 });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createMemoryDatabase } from "../support/memoryStorage.js";
 import { createTestDevice } from "../support/testDevice.js";
-import { launchOn, openApp, press, restart, startCapture, tapAt, type } from "../support/user.js";
+import { launchOn, openApp, press, restart, see, startCapture, tapAt, type } from "../support/user.js";
 
 async function saveOneDistance(device) {
   await startCapture(device, "Measure");
@@ -58,7 +58,7 @@ test("a capture that is left with nothing in it is not kept", async () => {
 
   await press("Back");
 
-  expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
+  expect(await see("Nothing here yet")).toBeOnTheScreen();
 });
 
 test("a capture keeps its new name over a restart", async () => {

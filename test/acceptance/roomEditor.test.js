@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { twoRooms } from "../support/plans.js";
 import { appWithRooms } from "../support/savedRooms.js";
+import { findDrawing } from "../support/tapDrawing.js";
 import { launchOn, press, see, type } from "../support/user.js";
 
 async function openEditor() {
   await launchOn(await appWithRooms(twoRooms()));
   for (const label of ["Villa", "Floor plan 1"]) await press(label);
-  await screen.findByTestId("page", {}, { timeout: 30_000 });
+  await findDrawing();
   await press("Edit");
 }
 

@@ -1,13 +1,13 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { estimateName } from "../../exports/materials/estimateTexts.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { deleteEstimate, estimatesToStartFrom, saveEstimate } from "../../state/materials/estimates.js";
 import AppText from "../AppText.js";
 import Button from "../Button.js";
 import Card from "../Card.js";
-import ConfirmModal from "../modals/ConfirmModal.js";
-import { useModal } from "../modals/useModal.js";
+import { useLeaveQuestion } from "../forms/useLeaveQuestion.js";
+import { useQuestions } from "../modals/useQuestions.js";
 import Page from "../Page.js";
 import Segments from "../Segments.js";
 import UnitToggle from "../UnitToggle.js";
@@ -22,36 +22,25 @@ export default function EstimatePage({ record, amounts, wanted }) {
   const format = useFormat();
   const { t } = format;
   const navigation = useNavigation();
-  const showModal = useModal();
+  const { askToDelete } = useQuestions();
   const [starts] = useState(() => estimatesToStartFrom(app, record, amounts, wanted));
   const [material, setMaterial] = useState(starts[0].material);
   const initial = starts.find((start) => start.material === material);
   const form = useEstimateForm(initial, amounts);
-
-  const isDone = useRef(false);
-  usePreventRemove(form.isChanged, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
-    if (isDone.current) leave();
-    else showModal(ConfirmModal, { ...t("materials.unsaved"), onConfirm: leave });
-  });
+  const allowLeaving = useLeaveQuestion(form.isChanged);
 
   async function finishWith(saving) {
     await saving;
-    isDone.current = true;
+    allowLeaving();
     navigation.popTo("Materials", { captureId });
   }
 
-  const askToDelete = () =>
-    showModal(ConfirmModal, {
-      title: t("common.deleteNamed", { name: estimateName(initial, format) }),
-      onConfirm: () => finishWith(deleteEstimate(app, captureId, estimateId)),
-    });
+  const remove = () =>
+    askToDelete(estimateName(initial, format), () => finishWith(deleteEstimate(app, captureId, estimateId)));
 
   const footer = (
     <>
-      {estimateId && (
-        <Button icon="trash-outline" label={t("common.delete")} tone="quietDanger" onPress={askToDelete} />
-      )}
+      {estimateId && <Button icon="trash-outline" label={t("common.delete")} tone="quietDanger" onPress={remove} />}
       <Button
         label={t("common.save")}
         disabled={!form.estimate}

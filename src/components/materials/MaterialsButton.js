@@ -1,20 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
 import { useFormat, useRecord } from "../../state/hooks.js";
-import { amountsOf } from "../../state/materials/estimates.js";
 import Button from "../Button.js";
-import { useJobResult } from "../useJobResult.js";
 import { MATERIALS_LOOK } from "./materialLooks.js";
+import { useAmounts } from "./useAmounts.js";
 
 /**
  * Leads to a capture's estimates. With a `sourceKey` it starts one for that amount, unless there is one, and it is left
  * out where the capture has no such amount. A modal that holds it closes itself in `onLeave`.
  */
 export default function MaterialsButton({ captureId, sourceKey, onLeave, ...props }) {
-  const format = useFormat();
+  const { t } = useFormat();
   const navigation = useNavigation();
   const record = useRecord(captureId);
-  const amounts = useJobResult(useCallback(() => amountsOf(record, format), [record, format]));
+  const amounts = useAmounts(record);
   if (sourceKey && !amounts?.some(({ key }) => key === sourceKey)) return null;
 
   function open() {
@@ -24,7 +22,5 @@ export default function MaterialsButton({ captureId, sourceKey, onLeave, ...prop
     else navigation.navigate("Materials", { captureId });
   }
 
-  return (
-    <Button icon={MATERIALS_LOOK.icon} label={format.t("materials.title")} tone="tinted" onPress={open} {...props} />
-  );
+  return <Button icon={MATERIALS_LOOK.icon} label={t("materials.title")} tone="tinted" onPress={open} {...props} />;
 }

@@ -11,10 +11,10 @@ import Button from "../Button.js";
 import Card from "../Card.js";
 import FactRow from "../FactRow.js";
 import MaterialsButton from "../materials/MaterialsButton.js";
-import ConfirmModal from "../modals/ConfirmModal.js";
 import NameModal from "../modals/NameModal.js";
 import SheetModal from "../modals/SheetModal.js";
 import { useModal } from "../modals/useModal.js";
+import { useQuestions } from "../modals/useQuestions.js";
 import SectionCard from "../SectionCard.js";
 
 /** All readings of one measurement or marker, with its label and deletion. */
@@ -24,6 +24,7 @@ export default function ItemModal({ captureId, space, itemId, onShowMap, onClose
   const format = formatIn(kindOf(record.capture).quantities, useFormat());
   const { t } = format;
   const showModal = useModal();
+  const { askToDelete } = useQuestions();
   const item = itemsOf(record).find(({ id }) => id === itemId);
   if (!item) return null;
   const title = `${item.number}. ${itemName(item, format)}`;
@@ -36,11 +37,7 @@ export default function ItemModal({ captureId, space, itemId, onShowMap, onClose
       onSubmit: (label) => labelItem(app, captureId, item, label),
     });
 
-  const askToDelete = () =>
-    showModal(ConfirmModal, {
-      title: t("common.deleteNamed", { name: title }),
-      onConfirm: () => deleteItem(app, captureId, space, item).then(onClose),
-    });
+  const remove = () => askToDelete(title, () => deleteItem(app, captureId, space, item).then(onClose));
 
   return (
     <SheetModal title={title} onClose={onClose}>
@@ -69,7 +66,7 @@ export default function ItemModal({ captureId, space, itemId, onShowMap, onClose
           label={t("common.delete")}
           icon="trash-outline"
           tone="quietDanger"
-          onPress={askToDelete}
+          onPress={remove}
           className="flex-1"
         />
         <Button label={t("report.label")} icon="pencil" onPress={askForLabel} className="flex-1" />

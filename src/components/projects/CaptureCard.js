@@ -1,59 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { hasResults, kindNameOf, kindOf, screenOf } from "../../state/captureKinds/index.js";
-import { changeCapture, deleteCapture } from "../../state/captures.js";
-import { useApp, useFormat, useProcessing } from "../../state/hooks.js";
+import { kindNameOf, kindOf, screenOf } from "../../state/captureKinds/index.js";
+import { useFormat, useProcessing } from "../../state/hooks.js";
 import { colours, shadows } from "../../utils/theme.js";
 import AppText from "../AppText.js";
-import ExportModal from "../exporting/ExportModal.js";
 import Icon from "../Icon.js";
-import { MATERIALS_LOOK } from "../materials/materialLooks.js";
-import ConfirmModal from "../modals/ConfirmModal.js";
-import MenuModal from "../modals/MenuModal.js";
-import NameModal from "../modals/NameModal.js";
-import { useModal } from "../modals/useModal.js";
 import ProgressBar from "../ProgressBar.js";
 import Touchable from "../Touchable.js";
 import { CAPTURE_LOOKS } from "./captureLooks.js";
 import Thumbnail from "./Thumbnail.js";
-
-function useCaptureMenu(record) {
-  const app = useApp();
-  const { t } = useFormat();
-  const navigation = useNavigation();
-  const showModal = useModal();
-  const { id: captureId, name } = record.capture;
-
-  const rename = () =>
-    showModal(NameModal, {
-      title: t("common.rename"),
-      initialName: name,
-      onSubmit: (newName) => changeCapture(app, captureId, { name: newName }),
-    });
-  const askToDelete = () =>
-    showModal(ConfirmModal, {
-      title: t("common.deleteNamed", { name }),
-      text: t("captures.deleteWarning"),
-      onConfirm: () => deleteCapture(app, captureId),
-    });
-
-  const forResults = [
-    { icon: "share-outline", name: t("exporting.export"), onPress: () => showModal(ExportModal, { captureId }) },
-    {
-      icon: "list",
-      tone: "cyan",
-      name: t("captures.results"),
-      onPress: () => navigation.navigate("Results", { captureId }),
-    },
-    { ...MATERIALS_LOOK, name: t("materials.title"), onPress: () => navigation.navigate("Materials", { captureId }) },
-  ];
-  const choices = [
-    ...(hasResults(record) ? forResults : []),
-    { icon: "pencil", tone: "violet", name: t("common.rename"), onPress: rename },
-    { icon: "trash-outline", tone: "red", name: t("common.delete"), onPress: askToDelete },
-  ];
-  return () => showModal(MenuModal, { title: name, choices });
-}
+import { useCaptureMenu } from "./useCaptureMenu.js";
 
 function summaryOf(record, format) {
   const { status } = record.capture;

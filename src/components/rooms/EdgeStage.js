@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { elementName } from "../../exports/rooms/elementNames.js";
 import { edgesFor, placeEdge } from "../../measuring/rooms/corrections/correct.js";
 import { useFormat } from "../../state/hooks.js";
 import Segments from "../Segments.js";
@@ -9,8 +10,10 @@ import RoomStage from "./RoomStage.js";
 import { usePicking } from "./usePicking.js";
 
 /** Places one edge of the element under review again. */
-export default function EdgeStage({ review: { room, element, space, correct }, stage, onDone }) {
-  const { t } = useFormat();
+export default function EdgeStage({ review: { rooms, room, element, space, correct }, stage, onDone }) {
+  const format = useFormat();
+  const { t } = format;
+  const name = elementName(rooms, room, element, format);
   const [edges] = useState(() => edgesFor(room, element));
   const [edge, setEdge] = useState(edges[0]);
   const picking = usePicking(async (point) => {
@@ -28,7 +31,7 @@ export default function EdgeStage({ review: { room, element, space, correct }, s
 
   return (
     <RoomStage {...stage} {...picking.stage}>
-      <ToolPanel hint={t(edge === "face" ? "rooms.faceHint" : "rooms.edgeHint")} actions={actions}>
+      <ToolPanel hint={t(edge === "face" ? "rooms.faceHint" : "rooms.edgeHint", { name })} actions={actions}>
         {edges.length > 1 && (
           <Segments
             label={t("rooms.moveEdge")}

@@ -5,12 +5,13 @@ import { accept, acceptAll, setSizes } from "../../measuring/rooms/corrections/c
 import { sizesOfElement } from "../../measuring/rooms/elements.js";
 import { useFormat } from "../../state/hooks.js";
 import AppText from "../AppText.js";
+import { useLeaveQuestion } from "../forms/useLeaveQuestion.js";
 import { useModal } from "../modals/useModal.js";
 import MainButton from "../stage/MainButton.js";
 import SideButton from "../stage/SideButton.js";
 import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
-import { mainSizeNames } from "./elementLooks.js";
+import { mainSizeNames } from "./elementSizes.js";
 import ElementModal from "./ElementModal.js";
 import SizeFields from "./SizeFields.js";
 import { useDeleteQuestion } from "./useDeleteQuestion.js";
@@ -26,13 +27,15 @@ export default function ElementPanel({ review, onTool }) {
   const remark = remarkOn(room, element, format);
   const name = elementName(rooms, room, element, format);
   const withTyped = (saved) => setSizes(saved, element.id, form.typedSizes);
+  const isTyped = form.names.some(form.wasTyped);
+  useLeaveQuestion(isTyped);
 
   /** The props of a button that saves what is typed, with a further `change` if it has one, and then goes on. */
   const leadingOn = (goOn, change) => ({
     disabled: !form.isValid,
     async onPress() {
       if (change) await correct((saved) => change(withTyped(saved)));
-      else if (form.names.some(form.wasTyped)) await correct(withTyped);
+      else if (isTyped) await correct(withTyped);
       goOn();
     },
   });

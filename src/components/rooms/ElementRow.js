@@ -1,7 +1,8 @@
 import { elementName } from "../../exports/rooms/elementNames.js";
 import { useFormat } from "../../state/hooks.js";
 import ChoiceRow from "../ChoiceRow.js";
-import { ELEMENT_LOOKS, sizesText } from "./elementLooks.js";
+import { ELEMENT_LOOKS } from "./elementLooks.js";
+import { sizesText } from "./elementSizes.js";
 
 export default function ElementRow({ rooms, room, element, onPress }) {
   const format = useFormat();

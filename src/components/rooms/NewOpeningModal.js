@@ -3,7 +3,7 @@ import { useApp, useFormat } from "../../state/hooks.js";
 import AppText from "../AppText.js";
 import FormButtons from "../forms/FormButtons.js";
 import GlassModal from "../modals/GlassModal.js";
-import { allSizeNames } from "./elementLooks.js";
+import { allSizeNames } from "./elementSizes.js";
 import SizeFields from "./SizeFields.js";
 import { useSizesForm } from "./useSizesForm.js";
 

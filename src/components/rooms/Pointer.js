@@ -3,9 +3,8 @@ import { toDegrees } from "../../geometry/angles.js";
 import { placeInView } from "../../geometry/projection.js";
 import { transformPoint } from "../../geometry/transform.js";
 import { useFormat } from "../../state/hooks.js";
-import { colours } from "../../utils/theme.js";
 import { useFrameSample } from "../camera/hooks.js";
-import Icon from "../Icon.js";
+import TurnArrow from "../camera/TurnArrow.js";
 
 const ORBIT = 56;
 const STEP_DEG = 5;
@@ -24,14 +23,7 @@ export default function Pointer({ point, colour }) {
 
   return (
     <View className="absolute inset-x-0 bottom-1/4 top-0 items-center justify-center">
-      <View
-        accessible
-        aria-label={t("rooms.turnThisWay")}
-        className="h-14 w-14 items-center justify-center rounded-full border-2 border-white"
-        style={{ backgroundColor: colour, transform: [{ rotate: `${turnDeg}deg` }, { translateY: -ORBIT }] }}
-      >
-        <Icon name="arrow-up" size={30} colour={colours.white} />
-      </View>
+      <TurnArrow accessible aria-label={t("rooms.turnThisWay")} turnDeg={turnDeg} orbit={ORBIT} colour={colour} />
     </View>
   );
 }

@@ -20,9 +20,12 @@ export default function ReviewStep({ captureId, room, goTo }) {
   const [showsCeilings, setShowsCeilings] = useState(true);
   const { shapes, highlight, toWorld } = useReviewShapes(review, showsCeilings);
 
+  const pointer = highlight && toWorld && (
+    <Pointer point={transformPoint(toWorld, highlight.middle)} colour={highlight.colour} />
+  );
   const stage = { captureId, shapes, tipsKey: "rooms.reviewTips" };
   const putToolAway = () => setTool(null);
-  if (tool === "edge") return <EdgeStage review={review} stage={stage} onDone={putToolAway} />;
+  if (tool === "edge") return <EdgeStage review={review} stage={{ ...stage, overlay: pointer }} onDone={putToolAway} />;
   if (tool === "add") return <AddStage review={review} stage={stage} toWorld={toWorld} onDone={putToolAway} />;
 
   const legend = (
@@ -47,9 +50,6 @@ export default function ReviewStep({ captureId, room, goTo }) {
         onPress={review.undo}
       />
     </Glass>
-  );
-  const pointer = highlight && toWorld && (
-    <Pointer point={transformPoint(toWorld, highlight.middle)} colour={highlight.colour} />
   );
 
   return (

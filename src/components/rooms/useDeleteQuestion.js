@@ -1,15 +1,10 @@
 import { deleteElement } from "../../measuring/rooms/corrections/correct.js";
 import { useFormat } from "../../state/hooks.js";
-import ConfirmModal from "../modals/ConfirmModal.js";
-import { useModal } from "../modals/useModal.js";
+import { useQuestions } from "../modals/useQuestions.js";
 
 export function useDeleteQuestion(name, element, correct) {
   const { t } = useFormat();
-  const showModal = useModal();
-  return () =>
-    showModal(ConfirmModal, {
-      title: t("common.deleteNamed", { name }),
-      text: element.kind === "wall" ? t("rooms.deleteWallWarning") : null,
-      onConfirm: () => correct((room) => deleteElement(room, element.id)),
-    });
+  const { askToDelete } = useQuestions();
+  const warning = element.kind === "wall" ? t("rooms.deleteWallWarning") : null;
+  return () => askToDelete(name, () => correct((room) => deleteElement(room, element.id)), warning);
 }

@@ -6,7 +6,8 @@ import { itemsOf } from "../../measuring/tools/items.js";
 import { useArStatus, useFormat } from "../../state/hooks.js";
 import { roomToWorld } from "../../state/rooms/planFrame.js";
 import { colours } from "../../utils/theme.js";
-import { ELEMENT_LOOKS, sizesText } from "./elementLooks.js";
+import { ELEMENT_LOOKS } from "./elementLooks.js";
+import { sizesText } from "./elementSizes.js";
 import { frameOf, shapesOfFrame, soffitEdgeShapes } from "./shapes.js";
 
 const isUnsure = ({ inferred, open }) => Boolean(inferred || open);

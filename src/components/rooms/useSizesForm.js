@@ -1,5 +1,5 @@
 import { useNumberForm } from "../forms/useNumberForm.js";
-import { SIZE_RULES } from "./elementLooks.js";
+import { SIZE_RULES } from "./elementSizes.js";
 
 /** A number form for the sizes with these `names`. Its `typedSizes` are the corrections to make. */
 export function useSizesForm(names, sizes) {

@@ -17,6 +17,11 @@ export const common = {
   accuracy: "How accurate is it?",
   showTools: "Show tools",
   hideTools: "Hide tools",
+  unsaved: {
+    title: "Leave without saving?",
+    text: "What you have typed or changed here is lost.",
+    confirmLabel: "Leave",
+  },
   notDone: "That didn’t work",
   unexpected: "Something went wrong. What you saved earlier is safe, so try again. (%{detail})",
 };

@@ -54,5 +54,4 @@ export const materials = {
   bulked: "%{names}: measured in the ground, and multiplied by a bulk factor of %{factor}.",
   sourceGone: "No longer in the capture: %{names}. The estimate still counts the size that it was saved with.",
   sourceInferred: "Partly not scanned: %{names}. Check the size with a tape.",
-  unsaved: { title: "Leave without saving?", text: "Your changes to this estimate are lost.", confirmLabel: "Leave" },
 };

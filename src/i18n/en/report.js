@@ -2,7 +2,7 @@ export const report = {
   madeOn: "Report of %{date}",
   number: "No.",
   label: "Label",
-  quantity: "Quantity",
+  quantity: "Item",
   value: "Value",
   unit: "Unit",
   pictures: "Pictures",

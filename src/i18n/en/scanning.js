@@ -1,7 +1,7 @@
 export const scanning = {
   nothingScanned: "Nothing has been scanned yet. Move the device slowly over what you want to measure.",
   finish: "Finish scan",
-  size: "Share of the largest scan",
+  nearLimit: "The scan is nearly full. Finish soon",
   resume: "Go on scanning",
   discard: "Delete the unfinished scan",
   discardQuestion: { title: "Delete the unfinished scan?", text: "All that is ready is kept." },

@@ -35,7 +35,7 @@ export const materials = {
     coverageM2PerL: "Расход на один слой",
     packM2: "В упаковке",
     pieceM: "Длина штуки",
-    truckCapacityM3: "Объём кузова",
+    truckCapacityM3: "Объём самосвала",
     bulkFactor: "Коэффициент разрыхления",
   },
   product: "Марка или цвет",
@@ -72,5 +72,4 @@ export const materials = {
   bulked: "%{names}: объём в плотном теле умножен на коэффициент разрыхления %{factor}.",
   sourceGone: "Больше нет в замере: %{names}. В расчёте остаётся размер, с которым он был сохранён.",
   sourceInferred: "Отсканировано не полностью: %{names}. Проверьте размер рулеткой.",
-  unsaved: { title: "Выйти без сохранения?", text: "Изменения в расчёте будут потеряны.", confirmLabel: "Выйти" },
 };

@@ -28,7 +28,7 @@ export const captures = {
   },
   kinds: {
     measure: { name: "Mät", explanation: "Avstånd, ytor, höjder och markörer", baseName: "Mätning" },
-    room: { name: "Rum", explanation: "Planritning, uppställningar och material", baseName: "Planritning" },
+    room: { name: "Rum", explanation: "Planritning, väggvyer och material", baseName: "Planritning" },
     element: { name: "Byggdel", explanation: "En dörr, ett fönster eller en trappa" },
     opening: { name: "Dörr eller fönster", explanation: "Bredd, höjd, bröstning och smyg", baseName: "Öppning" },
     stairs: { name: "Trappa", explanation: "Steghöjd, stegdjup och lutning för varje steg", baseName: "Trappa" },

@@ -17,6 +17,11 @@ export const common = {
   accuracy: "Hur noggrant är det?",
   showTools: "Visa verktyg",
   hideTools: "Dölj verktyg",
+  unsaved: {
+    title: "Lämna utan att spara?",
+    text: "Det du har skrivit eller ändrat här går förlorat.",
+    confirmLabel: "Lämna",
+  },
   notDone: "Det gick inte",
   unexpected: "Något gick fel. Det du har sparat finns kvar, så försök igen. (%{detail})",
 };

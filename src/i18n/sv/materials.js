@@ -37,7 +37,7 @@ export const materials = {
     coverageM2PerL: "Åtgång per strykning",
     packM2: "Paketstorlek",
     pieceM: "Längd per styck",
-    truckCapacityM3: "Lastvolym",
+    truckCapacityM3: "Lastbilens volym",
     bulkFactor: "Svällfaktor",
   },
   product: "Produkt eller kulör",
@@ -54,5 +54,4 @@ export const materials = {
   bulked: "%{names}: mätt som fast volym och multiplicerat med svällfaktorn %{factor}.",
   sourceGone: "Finns inte längre i mätningen: %{names}. Beräkningen använder fortfarande måttet som den sparades med.",
   sourceInferred: "Delvis inte skannat: %{names}. Kontrollmät med måttband.",
-  unsaved: { title: "Lämna utan att spara?", text: "Ändringarna i beräkningen går förlorade.", confirmLabel: "Lämna" },
 };

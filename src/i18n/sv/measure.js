@@ -103,11 +103,11 @@ export const measure = {
   tips: [
     {
       title: "Sätta punkter",
-      text: "Sikta med ringen och tryck på Sätt punkt, eller tryck i bilden. Stå 0,5–3 m ifrån. Klar avslutar en kedja, en yta eller ett rör. Varje punkt sparas direkt.",
+      text: "Sikta med ringen och tryck på Sätt punkt, eller tryck i bilden. Stå 0,5–3 m (2–10 fot) ifrån. Klar avslutar en kedja, en yta eller ett rör. Varje punkt sparas direkt.",
     },
     {
       title: "Fästning och lupp",
-      text: "Inom 2 cm från ett hörn eller en kant mellan väggar och golv fäster punkten där, och du känner en stöt. Håll fingret på bilden för att få luppen, dra för att finjustera och släpp för att sätta punkten.",
+      text: "Inom 2 cm (¾ tum) från ett hörn eller en kant mellan väggar och golv fäster punkten där, och du känner en stöt. Håll fingret på bilden för att få luppen, dra för att finjustera och släpp för att sätta punkten.",
     },
     {
       title: "Höjder och markörer",

@@ -1,7 +1,7 @@
 export const scanning = {
   nothingScanned: "Inget har skannats än. För enheten sakta över det du vill mäta.",
   finish: "Avsluta skanning",
-  size: "Andel av största skanning",
+  nearLimit: "Skanningen är nästan full. Avsluta snart",
   resume: "Fortsätt skanna",
   discard: "Radera den ofärdiga skanningen",
   discardQuestion: { title: "Radera den ofärdiga skanningen?", text: "Allt som är klart finns kvar." },
