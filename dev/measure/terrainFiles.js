@@ -1,13 +1,8 @@
-import { prepareScanEdit, RAW_SCAN } from "../../src/state/scanning/scanFiles.js";
 import { addAnalysis } from "../../src/state/viewer/analyses.js";
-import { sharedFiles } from "./sharedFiles.js";
+import { sharedFiles, withRawScan } from "./sharedFiles.js";
 
 /** Every file that the app would share for a terrain scan with this one measurement. */
-export async function terrainFiles(scan, measurement, format) {
-  const storeScan = await prepareScanEdit(scan, { role: RAW_SCAN });
-  async function fill(change, record) {
-    await storeScan(change, record);
-    await addAnalysis(change, record, measurement);
-  }
-  return sharedFiles("terrain", fill, format);
+export function terrainFiles(scan, measurement, format) {
+  const edit = withRawScan(scan, (change, record) => addAnalysis(change, record, measurement));
+  return sharedFiles("terrain", edit, format);
 }

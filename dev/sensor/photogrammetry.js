@@ -1,5 +1,4 @@
-import { scaling } from "../../src/geometry/similarity.js";
-import { compose, positionOf, transformPoint } from "../../src/geometry/transform.js";
+import { compose, positionOf, scaling, transformPoint } from "../../src/geometry/transform.js";
 import { meshOfShape } from "../scenes/sampling.js";
 import { noteOf } from "./pictures.js";
 import { modelFilesOf } from "./modelFiles.js";

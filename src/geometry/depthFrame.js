@@ -1,5 +1,6 @@
 // Turns a depth frame, as the sensor's `readDepth()` gives it, into samples of the world's surface.
 import { inChunks } from "../utils/jobs.js";
+import { emptySurface } from "./surface.js";
 import { invertRigid, transformDirection, transformPoint } from "./transform.js";
 
 /** A normal comes from the depth this far to each side, so it bends this near to an edge. */
@@ -95,14 +96,7 @@ export function* surfaceOfDepth(frame, choice) {
   const picture = { ...frame, depths, lens: lensOf(frame) };
   const columnCount = Math.max(0, Math.ceil((right - left) / stride));
   const rowCount = Math.max(0, Math.ceil((bottom - top) / stride));
-  const most = columnCount * rowCount;
-  const surface = {
-    count: 0,
-    positions: new Float32Array(3 * most),
-    normals: new Float32Array(3 * most),
-    weights: new Float32Array(most),
-    classes: null,
-  };
+  const surface = { ...emptySurface(columnCount * rowCount), count: 0 };
   yield* inChunks(rowCount, Math.ceil(PIXELS_PER_CHUNK / columnCount), (start, end) => {
     for (let index = start; index < end; index++) {
       sampleRow(picture, top + index * stride, { left, right, stride, farthestM }, surface);

@@ -1,23 +1,15 @@
 // Finds what hangs together, by sorting samples into cubes and spreading from cube to touching cube.
 // It goes by position alone, so it serves dense points, and meshes whose blocks share no vertices.
-import { cross } from "d3-array";
 import { inChunks, stage } from "../utils/jobs.js";
+import { keyOfCell, NEARBY_CELLS } from "./cellKeys.js";
 
 const SAMPLES_PER_CHUNK = 4000;
 const CUBES_PER_CHUNK = 500;
 const NONE = -1;
 
-// Keys stay small integers, which a Map finds fastest. The flood reaches half this many cubes from its seed.
-const CUBES_PER_AXIS = 1024;
-const MIDDLE = CUBES_PER_AXIS / 2;
-
-const keyOf = (x, y, z) => (x * CUBES_PER_AXIS + y) * CUBES_PER_AXIS + z;
-const STEPS = [-1, 0, 1];
-const NEIGHBOUR_KEY_STEPS = cross(STEPS, STEPS, STEPS, keyOf).filter((step) => step !== 0);
-
 /** Each cube holds a chain of entries in `samples`: `firstIn` gives its first, and `next` the one after. */
 function* sortIntoCubes({ positions }, samples, [seedX, seedY, seedZ], cubeM) {
-  const cubes = { firstIn: new Map(), next: new Int32Array(samples.length), seedKey: NONE };
+  const cubes = { firstIn: new Map(), next: new Int32Array(samples.length), seedKey: null };
   const { firstIn, next } = cubes;
   let nearestSquared = Infinity;
   yield* inChunks(samples.length, SAMPLES_PER_CHUNK, (start, end) => {
@@ -27,8 +19,7 @@ function* sortIntoCubes({ positions }, samples, [seedX, seedY, seedZ], cubeM) {
       const y = (positions[at + 1] - seedY) / cubeM;
       const z = (positions[at + 2] - seedZ) / cubeM;
       const squared = x * x + y * y + z * z;
-      if (squared >= (MIDDLE - 1) * (MIDDLE - 1)) continue;
-      const key = keyOf((x + MIDDLE) | 0, (y + MIDDLE) | 0, (z + MIDDLE) | 0);
+      const key = keyOfCell(x, y, z);
       next[entry] = firstIn.get(key) ?? NONE;
       firstIn.set(key, entry);
       if (squared < nearestSquared) {
@@ -54,14 +45,14 @@ function* spread({ firstIn, next, seedKey }, samples) {
   function spreadOneChunk() {
     for (let visited = 0; visited < CUBES_PER_CHUNK && waitingKeys.length > 0; visited++) {
       const key = waitingKeys.pop();
-      for (let index = 0; index < NEIGHBOUR_KEY_STEPS.length; index++) {
-        const neighbour = key + NEIGHBOUR_KEY_STEPS[index];
+      for (let index = 0; index < NEARBY_CELLS.length; index++) {
+        const neighbour = key + NEARBY_CELLS[index];
         if (firstIn.has(neighbour)) takeCube(neighbour);
       }
     }
   }
 
-  if (seedKey !== NONE) takeCube(seedKey);
+  if (seedKey !== null) takeCube(seedKey);
   while (waitingKeys.length > 0) {
     spreadOneChunk();
     yield floodedCount / samples.length;

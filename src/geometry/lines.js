@@ -1,15 +1,24 @@
+// In a plane, an endless line is `{ point, direction }`, and a segment is its two ends.
+import { sort } from "d3-array";
 import { clamp } from "../utils/limits.js";
-import { cross2, distance2, dot2, moveAlong2, subtract2 } from "./vector2.js";
+import { cross2, direction2, distance2, dot2, moveAlong2, subtract2 } from "./vector2.js";
 
 const PARALLEL_SINE = 1e-12;
 const TOUCHING_M = 1e-9;
 
-/** Where two endless lines, each `{ point, direction }`, cross. Null if they are parallel. */
+export const lineThrough = (from, to) => ({ point: from, direction: direction2(from, to) });
+export const pointOnLine = (line, alongM) => moveAlong2(line.point, line.direction, alongM);
+export const distanceAlongLine = (line, point) => dot2(subtract2(point, line.point), line.direction);
+
+/** How far a point lies to the side of a line that `perpendicular2` turns to. */
+export const inFrontOfLine = (line, point) => cross2(line.direction, subtract2(point, line.point));
+
+/** Where two lines cross. Null if they are parallel. */
 export function crossingOfLines(first, second) {
   const sine = cross2(first.direction, second.direction);
   if (Math.abs(sine) < PARALLEL_SINE) return null;
   const along = cross2(subtract2(second.point, first.point), second.direction) / sine;
-  return moveAlong2(first.point, first.direction, along);
+  return pointOnLine(first, along);
 }
 
 export function nearestOnSegment(point, [start, end]) {
@@ -35,4 +44,16 @@ function endsOn(segment, other) {
 /** Whether two segments cross or touch. */
 export function segmentsMeet(first, second) {
   return (straddles(first, second) && straddles(second, first)) || endsOn(first, second) || endsOn(second, first);
+}
+
+/** The stretches between 0 and `lengthM` that no span covers. Both are `[fromM, toM]`, and the spans may overlap. */
+export function gapsBetweenSpans(spans, lengthM) {
+  const gaps = [];
+  let reachedM = 0;
+  for (const [fromM, toM] of [...sort(spans, (span) => span[0]), [lengthM, lengthM]]) {
+    const gapEndM = Math.min(fromM, lengthM);
+    if (gapEndM > reachedM) gaps.push([reachedM, gapEndM]);
+    reachedM = Math.max(reachedM, toM);
+  }
+  return gaps;
 }

@@ -8,6 +8,11 @@ const LEVEL_SINE = 0.01;
 export const heightAbovePlane = (point, plane) => dot(subtract(point, plane.centre), plane.normal);
 export const projectOntoPlane = (point, plane) => moveAlong(point, plane.normal, -heightAbovePlane(point, plane));
 
+/** The y of a plane that is not upright, over a point in plan. */
+export function levelOfPlaneAt({ normal, centre }, [x, z]) {
+  return centre[1] - (normal[0] * (x - centre[0]) + normal[2] * (z - centre[2])) / normal[1];
+}
+
 /** The axes of a 3 × 3 covariance, each `{ direction, spreadM }`, from the least spread to the most. */
 export function principalAxes(covariance) {
   const { realEigenvalues, eigenvectorMatrix } = new EigenvalueDecomposition(covariance, { assumeSymmetric: true });

@@ -1,51 +1,38 @@
 import { inChunks, stage } from "../utils/jobs.js";
 import { facetsOf, NO_FACET } from "./facets.js";
+import { groupIndices, membersOf } from "./groups.js";
 import { fitPlaneToSamples } from "./planeFit.js";
 import { growRegions, NO_REGION } from "./planeRegions.js";
 import { dot } from "./vector3.js";
 
 const SAMPLES_PER_CHUNK = 10_000;
 
-function labelSamples({ positions }, { ofSample }, regionOf, { equations, labels, sizes }, toleranceM, start, end) {
-  for (let sample = start; sample < end; sample++) {
-    const facet = ofSample[sample];
-    if (facet === NO_FACET) continue;
-    const region = regionOf[facet];
-    if (region === NO_REGION) continue;
-    const plane = equations[region];
-    const at = 3 * sample;
-    const heightM = plane[0] * positions[at] + plane[1] * positions[at + 1] + plane[2] * positions[at + 2] - plane[3];
-    if (heightM > toleranceM || heightM < -toleranceM) continue;
-    labels[sample] = region;
-    sizes[region]++;
-  }
-}
-
-/** For each region, the samples of its facets that lie within the tolerance of its plane. */
-function* membersOfRegions(surface, facets, { planes, regionOf }, toleranceM) {
-  const labels = new Int32Array(surface.count).fill(NO_REGION);
-  const sizes = new Uint32Array(planes.length);
+/** For each sample, the region of its facet if it lies within the tolerance of that region's plane. */
+function* regionsOfSamples({ count, positions }, { ofSample }, { planes, regionOf }, toleranceM) {
+  const labels = new Int32Array(count).fill(NO_REGION);
   const equations = planes.map(({ normal, centre }) => normal.concat(dot(normal, centre)));
-  yield* inChunks(surface.count, SAMPLES_PER_CHUNK, (start, end) =>
-    labelSamples(surface, facets, regionOf, { equations, labels, sizes }, toleranceM, start, end),
-  );
-
-  const members = Array.from(sizes, (size) => new Uint32Array(size));
-  const filled = new Uint32Array(planes.length);
-  yield* inChunks(surface.count, SAMPLES_PER_CHUNK, (start, end) => {
+  yield* inChunks(count, SAMPLES_PER_CHUNK, (start, end) => {
     for (let sample = start; sample < end; sample++) {
-      const region = labels[sample];
-      if (region !== NO_REGION) members[region][filled[region]++] = sample;
+      const facet = ofSample[sample];
+      if (facet === NO_FACET) continue;
+      const region = regionOf[facet];
+      if (region === NO_REGION) continue;
+      const plane = equations[region];
+      const at = 3 * sample;
+      const heightM = plane[0] * positions[at] + plane[1] * positions[at + 1] + plane[2] * positions[at + 2] - plane[3];
+      if (heightM <= toleranceM && heightM >= -toleranceM) labels[sample] = region;
     }
   });
-  return members;
+  return labels;
 }
 
-function* fitEach(surface, memberLists, leastAreaM2) {
+function* fitEach(surface, labels, regionCount) {
+  const groups = yield* stage(0, 0.3, groupIndices(labels, regionCount));
   const planes = [];
-  for (const members of memberLists) {
-    const plane = yield* fitPlaneToSamples(surface, members);
-    if (plane?.areaM2 >= leastAreaM2) planes.push({ ...plane, members });
+  for (let region = 0; region < regionCount; region++) {
+    const members = membersOf(groups, region);
+    const plane = yield* stage(0.3, 0.3, fitPlaneToSamples(surface, members));
+    if (plane) planes.push({ ...plane, members });
   }
   return planes;
 }
@@ -64,7 +51,7 @@ function* fitEach(surface, memberLists, leastAreaM2) {
 export function* findPlanes(surface, { cellM = 0.12, toleranceM = 0.03, angleDeg = 20, leastAreaM2 = 0.15 } = {}) {
   const facets = yield* stage(0, 0.4, facetsOf(surface, cellM));
   const regions = yield* stage(0.4, 0.7, growRegions(facets, { cellM, toleranceM, angleDeg, leastAreaM2 }));
-  const members = yield* stage(0.7, 0.85, membersOfRegions(surface, facets, regions, toleranceM));
-  const planes = yield* stage(0.85, 1, fitEach(surface, members, leastAreaM2));
-  return planes.sort((a, b) => b.areaM2 - a.areaM2);
+  const labels = yield* stage(0.7, 0.8, regionsOfSamples(surface, facets, regions, toleranceM));
+  const planes = yield* stage(0.8, 1, fitEach(surface, labels, regions.planes.length));
+  return planes.filter((plane) => plane.areaM2 >= leastAreaM2).sort((a, b) => b.areaM2 - a.areaM2);
 }

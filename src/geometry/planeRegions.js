@@ -1,7 +1,8 @@
 // Grows flat regions from facet to neighbouring facet, starting where the surface is smoothest.
 import { inChunks, stage } from "../utils/jobs.js";
 import { toRadians } from "./angles.js";
-import { NEARBY_CELLS, NO_FACET } from "./facets.js";
+import { NEARBY_CELLS } from "./cellKeys.js";
+import { NO_FACET } from "./facets.js";
 import { addToMoments, emptyMoments, steadyPlaneOf } from "./planeFit.js";
 import { length, pointAt } from "./vector3.js";
 
@@ -19,7 +20,7 @@ const CALM_SHARE_OF_ANGLE = 0.25;
 const FIRST_REFIT_FACETS = 6;
 const GROWTH_BETWEEN_REFITS = 1.6;
 const FACETS_PER_STEP = 400;
-const FACETS_PER_CHUNK = 15_000;
+const FACETS_PER_CHUNK = 8000;
 
 function* seedsBestFirst({ count, weights, smoothness }, cellM) {
   const ranks = SMOOTHNESS_RANKS.map(() => []);
@@ -37,18 +38,17 @@ function* seedsBestFirst({ count, weights, smoothness }, cellM) {
 
 /** Lets the free facets that lie in the region's plane, next to `queue[start…end]`, join it. */
 function takeNeighbours({ facets, regionOf, queue, toleranceM, leastCosine }, region, start, end) {
-  const { positions, normals, cellKeys, firstInCell, nextInCell } = facets;
+  const { positions, normals, cellKeys, firstInBucket, nextInBucket, bucketMask } = facets;
   const [nx, ny, nz] = region.plane.normal;
   const [x, y, z] = region.plane.centre;
   const offsetM = nx * x + ny * y + nz * z;
   const nearbyCount = NEARBY_CELLS.length;
   for (let index = start; index < end; index++) {
-    const key = cellKeys[queue[index]];
+    const ownKey = cellKeys[queue[index]];
     for (let nearby = 0; nearby < nearbyCount; nearby++) {
-      const first = firstInCell.get(key + NEARBY_CELLS[nearby]);
-      if (first === undefined) continue;
-      for (let facet = first; facet !== NO_FACET; facet = nextInCell[facet]) {
-        if (regionOf[facet] !== NO_REGION) continue;
+      const key = ownKey + NEARBY_CELLS[nearby];
+      for (let facet = firstInBucket[key & bucketMask]; facet !== NO_FACET; facet = nextInBucket[facet]) {
+        if (regionOf[facet] !== NO_REGION || cellKeys[facet] !== key) continue;
         const at = 3 * facet;
         if (!(nx * normals[at] + ny * normals[at + 1] + nz * normals[at + 2] >= leastCosine)) continue;
         const heightM = nx * positions[at] + ny * positions[at + 1] + nz * positions[at + 2] - offsetM;
@@ -148,15 +148,9 @@ export function* growRegions(facets, { cellM, toleranceM, angleDeg, leastAreaM2 
     queue: new Int32Array(facets.count),
   };
   const seeds = yield* stage(0, 0, seedsBestFirst(facets, cellM));
-  yield* stage(
-    0,
-    0.7,
-    growFromSeeds(search, seeds, CALM_SEED_STRIDE, (region) => isCalm(search, region)),
-  );
-  yield* stage(
-    0.7,
-    1,
-    growFromSeeds(search, seeds, 1, (region) => region.size > 1),
-  );
+  const isCalmStart = (region) => isCalm(search, region);
+  const hasNeighbours = (region) => region.size > 1;
+  yield* stage(0, 0.7, growFromSeeds(search, seeds, CALM_SEED_STRIDE, isCalmStart));
+  yield* stage(0.7, 1, growFromSeeds(search, seeds, 1, hasNeighbours));
   return { planes: search.planes, regionOf: search.regionOf };
 }

@@ -1,7 +1,7 @@
 // A ring is a list of corners in a plane. Its first corner is not repeated at the end.
-import { extent, min, sum } from "d3-array";
+import { extent, min, range, sum } from "d3-array";
 import { distanceToSegment, segmentsMeet } from "./lines.js";
-import { cross2, distance2 } from "./vector2.js";
+import { cross2, distance2, moveAlong2, subtract2 } from "./vector2.js";
 
 export const edgesOf = (ring) => ring.map((corner, index) => [corner, ring[(index + 1) % ring.length]]);
 
@@ -35,5 +35,14 @@ export function crossesItself(ring) {
   return edges.some((edge, index) => {
     const laterNonNeighbours = edges.slice(index + 2, index === 0 ? -1 : undefined);
     return laterNonNeighbours.some((other) => segmentsMeet(edge, other));
+  });
+}
+
+/** About `count` points spread evenly around a ring, its corners among them. */
+export function pointsAlongRing(ring, count) {
+  const spacingM = perimeterOf(ring) / count;
+  return edgesOf(ring).flatMap(([start, end]) => {
+    const steps = Math.ceil(distance2(start, end) / spacingM);
+    return range(steps).map((step) => moveAlong2(start, subtract2(end, start), step / steps));
   });
 }

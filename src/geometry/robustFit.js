@@ -1,6 +1,5 @@
 // Least squares that strays cannot pull. An equation `{ terms, value }` asks that the terms times the unknowns sum to
-// the value. Keep to a thousand or so equations a call: `thinOut` helps.
-import { range } from "d3-array";
+// the value. Keep to a thousand or so equations a call.
 import { Matrix, solve } from "ml-matrix";
 
 const DEVIATIONS_PER_MEDIAN = 1.4826;
@@ -8,16 +7,6 @@ const STRAY_DEVIATIONS = 4;
 
 // Keeps an unknown at 0 where the equations say nothing about it.
 const DAMPING = 1e-9;
-
-const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
-
-/** At most `count` indices below `length`, evenly spread. The steps vary, so that they cannot fall in with a grid's rows. */
-export function spreadIndices(length, count) {
-  if (length <= count) return range(length);
-  return range(count).map((index) => Math.floor(((index + ((index * GOLDEN_SHARE) % 1)) * length) / count));
-}
-
-export const thinOut = (items, count) => spreadIndices(items.length, count).map((index) => items[index]);
 
 /** The standard deviation of residuals around 0, judged by the smaller half of them. */
 export function spreadOf(residuals) {

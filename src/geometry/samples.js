@@ -1,5 +1,7 @@
 // Ways to choose samples of a surface. A choice is a Uint32Array of sample indices, and never holds a broken sample.
+import { sum } from "d3-array";
 import { inChunks } from "../utils/jobs.js";
+import { emptySurface } from "./surface.js";
 
 const SAMPLES_PER_CHUNK = 8000;
 
@@ -35,6 +37,8 @@ export function* samplesWhere({ count, weights }, isChosen, among) {
   return chosen.subarray(0, chosenCount);
 }
 
+export const allSamplesOf = (surface) => samplesWhere(surface, () => true);
+
 /** The samples within `radiusM` of a point, out of `among` or else the whole surface. */
 export function* samplesNear({ count, positions, weights }, [x, y, z], radiusM, among) {
   const chosen = new Uint32Array(among ? among.length : count);
@@ -53,16 +57,20 @@ export function* samplesNear({ count, positions, weights }, [x, y, z], radiusM, 
   return chosen.subarray(0, chosenCount);
 }
 
+export function joinSamples(...choices) {
+  const samples = new Uint32Array(sum(choices, (choice) => choice.length));
+  let filled = 0;
+  for (const choice of choices) {
+    samples.set(choice, filled);
+    filled += choice.length;
+  }
+  return samples;
+}
+
 /** A surface of the chosen samples alone. Its sample i is `samples[i]` of the whole. */
 export function* partOfSurface({ positions, normals, weights }, samples) {
   const count = samples.length;
-  const part = {
-    count,
-    positions: new Float32Array(3 * count),
-    normals: new Float32Array(3 * count),
-    weights: new Float32Array(count),
-    classes: null,
-  };
+  const part = emptySurface(count);
   yield* inChunks(count, SAMPLES_PER_CHUNK, (start, end) => {
     for (let index = start; index < end; index++) {
       const sample = samples[index];

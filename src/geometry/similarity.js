@@ -4,8 +4,6 @@ import { determinant, Matrix, SingularValueDecomposition } from "ml-matrix";
 import { fromAxes, transformPoint } from "./transform.js";
 import { meanPoint, subtract } from "./vector3.js";
 
-export const scaling = (factor) => [factor, 0, 0, 0, 0, factor, 0, 0, 0, 0, factor, 0, 0, 0, 0, 1];
-
 const centred = (points) => new Matrix(points).subRowVector(meanPoint(points));
 
 /** The standard deviation of points along each of their three main directions, the largest first. */

@@ -35,13 +35,6 @@ export function* samplesThatAre(surface, among, ...conditions) {
   return samples.slice();
 }
 
-export function joinSamples(first, second) {
-  const samples = new Uint32Array(first.length + second.length);
-  samples.set(first);
-  samples.set(second, first.length);
-  return samples;
-}
-
 /** Those of `among` that fail at least one of the conditions. */
 export function* samplesThatAreNot(surface, among, ...conditions) {
   const matches = yield* samplesThatAre(surface, among, ...conditions);

@@ -3,9 +3,12 @@
 import { bisectLeft, range } from "d3-array";
 import { inChunks } from "../utils/jobs.js";
 import { clamp } from "../utils/limits.js";
+import { thinOut } from "../utils/lists.js";
 
 const FINEST_BIN_M = 0.0005;
 const MOST_BINS = 4000;
+const STRAY_SHARE = 0.002;
+const SAMPLES_FOR_EXTENT = 5000;
 const SAMPLES_PER_CHUNK = 15_000;
 
 export function* spreadAlong({ positions, weights }, samples, [x, y, z]) {
@@ -53,6 +56,13 @@ export function quantileOf(spread, share, fromM = -Infinity, toM = Infinity) {
 }
 
 export const medianOf = (spread, fromM, toM) => quantileOf(spread, 0.5, fromM, toM);
+
+/** The stretch along a direction that holds all of the samples but strays. */
+export function* extentAlong(surface, samples, direction) {
+  const enough = samples.length > SAMPLES_FOR_EXTENT ? thinOut(samples, SAMPLES_FOR_EXTENT) : samples;
+  const spread = yield* spreadAlong(surface, enough, direction);
+  return [quantileOf(spread, STRAY_SHARE), quantileOf(spread, 1 - STRAY_SHARE)];
+}
 
 /** The places `{ atM, areaM2 }` that have more area within `reachM` than any near them, in order along the spread. */
 export function peaksOf(spread, reachM, leastAreaM2) {

@@ -1,7 +1,8 @@
-import { extent, sum } from "d3-array";
+import { extent } from "d3-array";
+import { spreadIndices } from "../utils/lists.js";
 import { intoBox } from "./box.js";
+import { meanAngleOf } from "./headings.js";
 import { faceCountOf, isMesh, vertexCountOf } from "./mesh.js";
-import { spreadIndices } from "./robustFit.js";
 import { cross, pointAt, subtract } from "./vector3.js";
 
 const MOST_SAMPLES = 1500;
@@ -20,13 +21,9 @@ function sampledNormals(scan) {
 }
 
 function headingOf(normals) {
-  const meanAngle = (factor) => {
-    const total = (wave) => sum(normals, (n) => Math.hypot(n[0], n[2]) * wave(factor * Math.atan2(n[0], n[2])));
-    return Math.atan2(total(Math.sin), total(Math.cos)) / factor;
-  };
-  // Taken four times, the angles of walls that stand square to each other are all the same.
-  const square = meanAngle(4);
-  return square + QUARTER_TURN * Math.round((meanAngle(1) - square) / QUARTER_TURN);
+  const votes = normals.map(([x, , z]) => ({ radians: Math.atan2(x, z), weight: Math.hypot(x, z) }));
+  const square = meanAngleOf(votes, 4);
+  return square + QUARTER_TURN * Math.round((meanAngleOf(votes, 1) - square) / QUARTER_TURN);
 }
 
 /**

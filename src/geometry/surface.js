@@ -9,6 +9,16 @@ export const POINT_SPACING_M = 0.01;
 
 const SAMPLES_PER_CHUNK = 8000;
 
+export function emptySurface(count) {
+  return {
+    count,
+    positions: new Float32Array(3 * count),
+    normals: new Float32Array(3 * count),
+    weights: new Float32Array(count),
+    classes: null,
+  };
+}
+
 function sampleFaces({ positions: vertices, faces }, { positions, normals, weights }, start, end) {
   for (let face = start; face < end; face++) {
     const at = 3 * face;
@@ -49,13 +59,7 @@ function weighPoints({ positions, normals, weights }, start, end) {
 
 function* surfaceOfMesh(mesh) {
   const count = faceCountOf(mesh);
-  const surface = {
-    count,
-    positions: new Float32Array(3 * count),
-    normals: new Float32Array(3 * count),
-    weights: new Float32Array(count),
-    classes: mesh.classes ?? null,
-  };
+  const surface = { ...emptySurface(count), classes: mesh.classes ?? null };
   yield* inChunks(count, SAMPLES_PER_CHUNK, (start, end) => sampleFaces(mesh, surface, start, end));
   return surface;
 }

@@ -1,7 +1,12 @@
 // A transform is a 4 × 4 matrix as 16 numbers, column by column, as ARKit and three.js keep it.
-import { add, dot } from "./vector3.js";
+import { normalize2, toPlan } from "./vector2.js";
+import { add, dot, moveAlong } from "./vector3.js";
+
+// In the camera's own frame, x runs down the screen of an upright phone.
+const UP_THE_SCREEN = [-1, 0, 0];
 
 export const translation = ([x, y, z]) => [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, x, y, z, 1];
+export const scaling = (factor) => [factor, 0, 0, 0, 0, factor, 0, 0, 0, 0, factor, 0, 0, 0, 0, 1];
 export const IDENTITY = translation([0, 0, 0]);
 
 export const positionOf = (m) => [m[12], m[13], m[14]];
@@ -22,6 +27,16 @@ export function transformDirection(m, [x, y, z]) {
 
 export function transformPoint(m, point) {
   return add(transformDirection(m, point), positionOf(m));
+}
+
+/** The transform from an anchor's frame to the session's. Tracking can tilt an anchor a little, but a plan is level. */
+export const frameOfAnchor = (anchor) => turnAndShift(Math.atan2(-anchor[2], anchor[0]), positionOf(anchor));
+
+/** Where the user faces, in plan. The more the camera looks down, the more the top of the screen decides. */
+export function facingOf(camera) {
+  const looking = forwardOf(camera);
+  const screenTop = transformDirection(camera, UP_THE_SCREEN);
+  return normalize2(toPlan(moveAlong(looking, screenTop, -looking[1])));
 }
 
 const axesOf = (m) => [m.slice(0, 3), m.slice(4, 7), m.slice(8, 11)];

@@ -1,4 +1,5 @@
 // A point in a plane is a pair. In plan it is [x, z]: seen from above with x to the right, z runs down the page.
+import { range } from "d3-array";
 
 export const toPlan = (point) => [point[0], point[2]];
 export const fromPlan = (point, heightM) => [point[0], heightM, point[1]];
@@ -16,6 +17,9 @@ export const moveAlong2 = (point, direction, amount) => add2(point, scale2(direc
 export const midpoint2 = (a, b) => scale2(add2(a, b), 0.5);
 export const meanPoint2 = (points) => scale2(points.reduce(add2), 1 / points.length);
 
+/** How far apart two points in space lie, seen from above. */
+export const distanceInPlan = (a, b) => distance2(toPlan(a), toPlan(b));
+
 /** A quarter turn from the first axis towards the second. */
 export const perpendicular2 = (a) => [-a[1], a[0]];
 
@@ -24,3 +28,6 @@ export function rotate2(a, radians) {
   const sin = Math.sin(radians);
   return [a[0] * cos - a[1] * sin, a[0] * sin + a[1] * cos];
 }
+
+/** Evenly spaced directions, once round from the first axis. */
+export const directionsAround = (count) => range(count).map((index) => rotate2([1, 0], (2 * Math.PI * index) / count));

@@ -1,4 +1,5 @@
 // A point or direction in space is [x, y, z], in metres with Y up. Hot loops work on typed arrays instead.
+import { median } from "d3-array";
 
 export const UP = [0, 1, 0];
 
@@ -13,6 +14,9 @@ export const normalize = (a) => scale(a, 1 / length(a));
 export const moveAlong = (point, direction, amount) => add(point, scale(direction, amount));
 export const midpoint = (a, b) => scale(add(a, b), 0.5);
 export const meanPoint = (points) => scale(points.reduce(add), 1 / points.length);
+
+/** The median along each axis, which strays cannot pull. */
+export const medianPoint = (points) => [0, 1, 2].map((axis) => median(points, (point) => point[axis]));
 
 /** The point at `index` of a flat x, y, z array. */
 export const pointAt = (triples, index) => [triples[3 * index], triples[3 * index + 1], triples[3 * index + 2]];

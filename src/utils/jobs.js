@@ -24,6 +24,26 @@ export function* stage(from, to, job) {
   return step.value;
 }
 
+/** A job that maps a list, one item to a step. */
+export function* mapInSteps(items, work) {
+  const results = [];
+  for (const item of items) {
+    results.push(work(item, results.length));
+    yield;
+  }
+  return results;
+}
+
+/** Runs `jobOf(item, index)` for one item after another, and gives their results. */
+export function* mapJobs(items, jobOf) {
+  const results = [];
+  for (const [index, item] of items.entries()) {
+    const progress = index / items.length;
+    results.push(yield* stage(progress, progress, jobOf(item, index)));
+  }
+  return results;
+}
+
 /** Runs a job to its end at once. A screen uses `runJob` instead. */
 export function finishJob(job) {
   let step = job.next();

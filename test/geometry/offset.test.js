@@ -2,8 +2,7 @@ import { range } from "d3-array";
 import { seededRandom } from "../../dev/seededRandom.js";
 import { rectangle } from "../../dev/sheetScans.js";
 import { growRing, mitredDistanceFrom } from "../../src/geometry/offset.js";
-import { pointsAlongRing } from "../../src/geometry/pointsAlong.js";
-import { signedAreaOf } from "../../src/geometry/polygon.js";
+import { pointsAlongRing, signedAreaOf } from "../../src/geometry/polygon.js";
 import { rotate2 } from "../../src/geometry/vector2.js";
 
 test("a rectangle grows with square corners, whichever way round it runs", () => {

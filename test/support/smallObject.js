@@ -1,5 +1,5 @@
 import { SCENES } from "../../dev/scenes/index.js";
-import { thinOut } from "../../src/geometry/robustFit.js";
+import { thinOut } from "../../src/utils/lists.js";
 
 /** Carries the phone round the toy house, and calls `shoot` at `count` places. */
 export async function goRoundObject({ simulator }, count, shoot) {

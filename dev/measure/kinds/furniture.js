@@ -3,8 +3,8 @@ import { preparePieceEdit } from "../../../src/state/captureKinds/furniture.js";
 import { finishJob } from "../../../src/utils/jobs.js";
 import { sharedFiles } from "../sharedFiles.js";
 
-export async function measure(job, openScan) {
-  const piece = finishJob(measureFurniture(await openScan(job.scan), job.picked));
+export function measure(job, openScan) {
+  const piece = finishJob(measureFurniture(openScan(job.scan), job.picked));
   return {
     answer: piece.box,
     exportFiles: async (format) => sharedFiles("furniture", await preparePieceEdit(piece), format),

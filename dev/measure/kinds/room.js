@@ -12,8 +12,8 @@ function insertRoom(change, found, { name, standpoint }, { t }) {
   for (const elementRow of elementRowsOf(room)) change.insert("roomElements", elementRow);
 }
 
-export async function measure(job, openScan) {
-  const room = finishJob(measureRoom(await openScan(job.scan), job.standpoint));
+export function measure(job, openScan) {
+  const room = finishJob(measureRoom(openScan(job.scan), job.standpoint));
   const answer = {
     outline: outlineOf(room),
     floorAreaM2: floorAreaM2(room),

@@ -1,7 +1,6 @@
 import { useStore } from "zustand";
-import { invertRigid } from "../../geometry/transform.js";
+import { facingOf, invertRigid } from "../../geometry/transform.js";
 import { cross2, dot2 } from "../../geometry/vector2.js";
-import { facingOf } from "../../measuring/stakeout/guidance.js";
 import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import { startProcessing } from "../../state/processing.js";
 import { planToWorld } from "../../state/rooms/planFrame.js";

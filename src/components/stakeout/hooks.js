@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { frameOfAnchor } from "../../ar/anchors.js";
 import { groundPlacer } from "../../exports/stakeout/siteShapes.js";
+import { frameOfAnchor } from "../../geometry/transform.js";
 import { layoutsOf } from "../../measuring/stakeout/layouts.js";
 import { useApp, useArStatus, useRecord } from "../../state/hooks.js";
 import { liveAnchorOf } from "../../state/stakeout/siteFrame.js";

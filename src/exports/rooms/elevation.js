@@ -1,10 +1,9 @@
 // A wall as seen from inside its room, with the floor at y = 0 and its left corner at x = 0.
 import { greatest } from "d3-array";
 import { midpoint2 } from "../../geometry/vector2.js";
-import { distanceAlong } from "../../measuring/plans/neighbours.js";
 import { findOpening } from "../../measuring/plans/sharedOpenings.js";
 import { ceilingsAlong } from "../../measuring/rooms/ceilings.js";
-import { openingsIn, profileOfOpening, solidWallsOf } from "../../measuring/rooms/room.js";
+import { distanceAlong, openingsIn, profileOfOpening, solidWallsOf } from "../../measuring/rooms/room.js";
 import { dimension, label, mark, polygon } from "../drawings/drawing.js";
 import { chainAlong, targetOf, workingLength } from "./dimensions.js";
 import { codeOfOpening, nameWithRoom } from "./elementNames.js";

@@ -1,22 +1,20 @@
 // The sensor smears edges that it sees from afar or in a quick turn, and still calls them confident. Such a ghost is
 // seen far less than the true surface beside it, which faces the same way.
+import { keyOfCell } from "../../geometry/cellKeys.js";
 import { inChunks, stage } from "../../utils/jobs.js";
 import { nearestAxis } from "./pointsOfCells.js";
 
 const BLOCK_M = 0.16;
-const BLOCKS_ACROSS = 8192;
 const SIDES = 6;
 const LEAST_SHARE_OF_BEST_TRUST = 0.06;
 const POINTS_PER_CHUNK = 4000;
 
 /** Points share a group if they lie in one block and face the same of its six sides. */
 function groupOf(positions, normals, at) {
-  const x = Math.floor(positions[at] / BLOCK_M);
-  const y = Math.floor(positions[at + 1] / BLOCK_M);
-  const z = Math.floor(positions[at + 2] / BLOCK_M);
+  const block = keyOfCell(positions[at] / BLOCK_M, positions[at + 1] / BLOCK_M, positions[at + 2] / BLOCK_M);
   const axis = nearestAxis(normals, at);
   const side = 2 * axis + (normals[at + axis] > 0 ? 1 : 0);
-  return ((y * BLOCKS_ACROSS + z) * BLOCKS_ACROSS + x) * SIDES + side;
+  return block * SIDES + side;
 }
 
 /** Moves the true points to the front of their arrays, and gives them as `{ positions, normals }`. */

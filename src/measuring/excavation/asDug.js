@@ -8,8 +8,11 @@ import { fromPlan } from "../../geometry/vector2.js";
 import { dugHeightM, groundAround, insideTopM, levelReachM, placeDig } from "./dig.js";
 
 const MOST_CELLS = 20_000;
-const GROUND_SHOWN_AROUND_M = 0.75;
+const LEAST_GROUND_SHOWN_M = 0.75;
 const TOP_EDGE_TOLERANCE_M = 0.01;
+
+/** Seen from above, the ground around a steep dig must be wide enough to hide the outside of its sides. */
+const groundShownM = ({ depthM, slopeHV }) => Math.max(LEAST_GROUND_SHOWN_M, depthM * (1 - slopeHV));
 
 const ringsAt = (layout, growthM, heightM) =>
   growRing(layout, growthM).map((ring) => ring.map((corner) => fromPlan(corner, heightM)));
@@ -35,7 +38,7 @@ function* topEdgeOf(dig, site, ground) {
  */
 export function* asDug(design, ground) {
   const dig = yield* placeDig(design, ground);
-  const site = yield* groundAround(design.layout, ground, dig.reachM + GROUND_SHOWN_AROUND_M, MOST_CELLS);
+  const site = yield* groundAround(design.layout, ground, dig.reachM + groundShownM(design), MOST_CELLS);
   const dug = emptyGrid(site);
   const cutDepthsM = new Float32Array(site.heights.length);
   yield* eachCell(site, (cell) => {

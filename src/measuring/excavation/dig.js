@@ -2,8 +2,7 @@
 import { greatest, max } from "d3-array";
 import { eachCell, emptyGrid, frameAround, heightAt, isSeenAt, xOfColumn, zOfRow } from "../../geometry/heightGrid.js";
 import { growRing, mitredDistanceFrom } from "../../geometry/offset.js";
-import { pointsAlongRing } from "../../geometry/pointsAlong.js";
-import { boundsOf2, edgesOf } from "../../geometry/polygon.js";
+import { boundsOf2, edgesOf, pointsAlongRing } from "../../geometry/polygon.js";
 import { turnAndShift } from "../../geometry/transform.js";
 import { direction2, distance2, rotate2 } from "../../geometry/vector2.js";
 import { clamp } from "../../utils/limits.js";

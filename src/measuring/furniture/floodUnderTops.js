@@ -1,5 +1,5 @@
 // Furniture lies under its own tops. A curtain or a rough wall that touches it has no top, and so can be left out.
-import { cross } from "d3-array";
+import { keyOfCell, planStepsWithin } from "../../geometry/cellKeys.js";
 import { facetsOf } from "../../geometry/facets.js";
 import { floodFrom } from "../../geometry/flood.js";
 import { partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples.js";
@@ -18,19 +18,18 @@ const PICK_REACH_M = 0.06;
 // The upper sides of a tall bookcase have no seen top either, but they stay over its shelves.
 const MOST_SHARE_ASTRAY = 0.25;
 
-const CELLS_ACROSS = 16_384;
 const TOPS_PER_CHUNK = 1000;
-const NEARBY_CELLS = cross([-1, 0, 1], [-1, 0, 1], (column, row) => row * CELLS_ACROSS + column);
+const NEARBY_KEYS = planStepsWithin(1).map((step) => step.key);
 
 /** A function of x and z that gives the height of the highest top within a cell or so, or undefined. */
 function* highestNear(facets, tops, cellM) {
-  const keyAt = (x, z) => Math.floor(z / cellM) * CELLS_ACROSS + Math.floor(x / cellM);
+  const keyAt = (x, z) => keyOfCell(x / cellM, 0, z / cellM);
   const heights = new Map();
   yield* inChunks(tops.length, TOPS_PER_CHUNK, (start, end) => {
     for (const top of tops.subarray(start, end)) {
       const [x, y, z] = pointAt(facets.positions, top);
       const key = keyAt(x, z);
-      for (const step of NEARBY_CELLS) if (!(heights.get(key + step) >= y)) heights.set(key + step, y);
+      for (const step of NEARBY_KEYS) if (!(heights.get(key + step) >= y)) heights.set(key + step, y);
     }
   });
   return (x, z) => heights.get(keyAt(x, z));

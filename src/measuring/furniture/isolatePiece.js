@@ -1,10 +1,10 @@
 // The piece is what hangs together with the picked point once the floor, the ceiling and the walls are taken away.
 import { firstBreakIn } from "../../geometry/boundary.js";
-import { between, facing, joinSamples, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
-import { spreadAlong } from "../../geometry/spread.js";
+import { joinSamples } from "../../geometry/samples.js";
+import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
+import { extentAlong, spreadAlong } from "../../geometry/spread.js";
 import { dot, scale, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
-import { extentAlong } from "./extent.js";
 import { floodUnderTops } from "./floodUnderTops.js";
 import { backdropsAmong, ceilingAmong, wallsAmong } from "./surroundings.js";
 

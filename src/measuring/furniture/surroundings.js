@@ -3,8 +3,9 @@ import { least } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { axesOfPlane, heightAbovePlane } from "../../geometry/plane.js";
 import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
+import { extentAlong } from "../../geometry/spread.js";
 import { dot, UP } from "../../geometry/vector3.js";
-import { extentAlong } from "./extent.js";
+import { mapJobs } from "../../utils/jobs.js";
 
 const ALIGNED_COSINE = Math.cos(toRadians(10));
 const UPRIGHT_SINE = Math.sin(toRadians(10));
@@ -74,9 +75,7 @@ export function* backdropsAmong(surface, planes, picked) {
   const facingPicked = planes.filter(
     (plane) => isUpright(plane) && plane.areaM2 >= LEAST_BACKDROP_M2 && heightAbovePlane(picked, plane) >= IN_FRONT_M,
   );
-  const backdrops = [];
-  for (const plane of facingPicked.slice(0, MOST_BACKDROPS)) backdrops.push(yield* withOutline(surface, plane));
-  return backdrops;
+  return yield* mapJobs(facingPicked.slice(0, MOST_BACKDROPS), (plane) => withOutline(surface, plane));
 }
 
 const standsBefore = (face, wall) =>

@@ -1,13 +1,16 @@
 // The upright box that fits a piece, turned so that it covers the least floor.
-import { least, range } from "d3-array";
+import { range } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { boundaryOf } from "../../geometry/boundary.js";
+import { tightestHeadingDeg } from "../../geometry/headings.js";
 import { facing, samplesThatAreNot } from "../../geometry/slabs.js";
+import { extentAlong } from "../../geometry/spread.js";
 import { cross, scale, UP } from "../../geometry/vector3.js";
-import { extentAlong, thinned } from "./extent.js";
+import { thinOut } from "../../utils/lists.js";
 
 // Each search looks more finely round the best heading of the last.
 const SEARCHES_DEG = [range(0, 90, 5), range(-4, 5), range(-0.8, 0.9, 0.2)];
+const SAMPLES_FOR_HEADING = 5000;
 
 function sidesAt(headingDeg) {
   const direction = [Math.cos(toRadians(headingDeg)), 0, Math.sin(toRadians(headingDeg))];
@@ -20,18 +23,7 @@ function* coverAt(surface, samples, headingDeg) {
     const [fromM, toM] = yield* extentAlong(surface, samples, direction);
     areaM2 *= toM - fromM;
   }
-  return { headingDeg, areaM2 };
-}
-
-function* tightestHeadingDeg(surface, piece) {
-  const samples = thinned(piece);
-  let bestDeg = 0;
-  for (const turnsDeg of SEARCHES_DEG) {
-    const covers = [];
-    for (const turnDeg of turnsDeg) covers.push(yield* coverAt(surface, samples, bestDeg + turnDeg));
-    bestDeg = least(covers, (cover) => cover.areaM2).headingDeg;
-  }
-  return bestDeg;
+  return areaM2;
 }
 
 /** How far a piece reaches in a direction: `{ atM, isFace }`. */
@@ -53,7 +45,9 @@ function* spanAlong(surface, piece, direction) {
 
 /** The box's two level spans, the longer first: `{ direction, sizeM, middleM, isSeen }`. */
 export function* spansOfPiece(surface, piece) {
-  const [first, second] = sidesAt(yield* tightestHeadingDeg(surface, piece));
+  const samples = thinOut(piece, SAMPLES_FOR_HEADING);
+  const headingDeg = yield* tightestHeadingDeg(SEARCHES_DEG, (triedDeg) => coverAt(surface, samples, triedDeg));
+  const [first, second] = sidesAt(headingDeg);
   const spans = [yield* spanAlong(surface, piece, first), yield* spanAlong(surface, piece, second)];
   return spans.sort((a, b) => b.sizeM - a.sizeM);
 }

@@ -1,5 +1,6 @@
-import { sort, sum } from "d3-array";
-import { clamp, isAtMost } from "../../utils/limits.js";
+import { sum } from "d3-array";
+import { gapsBetweenSpans } from "../../geometry/lines.js";
+import { isAtMost } from "../../utils/limits.js";
 import { sizesOfCeiling } from "../rooms/ceilings.js";
 import { openingsIn, solidWallsOf, wallLengthM } from "../rooms/room.js";
 import { sizesOfWall } from "../rooms/wallProfile.js";
@@ -10,14 +11,9 @@ const FLOOR_LEVEL_M = 0.05;
 const breaksSkirting = ({ kind, sillM }) => kind === "door" || isAtMost(sillM, FLOOR_LEVEL_M);
 
 function skirtingAlongM(room, wall) {
-  const lengthM = wallLengthM(wall);
-  let skirtingM = 0;
-  let reachedM = 0;
-  for (const { offsetM, widthM } of sort(openingsIn(room, wall).filter(breaksSkirting), (gap) => gap.offsetM)) {
-    skirtingM += clamp(offsetM, reachedM, lengthM) - reachedM;
-    reachedM = clamp(offsetM + widthM, reachedM, lengthM);
-  }
-  return skirtingM + lengthM - reachedM;
+  const breaks = openingsIn(room, wall).filter(breaksSkirting);
+  const spans = breaks.map(({ offsetM, widthM }) => [offsetM, offsetM + widthM]);
+  return sum(gapsBetweenSpans(spans, wallLengthM(wall)), ([fromM, toM]) => toM - fromM);
 }
 
 export const skirtingLengthM = (room) => sum(solidWallsOf(room), (wall) => skirtingAlongM(room, wall));

@@ -1,7 +1,7 @@
 // Picks, from the gaps in every wall, the opening that the user faces.
 import { least } from "d3-array";
 import { dot } from "../../geometry/vector3.js";
-import { stage } from "../../utils/jobs.js";
+import { mapJobs } from "../../utils/jobs.js";
 import { edgesOfGap } from "./edges.js";
 import { findGaps } from "./gaps.js";
 import { NEAR_DEPTH_M, wallIn, withLip } from "./walls.js";
@@ -67,10 +67,6 @@ function* openingsIn(surface, samples, plane, standpoint) {
 
 /** Gives `{ wall, edges }`, or undefined if the user faces no opening in any of the planes. */
 export function* chooseOpening(surface, samples, planes, standpoint) {
-  const openings = [];
-  for (const [index, plane] of planes.entries()) {
-    const progress = index / planes.length;
-    openings.push(...(yield* stage(progress, progress, openingsIn(surface, samples, plane, standpoint))));
-  }
-  return least(openings, (opening) => opening.costM);
+  const openings = yield* mapJobs(planes, (plane) => openingsIn(surface, samples, plane, standpoint));
+  return least(openings.flat(), (opening) => opening.costM);
 }

@@ -1,11 +1,10 @@
 // Free floor is a height grid whose `seen` cells are scanned, have headroom, and can be walked to from where the user
 // stood. A seat or a table top has headroom too, but it is more than a step up.
 import { quantile } from "d3-array";
-import { cellAt, emptyGrid, frameAround, keepCells, xOfColumn, zOfRow } from "../../geometry/heightGrid.js";
+import { cellAt, emptyGrid, frameAround, keepCells, planBoundsOf } from "../../geometry/heightGrid.js";
 import { findRegions } from "../../geometry/heightGridRegions.js";
-import { toPlan } from "../../geometry/vector2.js";
 import { inChunks } from "../../utils/jobs.js";
-import { thinned } from "../rooms/finding/thinning.js";
+import { thinOut } from "../../utils/lists.js";
 
 const GRID = { finestCellM: 0.1, mostCells: 30_000 };
 // Ground may slope by up to 40°.
@@ -29,7 +28,7 @@ export function eachSampleOver(frame, { count, positions, normals, weights }, vi
 
 /** The lowest upward surface in each cell, seen where nothing stands on it or hangs low over it. */
 function* openSurfaces(surface, bounds) {
-  const grid = emptyGrid(frameAround({ min: toPlan(bounds.min), max: toPlan(bounds.max) }, GRID));
+  const grid = emptyGrid(frameAround(planBoundsOf(bounds), GRID));
   const { heights, seen } = grid;
   yield* eachSampleOver(grid, surface, (cell, y, upwards) => {
     if (upwards < LEAST_UPWARDS || y >= heights[cell]) return;
@@ -68,15 +67,11 @@ export function* findFreeFloor(surface, bounds, standpoints) {
   const grid = yield* openSurfaces(surface, bounds);
   const { regionOf } = yield* findRegions(grid, HIGHEST_STEP_M);
   const walkedRegions = new Set();
-  for (const standpoint of thinned(standpoints, MOST_STANDPOINTS)) {
+  for (const standpoint of thinOut(standpoints, MOST_STANDPOINTS)) {
     cellsUnderfoot(grid, standpoint).forEach((cell) => walkedRegions.add(regionOf[cell]));
     yield;
   }
   return yield* keepCells(grid, (cell) => walkedRegions.has(regionOf[cell]));
-}
-
-export function pointOfCell(floor, cell) {
-  return [xOfColumn(floor, cell % floor.columns), floor.heights[cell], zOfRow(floor, Math.floor(cell / floor.columns))];
 }
 
 /** The point of the free floor that lies straight below or above this one, or null if there is none. */

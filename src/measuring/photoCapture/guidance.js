@@ -1,7 +1,8 @@
 import { least } from "d3-array";
-import { angleBetweenDeg, toDegrees } from "../../geometry/angles.js";
+import { angleBetweenDeg, elevationDegOf, toDegrees, turnBetweenDeg } from "../../geometry/angles.js";
 import { forwardOf, positionOf } from "../../geometry/transform.js";
-import { cross2, distance2, dot2, length2, subtract2, toPlan } from "../../geometry/vector2.js";
+import { distanceInPlan, length2, subtract2, toPlan } from "../../geometry/vector2.js";
+import { mapInSteps } from "../../utils/jobs.js";
 import { isInPicture, projectionOf } from "../photoModel/photo.js";
 import { freeFloorAt } from "./freeFloor.js";
 import { hasGoodView } from "./suggestShots.js";
@@ -13,10 +14,8 @@ const AIMED_WITHIN_DEG = 6;
 const TAKEN_WITHIN_DEG = 12;
 const COVERED_SHARE = 0.95;
 
-const distanceInPlan = (a, b) => distance2(toPlan(a), toPlan(b));
 const isAtPoint = (camera, point) => distanceInPlan(positionOf(camera), point) <= ARM_REACH_M;
 const aimErrorDeg = (camera, shot) => angleBetweenDeg(forwardOf(camera), shot.direction);
-const tiltDegOf = (direction) => toDegrees(Math.atan2(direction[1], Math.hypot(direction[0], direction[2])));
 
 /** Whether a photo may be taken with the phone here: over free floor, or at one of the capture points on it. */
 export function mayShootFrom(camera, floor, points) {
@@ -24,8 +23,8 @@ export function mayShootFrom(camera, floor, points) {
 }
 
 function isTaken(shot, survey, photos) {
-  if (photos.some(({ camera }) => isAtPoint(camera, shot.point) && aimErrorDeg(camera, shot) <= TAKEN_WITHIN_DEG))
-    return true;
+  const isThisShot = ({ camera }) => isAtPoint(camera, shot.point) && aimErrorDeg(camera, shot) <= TAKEN_WITHIN_DEG;
+  if (photos.some(isThisShot)) return true;
   const isShown = (target) =>
     photos.some(({ eye, projection }) => isInPicture(projection, target.point) && hasGoodView(survey, eye, target));
   return shot.targets.filter(isShown).length >= COVERED_SHARE * shot.targets.length;
@@ -34,18 +33,11 @@ function isTaken(shot, survey, photos) {
 /** The shots that have neither been taken nor been made needless by other photos. */
 export function* shotsLeft(shots, survey, photos) {
   const posed = photos.map((photo) => ({ ...photo, eye: positionOf(photo.camera), projection: projectionOf(photo) }));
-  const left = [];
-  for (const shot of shots) {
-    if (!isTaken(shot, survey, posed)) left.push(shot);
-    yield;
-  }
-  return left;
+  const areTaken = yield* mapInSteps(shots, (shot) => isTaken(shot, survey, posed));
+  return shots.filter((_, index) => !areTaken[index]);
 }
 
-function turnRightDeg(camera, towards) {
-  const facing = toPlan(forwardOf(camera));
-  return toDegrees(Math.atan2(cross2(facing, towards), dot2(facing, towards)));
-}
+const turnRightDeg = (camera, towards) => turnBetweenDeg(toPlan(forwardOf(camera)), towards);
 
 function stepTowards(shot, camera) {
   const way = subtract2(toPlan(shot.point), toPlan(positionOf(camera)));
@@ -54,7 +46,7 @@ function stepTowards(shot, camera) {
   if (aimErrorDeg(camera, shot) <= AIMED_WITHIN_DEG) return { step: "shoot", arrowDeg: 0 };
 
   const rightDeg = turnRightDeg(camera, toPlan(shot.direction));
-  const upDeg = tiltDegOf(shot.direction) - tiltDegOf(forwardOf(camera));
+  const upDeg = elevationDegOf(shot.direction) - elevationDegOf(forwardOf(camera));
   const arrowDeg = toDegrees(Math.atan2(rightDeg, upDeg));
   if (Math.abs(rightDeg) > Math.abs(upDeg)) return { step: rightDeg > 0 ? "right" : "left", arrowDeg };
   return { step: upDeg > 0 ? "up" : "down", arrowDeg };

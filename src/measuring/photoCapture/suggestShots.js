@@ -2,13 +2,13 @@
 // of the scan that it is there to cover.
 import { cross as pairsOf, greatest, range, sum } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
-import { eachCell } from "../../geometry/heightGrid.js";
+import { pointOfCell, seenCellsOf } from "../../geometry/heightGrid.js";
 import { fromAxes } from "../../geometry/transform.js";
 import { cross, distance, moveAlong, normalize, scale, UP } from "../../geometry/vector3.js";
-import { inChunks, stage } from "../../utils/jobs.js";
+import { inChunks, mapJobs, stage } from "../../utils/jobs.js";
+import { thinOut } from "../../utils/lists.js";
 import { isInPicture, MOST_PHOTOS, projectionOf } from "../photoModel/photo.js";
-import { thinned } from "../rooms/finding/thinning.js";
-import { cellsAround, pointOfCell } from "./freeFloor.js";
+import { cellsAround } from "./freeFloor.js";
 import { isClearBetween } from "./sightLines.js";
 
 const EYE_HEIGHT_M = 1.4;
@@ -46,19 +46,16 @@ export function hasGoodView({ obstacles }, eye, { point, normal, front }) {
 
 /** Points spread over the free floor, with room to stand wherever there is any. */
 function* candidatePoints({ floor }) {
-  const freeCells = [];
-  yield* eachCell(floor, (cell) => floor.seen[cell] && freeCells.push(cell));
-  const tried = thinned(freeCells, Math.min(CANDIDATES.tried, Math.ceil(freeCells.length / 2)));
+  const tried = thinOut(yield* seenCellsOf(floor), CANDIDATES.tried);
   const hasRoom = (point) => cellsAround(floor, point, ELBOW_ROOM_M).every((cell) => floor.seen[cell]);
   const points = tried.map((cell) => pointOfCell(floor, cell));
   const roomy = points.filter(hasRoom);
   const spread = [];
   for (const point of roomy.length > 0 ? roomy : points) {
     if (spread.every((other) => distance(point, other) >= CANDIDATES.spacingM)) spread.push(point);
-    if (spread.length === CANDIDATES.most) break;
     yield;
   }
-  return spread;
+  return thinOut(spread, CANDIDATES.most);
 }
 
 /** `{ point, sights }`, where a sight is `{ index, worth }` for a target that can be seen well from there. */
@@ -115,8 +112,8 @@ function framed({ point, sights, favour }, direction, targets) {
 }
 
 function* choosePoints(survey, ownPoints) {
-  const views = [];
-  for (const point of [...ownPoints, ...(yield* candidatePoints(survey))]) views.push(yield* viewFrom(survey, point));
+  const points = [...ownPoints, ...(yield* candidatePoints(survey))];
+  const views = yield* mapJobs(points, (point) => viewFrom(survey, point));
   const own = views.splice(0, ownPoints.length).map((view) => ({ ...view, favour: OWN_POINT_FAVOUR }));
   return [...own, ...(yield* pickToCover(views, survey.targets, POINTS))];
 }

@@ -1,11 +1,11 @@
-import { extent, range } from "d3-array";
+import { extent } from "d3-array";
 import { facetsOf } from "../../geometry/facets.js";
 import { fineSurfaceOf } from "../../geometry/fineSurface.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
 import { moveAlong, pointAt } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
+import { spreadIndices } from "../../utils/lists.js";
 import { Refusal } from "../../utils/refusal.js";
-import { thinned } from "../rooms/finding/thinning.js";
 import { outlinesOfFloor } from "./floorOutline.js";
 import { findFreeFloor } from "./freeFloor.js";
 import { obstaclesOf } from "./sightLines.js";
@@ -29,7 +29,7 @@ function* boundsWithinReach(scan, standpoints) {
 /** Spots all over the scan that the photos should cover. */
 function* targetsOn(surface) {
   const { count, positions, normals, weights } = yield* facetsOf(surface, TARGET_SPACING_M);
-  return thinned(range(count), MOST_TARGETS).map((facet) => {
+  return spreadIndices(count, MOST_TARGETS).map((facet) => {
     const [point, normal] = [pointAt(positions, facet), pointAt(normals, facet)];
     return { point, normal, front: moveAlong(point, normal, STAND_OFF_M), areaM2: weights[facet] };
   });

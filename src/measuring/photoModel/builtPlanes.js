@@ -1,12 +1,13 @@
 // Tells what is built from what is furniture, by shape and place alone: the sensor's labels are often wrong or missing.
-import { extent, median, min, sum } from "d3-array";
+import { extent, median, min } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { axesOfPlane, heightAbovePlane } from "../../geometry/plane.js";
 import { findPlanes } from "../../geometry/planeFinder.js";
 import { fitPlaneToSamples } from "../../geometry/planeFit.js";
+import { joinSamples } from "../../geometry/samples.js";
 import { add, distance, dot, moveAlong, normalize, pointAt, scale, UP } from "../../geometry/vector3.js";
-import { stage } from "../../utils/jobs.js";
-import { thinned } from "../rooms/finding/thinning.js";
+import { mapInSteps, mapJobs, stage } from "../../utils/jobs.js";
+import { thinOut } from "../../utils/lists.js";
 
 // Any looser, and one slanting plane takes in both a wall and the door that is set back in it.
 const STRICTLY_FLAT = { angleDeg: 10 };
@@ -34,7 +35,7 @@ const isLevel = (patch) => patch.tiltDeg <= LEVEL_WITHIN_DEG;
 const isUpright = (patch) => Math.abs(patch.tiltDeg - 90) <= UPRIGHT_WITHIN_DEG;
 
 function describePatch(plane, surface) {
-  const points = thinned(plane.members, POINTS_PER_PATCH).map((sample) => pointAt(surface.positions, sample));
+  const points = thinOut(plane.members, POINTS_PER_PATCH).map((sample) => pointAt(surface.positions, sample));
   const [bottomY, topY] = extent(points, (point) => point[1]);
   return { ...plane, points, bottomY, topY, tiltDeg: angleBetweenDeg(plane.normal, UP) };
 }
@@ -42,7 +43,7 @@ function describePatch(plane, surface) {
 /** Whether any of a few of the `points` lies within about `gapM` of a patch. */
 function comeNear(points, patch, gapM) {
   const spacingM = Math.sqrt(patch.areaM2 / patch.points.length);
-  return thinned(points, POINTS_TO_TRY).some((point) =>
+  return thinOut(points, POINTS_TO_TRY).some((point) =>
     patch.points.some((other) => distance(point, other) <= gapM + spacingM),
   );
 }
@@ -127,27 +128,16 @@ function* groupBuiltPatches(patches, standpoint) {
   return planes;
 }
 
-function membersOfAll(patches) {
-  const members = new Uint32Array(sum(patches, (patch) => patch.members.length));
-  let filled = 0;
-  for (const patch of patches) {
-    members.set(patch.members, filled);
-    filled += patch.members.length;
-  }
-  return members;
+function* planeOfPatches(surface, patches) {
+  const members = joinSamples(...patches.map((patch) => patch.members));
+  return { ...(yield* fitPlaneToSamples(surface, members)), members };
 }
 
 /** The walls, floors, ceilings, facades and countertops of a surface, each `{ normal, centre, members }`. */
 export function* findBuiltPlanes(surface, standpoint) {
-  const patches = [];
-  for (const patch of yield* stage(0, 0.9, findPlanes(surface, STRICTLY_FLAT))) {
-    patches.push(describePatch(patch, surface));
-    yield;
-  }
-  const planes = [];
-  for (const pieces of yield* groupBuiltPatches(patches, standpoint)) {
-    const members = membersOfAll(pieces);
-    planes.push({ ...(yield* stage(0.9, 0.9, fitPlaneToSamples(surface, members))), members });
-  }
-  return planes;
+  const found = yield* stage(0, 0.9, findPlanes(surface, STRICTLY_FLAT));
+  const patches = yield* mapInSteps(found, (plane) => describePatch(plane, surface));
+  const groups = yield* groupBuiltPatches(patches, standpoint);
+  const fitting = mapJobs(groups, (group) => planeOfPatches(surface, group));
+  return yield* stage(0.9, 1, fitting);
 }

@@ -2,7 +2,7 @@
 // all that is left of what it shows well enough. Seams then follow the borders of a few pictures.
 import { range, sort } from "d3-array";
 import { faceCountOf } from "../../geometry/mesh.js";
-import { inChunks, stage } from "../../utils/jobs.js";
+import { inChunks, mapJobs, stage } from "../../utils/jobs.js";
 import { createDepthMap } from "./depthMap.js";
 import { viewOfPhoto } from "./photoView.js";
 import { tilesOf } from "./tiles.js";
@@ -65,10 +65,7 @@ function* shareOutFaces(views, tiles, faceCount) {
 export function* choosePhotos(mesh, photos) {
   const tiles = yield* stage(0, 0.15, tilesOf(mesh));
   const depthMap = createDepthMap(mesh);
-  const views = [];
-  for (const photo of photos) {
-    const progress = 0.15 + (0.8 * views.length) / photos.length;
-    views.push(yield* stage(progress, progress, viewOfPhoto(photo, tiles, depthMap)));
-  }
+  const viewing = mapJobs(photos, (photo) => viewOfPhoto(photo, tiles, depthMap));
+  const views = yield* stage(0.15, 0.95, viewing);
   return yield* stage(0.95, 0.95, shareOutFaces(views, tiles, faceCountOf(mesh)));
 }

@@ -1,22 +1,17 @@
-import { least } from "d3-array";
-import { distanceToSegment } from "../../geometry/lines.js";
 import { toPlan } from "../../geometry/vector2.js";
-import { placeOnWall, solidWallsOf, wallLengthM } from "../rooms/room.js";
-import { distanceAlong } from "./neighbours.js";
+import { distanceAlong, distanceToWall, placeOnWall, solidWallsOf, wallLengthM, wallNearest } from "../rooms/room.js";
 
 // A wall lamp stands about this far out.
 const ON_WALL_M = 0.15;
-
-const distanceToWall = (point, wall) => distanceToSegment(point, [wall.start, wall.end]);
 
 /** The nearest wall that a point is on or straight in front of, so that a tape can find the point from it. */
 function wallToMeasureFrom(room, point) {
   function isUsable(wall) {
     const alongM = distanceAlong(wall, point);
-    return (alongM >= 0 && alongM <= wallLengthM(wall)) || distanceToWall(point, wall) <= ON_WALL_M;
+    return (alongM >= 0 && alongM <= wallLengthM(wall)) || distanceToWall(wall, point) <= ON_WALL_M;
   }
   const usable = solidWallsOf(room).filter(isUsable);
-  return least(usable.length > 0 ? usable : room.walls, (wall) => distanceToWall(point, wall));
+  return wallNearest(usable.length > 0 ? usable : room.walls, point);
 }
 
 /**
@@ -28,7 +23,7 @@ export function fixtureOf(room, marker) {
   const wall = wallToMeasureFrom(room, point);
   const [alongM, heightM] = placeOnWall(room, wall, marker.position);
   const toRightM = wallLengthM(wall) - alongM;
-  const fromWallM = distanceToWall(point, wall);
+  const fromWallM = distanceToWall(wall, point);
   return {
     ...marker,
     wallId: wall.id,

@@ -9,6 +9,7 @@ import { greatest, sort } from "d3-array";
 import polylabel from "polylabel";
 import { signedAreaOf } from "../../geometry/polygon.js";
 import { cross2 } from "../../geometry/vector2.js";
+import { splitIntoRuns } from "../../utils/lists.js";
 import { shapeOfCeiling, sizesOfCeiling, soffitEdgesOf } from "../rooms/ceilings.js";
 import { directionOfWall, outlineOf, wallLengthM } from "../rooms/room.js";
 import { roomsOf } from "../rooms/roomRows.js";
@@ -33,13 +34,8 @@ function middleOfShape(shape) {
 }
 
 function roomsByStorey(rooms) {
-  const storeys = [];
-  for (const room of sort(rooms, ({ floorY }) => floorY)) {
-    const storey = storeys.at(-1);
-    if (storey && room.floorY - storey[0].floorY < LEAST_STOREY_M) storey.push(room);
-    else storeys.push([room]);
-  }
-  return storeys;
+  const lowestFirst = sort(rooms, ({ floorY }) => floorY);
+  return splitIntoRuns(lowestFirst, (lowest, room) => room.floorY - lowest.floorY < LEAST_STOREY_M);
 }
 
 /** The two walls of a notch have one space behind them, and the first gets it. */

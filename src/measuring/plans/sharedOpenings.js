@@ -1,7 +1,7 @@
 // A door between two scanned rooms is found twice, once from each side.
 import { greatest, sum } from "d3-array";
-import { centreOfOpening, wallOf } from "../rooms/room.js";
-import { distanceAlong, gapBehind, THICKEST_WALL_M } from "./neighbours.js";
+import { centreOfOpening, distanceAlong, wallOf } from "../rooms/room.js";
+import { gapBehind, THICKEST_WALL_M } from "./neighbours.js";
 
 const SHARED_SIZES = ["widthM", "heightM"];
 // These may truly differ between the two sides.

@@ -1,8 +1,9 @@
 // What follows from a room's ceilings: their heights, slopes, areas and steps.
 import { extent, groups, pairs, sum } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
-import { crossingOfLines, segmentsMeet } from "../../geometry/lines.js";
+import { crossingOfLines, lineThrough, segmentsMeet } from "../../geometry/lines.js";
 import { growRing } from "../../geometry/offset.js";
+import { levelOfPlaneAt } from "../../geometry/plane.js";
 import { edgesOf, ringContains } from "../../geometry/polygon.js";
 import { areaOfShape, overlapOfShapes, subtractShape } from "../../geometry/shapes.js";
 import { direction2, distance2, fromPlan, midpoint2, moveAlong2, perpendicular2 } from "../../geometry/vector2.js";
@@ -10,6 +11,9 @@ import { outlineOf } from "./room.js";
 
 /** Rings that lie edge to edge are grown by this much, so that rounding leaves no hairline between them. */
 export const SEAM_M = 0.00005;
+
+/** A ceiling that tilts by less than this is level, with one height. */
+export const LEAST_SLOPE_DEG = 3;
 
 const DOWN = [0, -1, 0];
 // How far to the side of an edge to look for the ceiling that lies there.
@@ -19,11 +23,7 @@ const LEAST_STRETCH_M = 0.005;
 const LEAST_STEP_M = 0.04;
 
 export const levelCeilingPlane = (y) => ({ normal: DOWN, centre: [0, y, 0] });
-
-/** The y of a plane that is not upright, over a point in plan. */
-export function levelOfPlaneAt({ normal, centre }, [x, z]) {
-  return centre[1] - (normal[0] * (x - centre[0]) + normal[2] * (z - centre[2])) / normal[1];
-}
+export const isLevelPlane = ({ normal }) => normal[0] === 0 && normal[2] === 0;
 
 export const pointOnCeiling = (ceiling, point) => fromPlan(point, levelOfPlaneAt(ceiling.plane, point));
 export const ceilingHeightM = (room, ceiling, point) => levelOfPlaneAt(ceiling.plane, point) - room.floorY;
@@ -62,7 +62,7 @@ export function ceilingsAlong(room, [start, end]) {
   const crossings = room.ceilings
     .flatMap((ceiling) => edgesOf(ceiling.ring))
     .filter((edge) => segmentsMeet(edge, [beside(start), beside(end)]))
-    .map(([a, b]) => crossingOfLines({ point: beside(start), direction }, { point: a, direction: direction2(a, b) }))
+    .map((edge) => crossingOfLines({ point: beside(start), direction }, lineThrough(...edge)))
     .filter(Boolean)
     .map((crossing) => distance2(beside(start), crossing));
 

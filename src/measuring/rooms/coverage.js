@@ -1,14 +1,14 @@
 // What a running room scan has seen so far, cheap enough to keep up with the mesh.
 // Keep `coverageOfBlock` of each mesh block by the block's id, and hand them all to `summariseCoverage`.
 import { greatest, mean, quantile, range } from "d3-array";
+import { keyOfCell } from "../../geometry/cellKeys.js";
 import { surfaceOf } from "../../geometry/surface.js";
-import { add2, normalize2, rotate2 } from "../../geometry/vector2.js";
+import { add2, directionsAround, normalize2 } from "../../geometry/vector2.js";
 import { inChunks } from "../../utils/jobs.js";
 import { HIGHEST_DOOR_M } from "./finding/buildingSizes.js";
 
 export const COVERAGE_CELL_M = 0.2;
 
-const CELLS_ACROSS = 4096;
 const SAMPLES_PER_CHUNK = 5000;
 const CELLS_PER_CHUNK = 2000;
 const LEVEL_NORMAL_Y = 0.85;
@@ -24,21 +24,20 @@ const LEAST_CEILING_M = 1;
 const LEAST_WALL_TOP_M = 1.5;
 const LEAST_KNEE_WALL_M = 0.8;
 
-const DIRECTIONS = range(72).map((index) => rotate2([1, 0], (2 * Math.PI * index) / 72));
+const DIRECTIONS = directionsAround(72);
 const SIGHT_M = 12;
 // A gap of under 20° in the walls is passed over: the outline can be found across it.
 const LEAST_GAP_DIRECTIONS = 4;
 // Furniture hides much of a floor, so this share of it counts as all.
 const ENOUGH = { floor: 0.5, ceiling: 0.7, walls: 0.95 };
 
-const keyOf = (column, row) => row * CELLS_ACROSS + column;
-const indexOf = (metres) => Math.floor(metres / COVERAGE_CELL_M);
+const keyAt = (x, z) => keyOfCell(x / COVERAGE_CELL_M, 0, z / COVERAGE_CELL_M);
+const middleOfCellM = (placeM) => (Math.floor(placeM / COVERAGE_CELL_M) + 0.5) * COVERAGE_CELL_M;
 
-function emptyCell(column, row) {
-  const centre = [(column + 0.5) * COVERAGE_CELL_M, (row + 0.5) * COVERAGE_CELL_M];
+function emptyCell(x, z) {
   return {
-    key: keyOf(column, row),
-    centre,
+    key: keyAt(x, z),
+    centre: [middleOfCellM(x), middleOfCellM(z)],
     levelY: Infinity,
     overheadY: -Infinity,
     uprightTopY: -Infinity,
@@ -49,10 +48,10 @@ function emptyCell(column, row) {
 function addSamples(cells, { positions, normals, weights }, start, end) {
   for (let sample = start; sample < end; sample++) {
     if (weights[sample] === 0) continue;
-    const column = indexOf(positions[3 * sample]);
-    const row = indexOf(positions[3 * sample + 2]);
-    const key = keyOf(column, row);
-    if (!cells.has(key)) cells.set(key, emptyCell(column, row));
+    const x = positions[3 * sample];
+    const z = positions[3 * sample + 2];
+    const key = keyAt(x, z);
+    if (!cells.has(key)) cells.set(key, emptyCell(x, z));
     const cell = cells.get(key);
     const y = positions[3 * sample + 1];
     const normalY = normals[3 * sample + 1];
@@ -109,7 +108,7 @@ function cellTests(cells, phoneY) {
 function lookAlong(cells, [x, , z], [stepX, stepZ], isWall) {
   const passed = [];
   for (let reachM = 0; reachM < SIGHT_M; reachM += COVERAGE_CELL_M / 2) {
-    const key = keyOf(indexOf(x + reachM * stepX), indexOf(z + reachM * stepZ));
+    const key = keyAt(x + reachM * stepX, z + reachM * stepZ);
     // A slanting wall is a staircase of cells, whose corners a single line could slip through.
     if (isWall(cells.get(key)) || isWall(cells.get(key + 1))) return { passed, meetsWall: true };
     passed.push(cells.get(key));

@@ -1,11 +1,10 @@
-import { crossingOfLines, distanceToSegment, nearestOnSegment } from "../../geometry/lines.js";
+import { crossingOfLines, distanceToSegment, lineThrough, nearestOnSegment } from "../../geometry/lines.js";
 import { edgesOf } from "../../geometry/polygon.js";
-import { direction2, distance2 } from "../../geometry/vector2.js";
+import { distance2 } from "../../geometry/vector2.js";
 import { outlineOf } from "./room.js";
 
 const TOUCHING_M = 0.001;
 
-const lineThrough = (a, b) => ({ point: a, direction: direction2(a, b) });
 const liesOn = (point, edge) => distanceToSegment(point, edge) < TOUCHING_M;
 
 /** A ring's corner stays in its room corner, or on its wall by sliding along the ring's edge that leads there. */

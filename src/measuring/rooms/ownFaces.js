@@ -1,10 +1,10 @@
+import { keyOfCell } from "../../geometry/cellKeys.js";
 import { keepFaces } from "../../geometry/keepFaces.js";
 import { surfaceOf } from "../../geometry/surface.js";
 import { inChunks } from "../../utils/jobs.js";
 import { roomNearest } from "./whichRoom.js";
 
 const CELL_M = 0.2;
-const CELLS_ACROSS = 4096;
 const FACES_PER_CHUNK = 300;
 
 /**
@@ -22,7 +22,7 @@ export function* ownFacesOf(room, mesh, rooms) {
       const x = cellInFront(3 * face);
       const y = cellInFront(3 * face + 1);
       const z = cellInFront(3 * face + 2);
-      const key = (y * CELLS_ACROSS + z) * CELLS_ACROSS + x;
+      const key = keyOfCell(x, y, z);
       if (!isOwnByCell.has(key))
         isOwnByCell.set(key, roomNearest(rooms, [x * CELL_M, y * CELL_M, z * CELL_M]) === room);
       if (isOwnByCell.get(key)) kept.push(face);

@@ -12,17 +12,10 @@
 //
 // `inferred` marks a size that rests on surface that was not scanned. Ids are unique within their room.
 // Lengths, areas and heights are derived, here and in ceilings.js and wallProfile.js, so they follow any correction.
+import { least } from "d3-array";
+import { distanceAlongLine, distanceToSegment, inFrontOfLine, lineThrough, pointOnLine } from "../../geometry/lines.js";
 import { areaOf } from "../../geometry/polygon.js";
-import {
-  direction2,
-  distance2,
-  dot2,
-  fromPlan,
-  moveAlong2,
-  perpendicular2,
-  subtract2,
-  toPlan,
-} from "../../geometry/vector2.js";
+import { direction2, distance2, fromPlan, perpendicular2, toPlan } from "../../geometry/vector2.js";
 
 export const outlineOf = (room) => room.walls.map((wall) => wall.start);
 export const floorAreaM2 = (room) => areaOf(outlineOf(room));
@@ -30,11 +23,16 @@ export const solidWallsOf = (room) => room.walls.filter((wall) => !wall.open);
 
 export const wallLengthM = (wall) => distance2(wall.start, wall.end);
 export const directionOfWall = (wall) => direction2(wall.start, wall.end);
+export const lineOfWall = (wall) => lineThrough(wall.start, wall.end);
 
 /** The direction in plan from a wall into its room. */
 export const inwardOf = (wall) => perpendicular2(directionOfWall(wall));
 
-export const planPointOnWall = (wall, alongM) => moveAlong2(wall.start, directionOfWall(wall), alongM);
+export const planPointOnWall = (wall, alongM) => pointOnLine(lineOfWall(wall), alongM);
+export const distanceAlong = (wall, point) => distanceAlongLine(lineOfWall(wall), point);
+export const distanceBehind = (wall, point) => -inFrontOfLine(lineOfWall(wall), point);
+export const distanceToWall = (wall, point) => distanceToSegment(point, [wall.start, wall.end]);
+export const wallNearest = (walls, point) => least(walls, (wall) => distanceToWall(wall, point));
 
 /** The point in space for a place `[alongM, heightM]` on a wall. */
 export const pointOnWall = (room, wall, [alongM, heightM]) =>
@@ -42,7 +40,7 @@ export const pointOnWall = (room, wall, [alongM, heightM]) =>
 
 /** The place `[alongM, heightM]` on a wall that lies straight behind a point in space. */
 export function placeOnWall(room, wall, point) {
-  return [dot2(subtract2(toPlan(point), wall.start), directionOfWall(wall)), point[1] - room.floorY];
+  return [distanceAlong(wall, toPlan(point)), point[1] - room.floorY];
 }
 
 export const wallOf = (room, opening) => room.walls.find((wall) => wall.id === opening.wallId);

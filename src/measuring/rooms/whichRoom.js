@@ -1,11 +1,12 @@
 // Tells a capture's rooms apart: which one a point is in, and whether a scan is of a new one.
 import { least, sum } from "d3-array";
+import { levelOfPlaneAt } from "../../geometry/plane.js";
 import { distanceToRing, ringContains } from "../../geometry/polygon.js";
 import { areaOfShape, overlapOfShapes } from "../../geometry/shapes.js";
 import { toPlan } from "../../geometry/vector2.js";
 import { distance } from "../../geometry/vector3.js";
 import { Refusal } from "../../utils/refusal.js";
-import { ceilingAbove, levelOfPlaneAt } from "./ceilings.js";
+import { ceilingAbove } from "./ceilings.js";
 import { floorAreaM2, outlineOf } from "./room.js";
 
 // Someone in the doorway has not left the room.

@@ -4,12 +4,12 @@ import {
   IDENTITY,
   invertRigid,
   positionOf,
+  scaling,
   transformDirection,
   transformPoint,
   turnAndShift,
 } from "../../geometry/transform.js";
 import { layFlat, transformScan } from "../../geometry/transformScan.js";
-import { scaling } from "../../geometry/similarity.js";
 import { distance, meanPoint, midpoint, normalize, UP } from "../../geometry/vector3.js";
 import { isInPicture, projectionOf } from "../photoModel/photo.js";
 import { outerSizesOf, tightBoxOf } from "./tightBox.js";

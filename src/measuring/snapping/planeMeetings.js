@@ -4,6 +4,8 @@ import { NORMAL_REACH_M } from "../../geometry/depthFrame.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
 import { fitPlaneToSamples } from "../../geometry/planeFit.js";
 import { cross, dot, length, moveAlong, normalize } from "../../geometry/vector3.js";
+import { mapJobs } from "../../utils/jobs.js";
+import { pairsAmong } from "../../utils/lists.js";
 
 // Where planes meet at a flatter angle than this, noise moves their crossing by more than snapping gains.
 const LEAST_SINE = Math.sin(toRadians(20));
@@ -13,7 +15,6 @@ const CORNER_REACH_FACTOR = 2;
 // A column or a cushion breaks up into strips that pass for planes, but the normals turn across each strip.
 const MOST_BEND_RAD = toRadians(6);
 
-const pairsOf = (items) => items.flatMap((first, index) => items.slice(index + 1).map((second) => [first, second]));
 const areCrossing = (first, second) => length(cross(first.normal, second.normal)) >= LEAST_SINE;
 
 /** A function that gives how far a sample's position or normal lies from `origin` in a direction. */
@@ -108,17 +109,16 @@ function joinAtCorner(planes, allSeams) {
 const pointOn = (seam, alongM) => moveAlong(seam.point, seam.direction, alongM);
 
 export function* targetsWherePlanesMeet(surface, roughPlanes) {
-  const planes = [];
-  for (const plane of roughPlanes) planes.push(yield* fitAwayFromEdges(surface, plane, roughPlanes));
+  const planes = yield* mapJobs(roughPlanes, (plane) => fitAwayFromEdges(surface, plane, roughPlanes));
 
   const seams = [];
-  for (const pair of pairsOf(planes)) {
+  for (const pair of pairsAmong(planes)) {
     const seam = areCrossing(...pair) && seamOf(surface, pair);
     if (seam) seams.push(seam);
     yield;
   }
 
-  const triples = planes.flatMap((first, index) => pairsOf(planes.slice(index + 1)).map((pair) => [first, ...pair]));
+  const triples = planes.flatMap((first, index) => pairsAmong(planes.slice(index + 1)).map((pair) => [first, ...pair]));
   const corners = triples.map((triple) => joinAtCorner(triple, seams)).filter(Boolean);
   return { corners, seams: seams.map((seam) => [pointOn(seam, seam.fromM), pointOn(seam, seam.toM)]) };
 }

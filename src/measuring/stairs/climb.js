@@ -1,9 +1,10 @@
 // A stair is the longest chain of levels in which each lies beside the last, one rise above it. It is found from the
 // treads alone, so that open risers and turns need no cases of their own.
-import { cross, greatest, median, range, sum } from "d3-array";
+import { greatest, median, sum } from "d3-array";
+import { planStepsWithin } from "../../geometry/cellKeys.js";
 import { normalize } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
-import { areNear, cellKeyOf } from "./levels.js";
+import { areNear } from "./levels.js";
 
 const LOWEST_RISE_M = 0.06;
 const HIGHEST_RISE_M = 0.3;
@@ -16,8 +17,7 @@ const LEAST_SHARE_OF_USUAL_TREAD = 0.45;
 const MOST_COVERED_SHARE = 0.8;
 const CELLS_PER_CHUNK = 300;
 
-const STEPS = range(-REACH_CELLS, REACH_CELLS + 1);
-const NEARBY = cross(STEPS, STEPS, (x, z) => ({ x, z, keyStep: cellKeyOf(x, z) }));
+const NEARBY = planStepsWithin(REACH_CELLS);
 
 const isRise = (heightM) => heightM >= LOWEST_RISE_M && heightM <= HIGHEST_RISE_M;
 
@@ -32,7 +32,7 @@ function* contactOf(lower, upper) {
     for (const cell of upperCells.slice(start, end)) {
       if (lower.cells.has(cell.key)) coveredCells++;
       for (const nearby of NEARBY) {
-        const lowerCell = lower.cells.get(cell.key - nearby.keyStep);
+        const lowerCell = lower.cells.get(cell.key - nearby.key);
         if (!lowerCell) continue;
         below.add(lowerCell.point);
         above.add(cell.point);

@@ -1,8 +1,9 @@
 // A level is a floor, tread or landing: `{ heightM, members, cells }`. Its cells are its footprint in plan.
 import { descending } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
+import { keyOfCell } from "../../geometry/cellKeys.js";
 import { findPlanes } from "../../geometry/planeFinder.js";
-import { joinSamples } from "../../geometry/slabs.js";
+import { joinSamples } from "../../geometry/samples.js";
 import { inChunks, stage } from "../../utils/jobs.js";
 
 const CELL_M = 0.08;
@@ -15,10 +16,7 @@ const LEAST_LEVEL_M2 = 0.03;
 const MOST_PATCHES = 120;
 // A gap in the scan of up to this many cells does not part a tread in two.
 const GAP_CELLS = 6;
-const CELLS_ACROSS = 16_384;
 const SAMPLES_PER_CHUNK = 8000;
-
-export const cellKeyOf = (column, row) => row * CELLS_ACROSS + column;
 
 function* footprintOf({ positions }, members) {
   const cells = new Map();
@@ -29,7 +27,7 @@ function* footprintOf({ positions }, members) {
       const at = 3 * members[index];
       const column = Math.round(positions[at] / CELL_M);
       const row = Math.round(positions[at + 2] / CELL_M);
-      const key = cellKeyOf(column, row);
+      const key = keyOfCell(column, 0, row);
       if (cells.has(key)) continue;
       cells.set(key, { key, point: [positions[at], positions[at + 1], positions[at + 2]] });
       [column, row].forEach((value, axis) => {

@@ -1,6 +1,6 @@
 import { min, pairs } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
-import { samplesWhere } from "../../geometry/samples.js";
+import { allSamplesOf } from "../../geometry/samples.js";
 import { surfaceOf } from "../../geometry/surface.js";
 import { moveAlong } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
@@ -48,11 +48,7 @@ function goingsOf(steps) {
  */
 export function* measureStairs(scan) {
   const surface = yield* stage(0, 0.05, surfaceOf(scan));
-  const samples = yield* stage(
-    0.05,
-    0.1,
-    samplesWhere(surface, () => true),
-  );
+  const samples = yield* stage(0.05, 0.1, allSamplesOf(surface));
   const levels = yield* stage(0.1, 0.5, findLevels(surface));
   const climb = yield* stage(0.5, 0.55, longestClimb(levels));
   if (climb.length < FEWEST_STEPS) throw noStair();

@@ -1,9 +1,10 @@
 // Fits the front edge of each step of a climb.
-import { cross, extent, greatest, median, range } from "d3-array";
+import { extent, greatest, median, range } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { boundaryOf } from "../../geometry/boundary.js";
 import { between, samplesThatAre } from "../../geometry/slabs.js";
-import { dot, moveAlong, normalize, scale, UP } from "../../geometry/vector3.js";
+import { dot, medianPoint, moveAlong, normalize, scale, UP } from "../../geometry/vector3.js";
+import { pairsAmong, splitIntoRuns } from "../../utils/lists.js";
 import { rightOf } from "./stepAxes.js";
 
 const STRIPS = 7;
@@ -51,9 +52,10 @@ function* frontOf(surface, { upper, under, above, direction }, leftM, rightM) {
 
 /** The lines `{ alongM, frontM, slant }` through every two fronts. */
 function linesThrough(fronts) {
-  return cross(fronts, fronts)
-    .filter(([left, right]) => left.alongM < right.alongM)
-    .map(([left, right]) => ({ ...left, slant: (right.frontM - left.frontM) / (right.alongM - left.alongM) }));
+  return pairsAmong(fronts).map(([left, right]) => ({
+    ...left,
+    slant: (right.frontM - left.frontM) / (right.alongM - left.alongM),
+  }));
 }
 
 /** The slant of the line that most fronts lie on. A gap in the scan sets a front back, but never ahead. */
@@ -88,17 +90,10 @@ function withoutKink(step, index, steps) {
 }
 
 /** Splits steps into runs whose nosings are parallel. */
-export function straightRunsOf(steps) {
-  const runs = [];
-  for (const step of steps) {
-    if (runs.length > 0 && areParallel(runs.at(-1)[0], step)) runs.at(-1).push(step);
-    else runs.push([step]);
-  }
-  return runs;
-}
+export const straightRunsOf = (steps) => splitIntoRuns(steps, areParallel);
 
 function withSharedDirection(run) {
-  const direction = normalize([0, 1, 2].map((axis) => median(run, (step) => step.direction[axis])));
+  const direction = normalize(medianPoint(run.map((step) => step.direction)));
   return run.map((step) => ({ ...step, direction }));
 }
 

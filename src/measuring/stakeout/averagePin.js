@@ -1,6 +1,6 @@
 import { mean, median } from "d3-array";
-import { distance2, toPlan } from "../../geometry/vector2.js";
-import { distance, meanPoint } from "../../geometry/vector3.js";
+import { distanceInPlan } from "../../geometry/vector2.js";
+import { distance, meanPoint, medianPoint } from "../../geometry/vector3.js";
 import { Refusal } from "../../utils/refusal.js";
 import { amount } from "../../utils/units.js";
 
@@ -14,7 +14,7 @@ const NEVER_STRAY_M = 0.01;
 const MOST_RMS_M = 0.03;
 
 function withoutStrays(samples) {
-  const middle = [0, 1, 2].map((axis) => median(samples, (sample) => sample[axis]));
+  const middle = medianPoint(samples);
   const typicalM = median(samples, (sample) => distance(sample, middle));
   return samples.filter((sample) => distance(sample, middle) <= Math.max(NEVER_STRAY_M, STRAY_FACTOR * typicalM));
 }
@@ -25,7 +25,7 @@ export function averagePin(samples) {
   if (kept.length < LEAST_SAMPLES) throw new Refusal("stakeout.refusals.tooFewSamples", { least: LEAST_SAMPLES });
 
   const position = meanPoint(kept);
-  const rmsM = Math.sqrt(mean(kept, (sample) => distance2(toPlan(sample), toPlan(position)) ** 2));
+  const rmsM = Math.sqrt(mean(kept, (sample) => distanceInPlan(sample, position) ** 2));
   if (rmsM > MOST_RMS_M) throw new Refusal("stakeout.refusals.unsteady", { rms: amount("joinery", rmsM) });
   return { position, sampleCount: kept.length, rmsM };
 }

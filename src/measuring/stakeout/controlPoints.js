@@ -3,7 +3,7 @@
 import { least } from "d3-array";
 import { fitLevelTransform } from "../../geometry/levelFit.js";
 import { compose, transformPoint, translation } from "../../geometry/transform.js";
-import { distance2, toPlan } from "../../geometry/vector2.js";
+import { distanceInPlan } from "../../geometry/vector2.js";
 import { subtract } from "../../geometry/vector3.js";
 import { isAtLeast } from "../../utils/limits.js";
 import { Refusal } from "../../utils/refusal.js";
@@ -18,14 +18,13 @@ const LEAST_GAP_M = 2;
 // So an earlier sighting counts only if the user has come from it without much of a detour.
 const MOST_DETOUR = 1.5;
 
-const planDistance = (a, b) => distance2(toPlan(a), toPlan(b));
-const nearestTo = (controlPoints, place) => least(controlPoints, (point) => planDistance(point.position, place));
+const nearestTo = (controlPoints, place) => least(controlPoints, (point) => distanceInPlan(point.position, place));
 
-export const deviationOf = ({ controlPoint, seenAt }) => planDistance(controlPoint.position, seenAt);
+export const deviationOf = ({ controlPoint, seenAt }) => distanceInPlan(controlPoint.position, seenAt);
 
 export function requireRoomForControlPoint(controlPoints, position) {
   const nearest = nearestTo(controlPoints, position);
-  if (!nearest || isAtLeast(planDistance(nearest.position, position), LEAST_GAP_M)) return;
+  if (!nearest || isAtLeast(distanceInPlan(nearest.position, position), LEAST_GAP_M)) return;
   const values = { number: nearest.number, least: amount("length", LEAST_GAP_M) };
   throw new Refusal("stakeout.refusals.controlTooClose", values);
 }
@@ -33,7 +32,7 @@ export function requireRoomForControlPoint(controlPoints, position) {
 /** The control point that the user means by aiming here. */
 export function controlPointAt(controlPoints, seenAt) {
   const nearest = nearestTo(controlPoints, seenAt);
-  if (nearest && planDistance(nearest.position, seenAt) < LEAST_GAP_M / 2) return nearest;
+  if (nearest && distanceInPlan(nearest.position, seenAt) < LEAST_GAP_M / 2) return nearest;
   throw new Refusal("stakeout.refusals.noControlHere");
 }
 
@@ -41,7 +40,7 @@ export function controlPointAt(controlPoints, seenAt) {
 export function sightingsToFit(earlier, newest) {
   const isOfUse = ({ controlPoint, walkedM }) =>
     controlPoint.id !== newest.controlPoint.id &&
-    newest.walkedM - walkedM <= MOST_DETOUR * planDistance(controlPoint.position, newest.controlPoint.position);
+    newest.walkedM - walkedM <= MOST_DETOUR * distanceInPlan(controlPoint.position, newest.controlPoint.position);
   return [...earlier.filter(isOfUse), newest];
 }
 

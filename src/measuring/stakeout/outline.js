@@ -1,8 +1,8 @@
 // An outline is typed as `sides`, each `{ lengthM, angleDeg }`. The angle is the interior one at the corner where the
 // side starts, so the first side has none. Its corners are `[along, square]` from the first, which is at [0, 0].
-import { toDegrees, toRadians } from "../../geometry/angles.js";
+import { toRadians, turnBetweenDeg } from "../../geometry/angles.js";
 import { crossesItself, signedAreaOf } from "../../geometry/polygon.js";
-import { cross2, dot2, length2, moveAlong2, rotate2, scale2, subtract2 } from "../../geometry/vector2.js";
+import { length2, moveAlong2, rotate2, scale2, subtract2 } from "../../geometry/vector2.js";
 import { isAtMost } from "../../utils/limits.js";
 import { amount } from "../../utils/units.js";
 
@@ -30,7 +30,7 @@ export function closingSideAfter(sides) {
   const [before, end] = walkSides(sides).slice(-2);
   const heading = subtract2(end, before);
   const home = scale2(end, -1);
-  return { lengthM: length2(home), angleDeg: 180 - toDegrees(Math.atan2(cross2(heading, home), dot2(heading, home))) };
+  return { lengthM: length2(home), angleDeg: 180 - turnBetweenDeg(heading, home) };
 }
 
 /** The `{ key, values }` of the message that says why a path is no outline, or null if it is one. */

@@ -1,10 +1,9 @@
 // `lines` is line A and then line B, each through two pins. A pin is `{ position, sampleCount, rmsM, standpoint }`,
 // where the standpoint is where the phone was. Nothing here depends on which way round a line was pinned.
 import { max, min } from "d3-array";
-import { toDegrees } from "../../geometry/angles.js";
-import { crossingOfLines, distanceToSegment } from "../../geometry/lines.js";
+import { turnBetweenDeg } from "../../geometry/angles.js";
+import { crossingOfLines, distanceToSegment, inFrontOfLine } from "../../geometry/lines.js";
 import {
-  cross2,
   direction2,
   distance2,
   dot2,
@@ -45,17 +44,12 @@ export function directionsOf(lines) {
     .map(({ point, direction }) => scale2(direction, dot2(subtract2(point, crossing), direction) < 0 ? -1 : 1));
 }
 
-const turnBetweenDeg = (from, to) => toDegrees(Math.atan2(cross2(from, to), dot2(from, to)));
-
 /** The turn from A's stretch to B's, from −180° to 180°. */
 export const turnOfLinesDeg = (lines) => turnBetweenDeg(...directionsOf(lines));
 export const angleOfLinesDeg = (lines) => Math.abs(turnOfLinesDeg(lines));
 
 /** How far a point lies from the endless line: positive on one side, and negative on the other. */
-export function offsetFrom(line, place) {
-  const { point, direction } = endless(line);
-  return cross2(direction, subtract2(place, point));
-}
+export const offsetFrom = (line, place) => inFrontOfLine(endless(line), place);
 
 /** The direction, square to a line, in which a point lies from it. */
 export function normalTowards(line, place) {

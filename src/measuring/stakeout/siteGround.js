@@ -1,11 +1,11 @@
 import { median } from "d3-array";
-import { frameAround, heightAt, isSeenAt } from "../../geometry/heightGrid.js";
+import { frameAround, heightAt, isSeenAt, planBoundsOf } from "../../geometry/heightGrid.js";
 import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
 import { keepFaces } from "../../geometry/keepFaces.js";
 import { boundsOfScan, faceCountOf, joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
-import { toPlan } from "../../geometry/vector2.js";
 import { pointAt } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
+import { spreadIndices } from "../../utils/lists.js";
 
 const GRID_SIZE = { finestCellM: 0.1, mostCells: 250_000 };
 const FACES_PER_CHUNK = 5000;
@@ -16,7 +16,7 @@ const LEAST_COMMON_VERTICES = 30;
 export function* roughGroundOf(scan) {
   const { min, max } = yield* boundsOfScan(scan);
   if (![...min, ...max].every(Number.isFinite)) return null;
-  return yield* heightGridOfScan(scan, frameAround({ min: toPlan(min), max: toPlan(max) }, GRID_SIZE), min[1]);
+  return yield* heightGridOfScan(scan, frameAround(planBoundsOf({ min, max }), GRID_SIZE), min[1]);
 }
 
 /** Whether a face looks upwards, and reaches over ground that has not been seen. */
@@ -46,11 +46,9 @@ export function* extendGround(earlier, laterScan) {
 
 /** How much higher a scan lies than the ground where both were seen. It is 0 if they have too little in common. */
 export function riseOverGround(scan, ground) {
-  const stride = Math.ceil(vertexCountOf(scan) / VERTICES_TO_COMPARE);
-  const rises = [];
-  for (let vertex = 0; vertex < vertexCountOf(scan); vertex += stride) {
-    const [x, y, z] = pointAt(scan.positions, vertex);
-    if (isSeenAt(ground, x, z)) rises.push(y - heightAt(ground, x, z));
-  }
+  const rises = spreadIndices(vertexCountOf(scan), VERTICES_TO_COMPARE)
+    .map((vertex) => pointAt(scan.positions, vertex))
+    .filter(([x, , z]) => isSeenAt(ground, x, z))
+    .map(([x, y, z]) => y - heightAt(ground, x, z));
   return rises.length < LEAST_COMMON_VERTICES ? 0 : median(rises);
 }

@@ -2,11 +2,12 @@
 // So the fit is finished on the ground that did not change.
 import { median } from "d3-array";
 import { cellAreaOf, heightAt, pointOfCell, seenCellsOf } from "../../geometry/heightGrid.js";
-import { solveWeighted, spreadOf, thinOut, trustIn } from "../../geometry/robustFit.js";
+import { solveWeighted, spreadOf, trustIn } from "../../geometry/robustFit.js";
 import { compose, transformPoint, translation, turnAndShift } from "../../geometry/transform.js";
-import { distance2, toPlan } from "../../geometry/vector2.js";
+import { distanceInPlan } from "../../geometry/vector2.js";
 import { meanPoint, scale, subtract } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
+import { thinOut } from "../../utils/lists.js";
 
 const MOST_PROBES = 1500;
 const PROBES_PER_CHUNK = 500;
@@ -67,7 +68,7 @@ function commonPointEquations(commonPoints, transform, pivot) {
 function* firstGuess(probes, commonPoints, transform, earlier, pivot) {
   const nearProbes = [];
   for (const { later } of commonPoints) {
-    nearProbes.push(...probes.filter((probe) => distance2(toPlan(probe), toPlan(later)) < NEAR_COMMON_POINT_M));
+    nearProbes.push(...probes.filter((probe) => distanceInPlan(probe, later) < NEAR_COMMON_POINT_M));
     yield;
   }
   for (const asked of [nearProbes, probes]) {

@@ -4,10 +4,10 @@ import { sort } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
 import { heightAbovePlane, projectOntoPlane } from "../../geometry/plane.js";
-import { thinOut } from "../../geometry/robustFit.js";
 import { partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples.js";
 import { dot, meanPoint } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
+import { thinOut } from "../../utils/lists.js";
 import { ON_PLANE_M } from "./planesNearTap.js";
 
 // As many as there are bits in a small integer.

@@ -1,6 +1,6 @@
 import { max, maxIndex } from "d3-array";
 import { fitLevelTransform } from "../../geometry/levelFit.js";
-import { distance2, toPlan } from "../../geometry/vector2.js";
+import { distanceInPlan } from "../../geometry/vector2.js";
 import { isAtLeast, isAtMost } from "../../utils/limits.js";
 import { Refusal } from "../../utils/refusal.js";
 import { amount } from "../../utils/units.js";
@@ -11,7 +11,7 @@ const LEAST_SPACING_M = 1;
 const MOST_DISAGREEMENT_M = 0.1;
 
 function hasThreeSpreadOut(points) {
-  const areApart = (a, b) => isAtLeast(distance2(toPlan(a), toPlan(b)), LEAST_SPACING_M);
+  const areApart = (a, b) => isAtLeast(distanceInPlan(a, b), LEAST_SPACING_M);
   return points.some((a) => points.some((b) => areApart(a, b) && points.some((c) => areApart(a, c) && areApart(b, c))));
 }
 

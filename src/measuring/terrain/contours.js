@@ -2,7 +2,7 @@ import { extent, pairs, range, sort } from "d3-array";
 import { cellCountOf, halveGrid, heightAt, smoothGrid } from "../../geometry/heightGrid.js";
 import { ringsAbove } from "../../geometry/heightGridShapes.js";
 import { simplifyLine } from "../../geometry/simplify.js";
-import { distance2, fromPlan, toPlan } from "../../geometry/vector2.js";
+import { distanceInPlan, fromPlan } from "../../geometry/vector2.js";
 import { distance, midpoint, normalize, pathLength, subtract } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
@@ -44,8 +44,7 @@ function stretchesAtLevel(ring, grid, heightM) {
 /** On the longest straight piece of a line that lies at least `spacingM` from the `others`. */
 function labelOn(points, others, spacingM) {
   if (pathLength(points) < SHORTEST_LABELLED_LINE_M) return null;
-  const isClear = (position) =>
-    others.every((other) => distance2(toPlan(other.position), toPlan(position)) >= spacingM);
+  const isClear = (position) => others.every((other) => distanceInPlan(other.position, position) >= spacingM);
   const longestPieces = sort(pairs(points), (piece) => -distance(...piece)).slice(0, PIECES_TRIED);
   const piece = longestPieces.find(([start, end]) => isClear(midpoint(start, end)));
   return piece ? { position: midpoint(...piece), direction: normalize(subtract(piece[1], piece[0])) } : null;

@@ -1,6 +1,6 @@
 // Tells the ground from what stands on it. Piles, pits, banks and terraces are ground. A wall, a car or a person is
 // cut off from the ground by steep sides, and is tall for its width.
-import { max, quantile, range, sum } from "d3-array";
+import { max, quantile, sum } from "d3-array";
 import {
   cellAreaOf,
   eachCell,
@@ -17,6 +17,7 @@ import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
 import { findHoles, findRegions } from "../../geometry/heightGridRegions.js";
 import { boundsOfScan, vertexCountOf } from "../../geometry/mesh.js";
 import { stage } from "../../utils/jobs.js";
+import { spreadIndices } from "../../utils/lists.js";
 
 const GRID_SIZE = { finestCellM: 0.05, mostCells: 100_000 };
 
@@ -67,7 +68,7 @@ export function* withoutStandingThings(grid) {
 /** A speck far off would make the cells huge, so the box reaches at most its own width past the bulk of the scan. */
 function* boundsWithoutStrays(scan) {
   const bounds = yield* boundsOfScan(scan);
-  const probes = range(0, vertexCountOf(scan), Math.max(1, vertexCountOf(scan) / PROBE_COUNT)).map(Math.floor);
+  const probes = spreadIndices(vertexCountOf(scan), PROBE_COUNT);
   for (const axis of [0, 2]) {
     const valuesM = probes.map((vertex) => scan.positions[3 * vertex + axis]);
     const [fromM, toM] = [STRAY_SHARE, 1 - STRAY_SHARE].map((share) => quantile(valuesM, share));

@@ -1,16 +1,16 @@
 // The size of a tapped pipe is not known beforehand. So a cylinder is fitted to patches of several sizes around the
 // tap, and the round one that explains most of the surface wins.
 import { greatest } from "d3-array";
-import { angleBetweenDeg } from "../../geometry/angles.js";
+import { elevationDegOf } from "../../geometry/angles.js";
 import { guessCylinder, placesOn, refineCylinder } from "../../geometry/cylinderFit.js";
 import { isMesh } from "../../geometry/mesh.js";
-import { thinOut } from "../../geometry/robustFit.js";
 import { samplesNear, samplesWhere } from "../../geometry/samples.js";
 import { surfaceOf } from "../../geometry/surface.js";
-import { dot, moveAlong, pointAt, subtract, UP } from "../../geometry/vector3.js";
-import { inChunks, stage } from "../../utils/jobs.js";
+import { dot, moveAlong, pointAt, subtract } from "../../geometry/vector3.js";
+import { inChunks, mapJobs, stage } from "../../utils/jobs.js";
+import { thinOut } from "../../utils/lists.js";
 import { Refusal } from "../../utils/refusal.js";
-import { isRound } from "./roundness.js";
+import { isRound, seenArcDegOf } from "./roundness.js";
 
 const PATCH_RADII_M = [0.03, 0.05, 0.08, 0.13, 0.2, 0.35, 0.6];
 const SEARCH_RADIUS_M = 2;
@@ -116,8 +116,7 @@ function* straightRunOf(surface, cylinder) {
 }
 
 function* bestCylinder(search) {
-  const trials = [];
-  for (const patchRadiusM of PATCH_RADII_M) trials.push(yield* tryPatch(search, patchRadiusM));
+  const trials = yield* mapJobs(PATCH_RADII_M, (patchRadiusM) => tryPatch(search, patchRadiusM));
   let best = greatest(trials.filter(Boolean), (trial) => trial.sampleCount);
   if (!best) throw new Refusal("terrain.notRound");
   for (const reachM of LONGER_REACHES_M) {
@@ -129,9 +128,9 @@ function* bestCylinder(search) {
 }
 
 /**
- * The pipe or column at the point `tap`: `{ diameterM, circumferenceM, start, end, lengthM, slopeDeg, rmsM }`.
+ * The pipe or column at the point `tap`: `{ diameterM, circumferenceM, start, end, lengthM, slopeDeg, arcDeg, rmsM }`.
  * `start` and `end` lie on the axis, at the ends of the straight run that was scanned. `slopeDeg` is 0 for a level pipe
- * and 90 for a column. What is not round is refused.
+ * and 90 for a column. `arcDeg` is how much of the way round was seen. What is not round is refused.
  */
 export function* measurePipe(scan, tap) {
   const surface = yield* stage(0, 0.4, surfaceOf(scan));
@@ -145,7 +144,8 @@ export function* measurePipe(scan, tap) {
     start: moveAlong(centre, axis, fromM),
     end: moveAlong(centre, axis, toM),
     lengthM: toM - fromM,
-    slopeDeg: Math.abs(90 - angleBetweenDeg(axis, UP)),
+    slopeDeg: Math.abs(elevationDegOf(axis)),
+    arcDeg: seenArcDegOf({ ...cylinder, points: thinOut(cylinder.points, POINTS_FOR_TRIAL) }),
     rmsM: spreadM,
   };
 }

@@ -1,7 +1,6 @@
 import { mean, pairs } from "d3-array";
 import { heightAbovePlane } from "../../geometry/plane.js";
-import { pointsAlongRing } from "../../geometry/pointsAlong.js";
-import { edgesOf, signedAreaOf } from "../../geometry/polygon.js";
+import { edgesOf, pointsAlongRing, signedAreaOf } from "../../geometry/polygon.js";
 import { direction2, midpoint2, moveAlong2, perpendicular2, scale2, toPlan } from "../../geometry/vector2.js";
 
 const PROBE_COUNT = 100;

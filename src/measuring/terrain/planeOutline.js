@@ -1,5 +1,6 @@
 // Turns the ragged samples of a plane into a clean outline: a rectangle where they fill one, else a few straight sides.
 import { greatest, pairs } from "d3-array";
+import { meanAngleOf } from "../../geometry/headings.js";
 import { frameAround, planBoundsOf } from "../../geometry/heightGrid.js";
 import { cellsUnder } from "../../geometry/heightGridMarks.js";
 import { ringsAbove } from "../../geometry/heightGridShapes.js";
@@ -49,11 +50,8 @@ function cornersOf(sides, cellM) {
 
 /** The heading, up to quarter turns, that the long sides agree on. */
 function headingOf(sides) {
-  const votes = sides.map(({ direction, lengthM }) =>
-    rotate2([lengthM ** 3, 0], 4 * Math.atan2(direction[1], direction[0])),
-  );
-  const [x, y] = meanPoint2(votes);
-  return Math.atan2(y, x) / 4;
+  const voteOf = ({ direction: [x, y], lengthM }) => ({ radians: Math.atan2(y, x), weight: lengthM ** 3 });
+  return meanAngleOf(sides.map(voteOf), 4);
 }
 
 /** Each sample stands for the surface half a spacing around it, so the rectangle reaches that far past the outermost. */

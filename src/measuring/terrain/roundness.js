@@ -1,8 +1,8 @@
 // Tells a pipe from a post, a ball or a heap that a cylinder has been forced onto.
 import { flatGroup, mean, quantile, sum, variance } from "d3-array";
-import { toDegrees } from "../../geometry/angles.js";
+import { turnBetweenDeg } from "../../geometry/angles.js";
 import { placesOn } from "../../geometry/cylinderFit.js";
-import { cross2, dot2, meanPoint2 } from "../../geometry/vector2.js";
+import { meanPoint2 } from "../../geometry/vector2.js";
 
 const LEAST_ARC_DEG = 120;
 const MOST_SPREAD_SHARE = 0.2;
@@ -17,7 +17,7 @@ function placesOf(cylinder) {
   const places = cylinder.points.map(({ position }) => placeOf(position));
   const middle = meanPoint2(places.map(({ cos, sin }) => [cos, sin]));
   return places.map(({ alongM, outM, cos, sin }) => {
-    const aroundDeg = toDegrees(Math.atan2(cross2(middle, [cos, sin]), dot2(middle, [cos, sin])));
+    const aroundDeg = turnBetweenDeg(middle, [cos, sin]);
     return { alongM, outM, aroundDeg };
   });
 }
@@ -25,8 +25,10 @@ function placesOf(cylinder) {
 /** How much of the way around was seen. Half of the points lie in half of the arc, whatever strays there are. */
 function arcDegOf(places) {
   const [lowerDeg, upperDeg] = [0.25, 0.75].map((share) => quantile(places, share, (place) => place.aroundDeg));
-  return 2 * (upperDeg - lowerDeg);
+  return Math.min(360, 2 * (upperDeg - lowerDeg));
 }
+
+export const seenArcDegOf = (cylinder) => arcDegOf(placesOf(cylinder));
 
 /** How far whole tiles of the surface lie off the cylinder: all of the scatter, less the noise within the tiles. */
 function outOfRoundM(places, radiusM) {

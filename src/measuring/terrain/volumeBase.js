@@ -2,7 +2,7 @@
 import { median } from "d3-array";
 import { heightAt } from "../../geometry/heightGrid.js";
 import { growRing } from "../../geometry/offset.js";
-import { pointsAlongRing } from "../../geometry/pointsAlong.js";
+import { pointsAlongRing } from "../../geometry/polygon.js";
 import { robustStep, spreadOf } from "../../geometry/robustFit.js";
 import { meanPoint2, toPlan } from "../../geometry/vector2.js";
 

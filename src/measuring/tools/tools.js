@@ -1,5 +1,5 @@
 import { angleBetweenDeg, toDegrees } from "../../geometry/angles.js";
-import { distance2, toPlan } from "../../geometry/vector2.js";
+import { distanceInPlan } from "../../geometry/vector2.js";
 import { pathLength, subtract } from "../../geometry/vector3.js";
 import { checkNewestSide, closedOutline, measureArea } from "./area.js";
 import { circleOutline, measureCircle } from "./circle.js";
@@ -15,7 +15,7 @@ const measureAngle = ([a, corner, b]) => ({
 
 function measureSlope([a, b]) {
   const rise = Math.abs(b[1] - a[1]);
-  const run = distance2(toPlan(a), toPlan(b));
+  const run = distanceInPlan(a, b);
   return { value: toDegrees(Math.atan2(rise, run)), extras: { grade: run > 0 ? (100 * rise) / run : null, rise, run } };
 }
 

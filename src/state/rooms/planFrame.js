@@ -1,9 +1,15 @@
 // All that a room capture stores lies in the plan's frame. One anchor at its origin ties it to the AR session, and one
 // more in each room, because tracking corrects its drift by moving far-apart anchors differently.
 import { least } from "d3-array";
-import { frameOfAnchor } from "../../ar/anchors.js";
 import { repeatWhileTracking } from "../../ar/whileTracking.js";
-import { compose, invertRigid, positionOf, transformPoint, translation } from "../../geometry/transform.js";
+import {
+  compose,
+  frameOfAnchor,
+  invertRigid,
+  positionOf,
+  transformPoint,
+  translation,
+} from "../../geometry/transform.js";
 import { distance, scale } from "../../geometry/vector3.js";
 import { isEmptyRecord, readRecord } from "../records.js";
 

@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
 import { canMeasure } from "../../ar/session.js";
-import { compose, invertRigid, positionOf } from "../../geometry/transform.js";
+import { compose, facingOf, invertRigid, positionOf } from "../../geometry/transform.js";
 import { toPlan } from "../../geometry/vector2.js";
-import { facingOf, isOnTarget, ON_TARGET_M, wayTo } from "../../measuring/stakeout/guidance.js";
+import { isOnTarget, ON_TARGET_M, wayTo } from "../../measuring/stakeout/guidance.js";
 import { intoFrame, siteFrameOf } from "./siteFrame.js";
 
 // An aim that trembles on the edge of the green must not buzz, so it has to leave by this much before the next tap.

@@ -1,7 +1,6 @@
 // All that a stake-out stores is in its site frame, which one anchor ties to the AR session. A jump in tracking moves
 // that anchor, and a correction or pinning the lines again replaces it. None of them changes a stored place.
-import { frameOfAnchor } from "../../ar/anchors.js";
-import { invertRigid, positionOf, transformPoint, translation } from "../../geometry/transform.js";
+import { frameOfAnchor, invertRigid, positionOf, transformPoint, translation } from "../../geometry/transform.js";
 import { toPlan } from "../../geometry/vector2.js";
 import { Refusal } from "../../utils/refusal.js";
 import { requireTracking } from "../camera.js";

@@ -4,13 +4,12 @@ import { builtFromPhotos } from "../../../dev/scenes/objectPhotos.js";
 import { meshOfShape } from "../../../dev/scenes/sampling.js";
 import { transformShape } from "../../../dev/scenes/shapes.js";
 import { boundsOfScan, vertexCountOf } from "../../../src/geometry/mesh.js";
-import { thinOut } from "../../../src/geometry/robustFit.js";
-import { scaling } from "../../../src/geometry/similarity.js";
-import { compose, translation, turnAndShift } from "../../../src/geometry/transform.js";
+import { compose, scaling, translation, turnAndShift } from "../../../src/geometry/transform.js";
 import { transformScan } from "../../../src/geometry/transformScan.js";
 import { distance, pointAt } from "../../../src/geometry/vector3.js";
 import { placeObject } from "../../../src/measuring/smallObject/placeObject.js";
 import { finishJob } from "../../../src/utils/jobs.js";
+import { thinOut } from "../../../src/utils/lists.js";
 import { withinMm } from "../../support/withinMm.js";
 
 const FOOT = [2, 0.7, -1];

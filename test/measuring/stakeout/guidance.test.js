@@ -1,7 +1,7 @@
 import { chipOf } from "../../../dev/sensor/optics.js";
 import { toRadians } from "../../../src/geometry/angles.js";
-import { compose, turnAndShift } from "../../../src/geometry/transform.js";
-import { facingOf, isOnTarget, wayTo } from "../../../src/measuring/stakeout/guidance.js";
+import { compose, facingOf, turnAndShift } from "../../../src/geometry/transform.js";
+import { isOnTarget, wayTo } from "../../../src/measuring/stakeout/guidance.js";
 import { expectPlaces } from "./sites.js";
 
 const NORTH = [0, -1];

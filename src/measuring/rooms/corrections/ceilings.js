@@ -1,19 +1,19 @@
 import { least } from "d3-array";
 import { angleBetweenDeg } from "../../../geometry/angles.js";
-import { crossingOfLines, distanceToSegment } from "../../../geometry/lines.js";
+import { crossingOfLines, distanceToSegment, lineThrough } from "../../../geometry/lines.js";
+import { levelOfPlaneAt } from "../../../geometry/plane.js";
 import { crossesItself, edgesOf, signedAreaOf } from "../../../geometry/polygon.js";
 import { direction2, midpoint2, perpendicular2, toPlan } from "../../../geometry/vector2.js";
 import { normalize } from "../../../geometry/vector3.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { levelCeilingPlane, levelOfPlaneAt, sizesOfCeiling, soffitEdgesOf } from "../ceilings.js";
+import { isLevelPlane, LEAST_SLOPE_DEG, levelCeilingPlane, sizesOfCeiling, soffitEdgesOf } from "../ceilings.js";
 import { changeElement, findElement, markCorrected } from "../elements.js";
 
-const LEAST_SLOPE_DEG = 3;
 // A slope whose top is this near the top of another ceiling runs up to it.
 const MEETING_M = 0.04;
 const ON_EDGE_M = 0.005;
 
-export const isLevel = ({ plane: { normal } }) => normal[0] === 0 && normal[2] === 0;
+export const isLevel = (ceiling) => isLevelPlane(ceiling.plane);
 
 /** The ceiling keeps the direction in which it rises. A height that is left out stays as it is. */
 function withHeights(room, ceiling, heights) {
@@ -76,7 +76,7 @@ function moveSide(ring, step, line) {
   if (index < 0) return ring;
   const [before, start, end, after] = [-1, 0, 1, 2].map((offset) => ring.at((index + offset) % ring.length));
   const slid = (point, neighbour) =>
-    crossingOfLines({ point, direction: direction2(point, neighbour) }, line) ??
+    crossingOfLines(lineThrough(point, neighbour), line) ??
     crossingOfLines({ point, direction: perpendicular2(line.direction) }, line);
   const moves = new Map([
     [start, slid(start, before)],

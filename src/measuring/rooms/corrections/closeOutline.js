@@ -3,6 +3,7 @@
 import { greatest, range } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
 import { add2, cross2, dot2, length2, perpendicular2, rotate2, scale2 } from "../../../geometry/vector2.js";
+import { pairsAmong } from "../../../utils/lists.js";
 import { Refusal } from "../../../utils/refusal.js";
 
 // Two sides that are nearer to parallel would have to change by many times the correction.
@@ -21,9 +22,9 @@ const partsOf = (total, first, second) =>
 /** The nearest two free sides change their lengths, and every angle stays. Null if there are no such two. */
 function slide(sides) {
   const free = sides.slice(1).filter((side) => !side.isHeld);
-  const pair = free
-    .flatMap((second, index) => free.slice(0, index).map((first) => [first, second]))
-    .find(([first, second]) => Math.abs(cross2(first.direction, second.direction)) >= LEAST_SINE);
+  const pair = pairsAmong(free).find(
+    ([first, second]) => Math.abs(cross2(first.direction, second.direction)) >= LEAST_SINE,
+  );
   if (!pair) return null;
   const growthsM = partsOf(gapOf(sides), pair[0].direction, pair[1].direction);
   return sides.map((side) => ({ ...side, lengthM: side.lengthM + (growthsM[pair.indexOf(side)] ?? 0) }));

@@ -1,15 +1,14 @@
 import { greatest, least } from "d3-array";
-import { crossingOfLines, distanceToSegment } from "../../../geometry/lines.js";
+import { crossingOfLines } from "../../../geometry/lines.js";
 import { growRing } from "../../../geometry/offset.js";
 import { edgesOf, signedAreaOf } from "../../../geometry/polygon.js";
 import { subtractShape, uniteShapes } from "../../../geometry/shapes.js";
 import { distance2 } from "../../../geometry/vector2.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { distanceAlong } from "../../plans/neighbours.js";
 import { ceilingsAlong, SEAM_M } from "../ceilings.js";
-import { centreOfOpening, outlineOf, wallLengthM, wallOf } from "../room.js";
+import { centreOfOpening, distanceAlong, distanceToWall, lineOfWall, outlineOf, wallLengthM, wallOf } from "../room.js";
 import { keepCorrectedHeights } from "./ceilings.js";
-import { lineOfWall, makeCorner, requireOutline, SHORTEST_WALL_M } from "./walls.js";
+import { makeCorner, requireOutline, SHORTEST_WALL_M } from "./walls.js";
 
 const SAME_M = 0.001;
 // Two stretches that lie this nearly in line were one wall, parted by what was taken for another.
@@ -41,10 +40,7 @@ function joinUp(walls) {
 function rehome(opening, room, walls) {
   const centre = centreOfOpening(room, opening);
   const wall = walls.find(
-    (each) =>
-      !each.open &&
-      !makeCorner(each, wallOf(room, opening)) &&
-      distanceToSegment(centre, [each.start, each.end]) < SAME_WALL_M,
+    (each) => !each.open && !makeCorner(each, wallOf(room, opening)) && distanceToWall(each, centre) < SAME_WALL_M,
   );
   if (!wall) throw new Refusal("rooms.refused.beyondWall", { elementId: opening.id });
   return { ...opening, wallId: wall.id, offsetM: distanceAlong(wall, centre) - opening.widthM / 2 };

@@ -1,9 +1,6 @@
-import { least } from "d3-array";
-import { distanceToSegment } from "../../../geometry/lines.js";
 import { fromPlan, moveAlong2, toPlan } from "../../../geometry/vector2.js";
-import { distanceBehind } from "../../plans/neighbours.js";
 import { findElement } from "../elements.js";
-import { inwardOf } from "../room.js";
+import { distanceBehind, distanceToWall, inwardOf, wallNearest } from "../room.js";
 
 const ON_WALL_M = 0.08;
 const LEAST_MOVE_M = 0.0005;
@@ -12,10 +9,9 @@ const LEAST_MOVE_M = 0.0005;
 export function markersMovedBy(room, corrected) {
   return room.markers.flatMap(({ id, position }) => {
     const point = toPlan(position);
-    const distanceTo = ({ start, end }) => distanceToSegment(point, [start, end]);
-    const wall = least(room.walls, distanceTo);
+    const wall = wallNearest(room.walls, point);
     const moved = findElement(corrected, wall.id);
-    if (!moved || distanceTo(wall) > ON_WALL_M) return [];
+    if (!moved || distanceToWall(wall, point) > ON_WALL_M) return [];
     const inwardsM = distanceBehind(moved, point) - distanceBehind(wall, point);
     if (Math.abs(inwardsM) < LEAST_MOVE_M) return [];
     return [{ id, position: fromPlan(moveAlong2(point, inwardOf(moved), inwardsM), position[1]) }];

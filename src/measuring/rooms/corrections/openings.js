@@ -1,13 +1,12 @@
 // A sighting is `{ point, eye }`: a point of the world that the user picked, and where the phone was.
-import { extent, least } from "d3-array";
-import { distanceToSegment, segmentsMeet } from "../../../geometry/lines.js";
+import { extent } from "d3-array";
+import { segmentsMeet } from "../../../geometry/lines.js";
 import { toPlan } from "../../../geometry/vector2.js";
 import { moveAlong, subtract } from "../../../geometry/vector3.js";
 import { clamp, isAtLeast } from "../../../utils/limits.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { distanceBehind } from "../../plans/neighbours.js";
 import { changeElement, markCorrected } from "../elements.js";
-import { placeOnWall, solidWallsOf, wallLengthM, wallOf } from "../room.js";
+import { distanceBehind, placeOnWall, solidWallsOf, wallLengthM, wallNearest, wallOf } from "../room.js";
 
 export const SMALLEST_OPENING_M = 0.1;
 
@@ -66,8 +65,7 @@ export function withOpening(room, opening) {
 function wallSighted(room, { point, eye }) {
   const facing = solidWallsOf(room).filter((wall) => distanceBehind(wall, toPlan(eye)) < 0);
   const crossed = facing.filter((wall) => segmentsMeet([wall.start, wall.end], [toPlan(eye), toPlan(point)]));
-  const nearestTo = (walls, each) => least(walls, (wall) => distanceToSegment(toPlan(each), [wall.start, wall.end]));
-  return nearestTo(crossed, eye) ?? nearestTo(facing, point);
+  return wallNearest(crossed, toPlan(eye)) ?? wallNearest(facing, toPlan(point));
 }
 
 /** The wall and sizes of an opening, from sightings of two opposite corners. A door stands on the floor. */

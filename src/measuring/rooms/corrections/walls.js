@@ -3,10 +3,9 @@ import { crossingOfLines } from "../../../geometry/lines.js";
 import { crossesItself, signedAreaOf } from "../../../geometry/polygon.js";
 import { cross2, moveAlong2, scale2, toPlan } from "../../../geometry/vector2.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { distanceAlong } from "../../plans/neighbours.js";
 import { changeElement, markCorrected } from "../elements.js";
 import { moveCorners } from "../moveCorners.js";
-import { directionOfWall, wallLengthM, wallOf } from "../room.js";
+import { directionOfWall, distanceAlong, lineOfWall, wallLengthM, wallOf } from "../room.js";
 import { keepCorrectedHeights } from "./ceilings.js";
 import { closeOutline } from "./closeOutline.js";
 
@@ -15,8 +14,6 @@ export const SHORTEST_WALL_M = 0.02;
 const LEAST_CORNER_SINE = 0.17;
 
 const isHeld = (wall) => wall.corrections.includes("lengthM");
-
-export const lineOfWall = (wall) => ({ point: wall.start, direction: directionOfWall(wall) });
 
 export const makeCorner = (first, second) =>
   Math.abs(cross2(directionOfWall(first), directionOfWall(second))) >= LEAST_CORNER_SINE;

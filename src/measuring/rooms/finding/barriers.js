@@ -1,11 +1,11 @@
 // The cells in plan that part one room from the next: walls, and the doorways between them.
 import { cross, median } from "d3-array";
 import { cellCountOf } from "../../../geometry/heightGrid.js";
-import { wallLengthM } from "../room.js";
+import { mapInSteps } from "../../../utils/jobs.js";
+import { lineOfWall, wallLengthM } from "../room.js";
 import { PAST_WALL_M, ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";
 import { cellsAlong, isFloorAt, PLAN_CELL_M, shareAlong } from "./planView.js";
-import { mapInSteps } from "./steps.js";
-import { lineOf, stretchOfLine } from "./stretches.js";
+import { stretchOfLine } from "./stretches.js";
 
 // Just over a cell, so that nothing slips through a slanting barrier.
 const THICKNESS_M = 0.06;
@@ -25,8 +25,8 @@ function block(plan, barriers, stretch) {
 function beyond({ face, way }, fromM, toM) {
   const lengthM = wallLengthM(face);
   return way > 0
-    ? stretchOfLine(lineOf(face), lengthM + fromM, lengthM + toM)
-    : stretchOfLine(lineOf(face), -toM, -fromM);
+    ? stretchOfLine(lineOfWall(face), lengthM + fromM, lengthM + toM)
+    : stretchOfLine(lineOfWall(face), -toM, -fromM);
 }
 
 function gapToNextBarrierM(plan, barriers, end) {
@@ -66,7 +66,7 @@ function doorwayAt(plan, barriers, end) {
 export function* barriersOf(plan, faces) {
   const barriers = new Uint8Array(cellCountOf(plan));
   const solidFaces = faces.filter((face) => face.kind !== "doubtful");
-  const intoCorners = (face) => stretchOfLine(lineOf(face), -ROUNDED_EDGE_M, wallLengthM(face) + ROUNDED_EDGE_M);
+  const intoCorners = (face) => stretchOfLine(lineOfWall(face), -ROUNDED_EDGE_M, wallLengthM(face) + ROUNDED_EDGE_M);
   yield* mapInSteps(solidFaces, (face) => block(plan, barriers, intoCorners(face)));
 
   const ends = cross(solidFaces, [-1, 1], (face, way) => ({ face, way }));

@@ -1,7 +1,9 @@
 // Chooses the straight line that best parts the spots of one ceiling from those of another.
 import { greatest, max, sum } from "d3-array";
+import { inFrontOfLine } from "../../../geometry/lines.js";
+import { levelOfPlaneAt } from "../../../geometry/plane.js";
 import { dot2, length2, perpendicular2, scale2 } from "../../../geometry/vector2.js";
-import { levelOfPlaneAt } from "../ceilings.js";
+import { pairsAmong } from "../../../utils/lists.js";
 import { PARALLEL_COSINE, quarterTurnsOf } from "./stretches.js";
 
 const STRIP_M = 0.02;
@@ -12,6 +14,7 @@ const LEAST_STRAY_M2 = 0.12;
 const CREASE_PREFERENCE = 1.15;
 // A slanting cut can lop much off round a box without following any of its sides.
 const OBLIQUE_PREFERENCE = 0.7;
+const CREASE_STRIP_M = 0.2;
 const LEAST_CREASE_GRADIENT = 0.04;
 
 /** The area that each plane has among the spots. */
@@ -77,6 +80,13 @@ function creaseOf(first, second) {
   };
 }
 
+/** Along a crease, the plane that was found first takes a strip of the other. That must not count against the crease. */
+function gainOfCrease(crease, spots, whole) {
+  const parallel = bestCutAlong(crease.direction, spots, whole);
+  if (parallel.point && Math.abs(inFrontOfLine(crease, parallel.point)) < CREASE_STRIP_M) return parallel.gainM2;
+  return gainOfParting(areasByPlane(partSpots(spots, crease)[0], whole.length), whole);
+}
+
 /** The best line `{ point, direction, isCrease }` to cut along, or null if the spots are as good as one ceiling. */
 export function* bestCut(spots, planes, directions) {
   const whole = areasByPlane(spots, planes.length);
@@ -90,11 +100,10 @@ export function* bestCut(spots, planes, directions) {
     cuts.push(isSquare ? cut : { ...cut, gainM2: OBLIQUE_PREFERENCE * cut.gainM2 });
   }
   const present = planes.filter((_, index) => whole[index] >= LEAST_STRAY_M2);
-  const creases = present.flatMap((plane, index) => present.slice(0, index).map((other) => creaseOf(plane, other)));
+  const creases = pairsAmong(present).map(([earlier, later]) => creaseOf(later, earlier));
   for (const crease of creases.filter(Boolean)) {
     yield;
-    const gainM2 = gainOfParting(areasByPlane(partSpots(spots, crease)[0], planes.length), whole);
-    cuts.push({ ...crease, gainM2: CREASE_PREFERENCE * gainM2, isCrease: true });
+    cuts.push({ ...crease, gainM2: CREASE_PREFERENCE * gainOfCrease(crease, spots, whole), isCrease: true });
   }
   const best = greatest(cuts, (cut) => cut.gainM2);
   return best.gainM2 > LEAST_GAIN_M2 ? best : null;

@@ -1,15 +1,16 @@
 // Cuts a room's plan along straight lines until each piece lies under one ceiling plane.
 import { greatestIndex, leastIndex, min, sum } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
+import { distanceAlongLine, inFrontOfLine } from "../../../geometry/lines.js";
+import { levelOfPlaneAt } from "../../../geometry/plane.js";
 import { samplesWhere } from "../../../geometry/samples.js";
 import { overlapOfShapes } from "../../../geometry/shapes.js";
 import { cross2, midpoint2, moveAlong2, perpendicular2 } from "../../../geometry/vector2.js";
-import { levelOfPlaneAt } from "../ceilings.js";
-import { directionOfWall, wallLengthM } from "../room.js";
+import { directionOfWall, lineOfWall, wallLengthM } from "../room.js";
 import { areasByPlane, bestCut, partSpots } from "./ceilingCuts.js";
 import { REACH_M, samplesWithin } from "./planView.js";
 import { steepestPart } from "./reveals.js";
-import { alongLine, bandAround, inFrontOfLine, lineOf, stretchOfLine } from "./stretches.js";
+import { bandAround, stretchOfLine } from "./stretches.js";
 import { placesOf } from "./wallView.js";
 
 const PARALLEL_SINE = Math.sin(toRadians(1.5));
@@ -36,7 +37,7 @@ export function directionsOf(walls) {
 }
 
 function stretchAcross(shape, line) {
-  const alongsM = shape.flat().map((corner) => alongLine(line, corner));
+  const alongsM = shape.flat().map((corner) => distanceAlongLine(line, corner));
   return stretchOfLine(line, Math.min(...alongsM) - OVERSHOOT_M, Math.max(...alongsM) + OVERSHOOT_M);
 }
 
@@ -68,8 +69,9 @@ function* settleOnStep({ plan, planes }, shape, spots, cut) {
   const marks = (yield* placesOf(plan, stretch, samples, MOST_PLACES))
     .filter((place) => way * place.facesIn > TURNED_SINE)
     .map((place) => ({ atM: place.inFrontM, turn: way * place.facesIn, areaM2: place.areaM2 }));
-  if (sum(marks, (mark) => mark.areaM2) > LEAST_RISER_M * wallLengthM(stretch))
-    return shifted(cut, steepestPart(marks));
+  yield;
+  const isRiserSeen = sum(marks, (mark) => mark.areaM2) > LEAST_RISER_M * wallLengthM(stretch);
+  if (isRiserSeen) return shifted(cut, steepestPart(marks));
 
   // Seen from its low side, a step hides a strip of the higher ceiling. It lies where the lower one ends.
   const lowSpots = partSpots(spots, cut)[way > 0 ? 1 : 0];
@@ -82,7 +84,7 @@ function alignWithWall(cut, walls) {
   const wall = walls.find(({ start, end }) =>
     [start, end].every((point) => Math.abs(inFrontOfLine(cut, point)) < IN_LINE_WITH_WALL_M),
   );
-  return wall && Math.abs(cross2(directionOfWall(wall), cut.direction)) < PARALLEL_SINE ? lineOf(wall) : cut;
+  return wall && Math.abs(cross2(directionOfWall(wall), cut.direction)) < PARALLEL_SINE ? lineOfWall(wall) : cut;
 }
 
 /** Gives pieces `{ shape, plane }`, with the index of the plane. `scene` is `{ plan, planes, walls, directions }`. */

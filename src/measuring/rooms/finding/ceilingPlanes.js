@@ -2,20 +2,20 @@
 import { greatest } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
 import { cellAt, frameAround } from "../../../geometry/heightGrid.js";
-import { heightAbovePlane } from "../../../geometry/plane.js";
+import { heightAbovePlane, levelOfPlaneAt } from "../../../geometry/plane.js";
 import { fitPlaneToSamples } from "../../../geometry/planeFit.js";
 import { boundsOf2, ringContains } from "../../../geometry/polygon.js";
 import { dot2, length2, scale2, toPlan } from "../../../geometry/vector2.js";
 import { dot } from "../../../geometry/vector3.js";
-import { inChunks } from "../../../utils/jobs.js";
-import { levelCeilingPlane, levelOfPlaneAt } from "../ceilings.js";
+import { inChunks, mapJobs } from "../../../utils/jobs.js";
+import { thinOut } from "../../../utils/lists.js";
+import { isLevelPlane, LEAST_SLOPE_DEG, levelCeilingPlane } from "../ceilings.js";
 import { isOnStorey } from "./planView.js";
-import { thinned } from "./thinning.js";
 
 const STEEPEST_NORMAL_Y = -Math.cos(toRadians(70));
 const NEARLY_SQUARE_COSINE = Math.cos(toRadians(1.5));
 const ROUGHLY_LEVEL_NORMAL_Y = -Math.cos(toRadians(14));
-const LEVEL_SINE = Math.sin(toRadians(3));
+const LEVEL_SINE = Math.sin(toRadians(LEAST_SLOPE_DEG));
 // Its rounded edges tilt a narrow soffit by more than 3°, but lift one side by less than this.
 const LEAST_RISE_M = 0.06;
 const LOWEST_LEVEL_CEILING_M = 1.75;
@@ -34,7 +34,7 @@ const SPOTS_PER_CHUNK = 1500;
 const SPOTS_PER_M2 = 100;
 const MOST_SPOTS = 2500;
 
-export const isLevel = (plane) => plane.normal[1] === -1;
+// An evenly filled strip is √12 times as wide as its root mean square.
 const widthOf = (fit) => Math.sqrt(12) * fit.widthRmsM;
 
 /** Level if it nearly is. A slope is made to fall straight towards a wall if it nearly does. */
@@ -51,7 +51,7 @@ function tidyPlane(fit, directions) {
 /** The part of a plane that lies over the room, if that could be a ceiling. */
 function* patchOver({ surface, floorY }, outline, directions, { members, areaM2 }) {
   const { positions } = surface;
-  const chosen = thinned(members, Math.min(MOST_SPOTS, Math.ceil(SPOTS_PER_M2 * areaM2)));
+  const chosen = thinOut(members, Math.min(MOST_SPOTS, Math.ceil(SPOTS_PER_M2 * areaM2)));
   const samples = chosen.filter((sample) => ringContains(outline, positions[3 * sample], positions[3 * sample + 2]));
   const spotM2 = areaM2 / chosen.length;
   yield;
@@ -60,7 +60,7 @@ function* patchOver({ surface, floorY }, outline, directions, { members, areaM2 
   const fit = yield* fitPlaneToSamples(surface, samples);
   const plane = tidyPlane(fit, directions);
   const heightM = plane.centre[1] - floorY;
-  const isCeiling = isLevel(plane)
+  const isCeiling = isLevelPlane(plane)
     ? heightM > LOWEST_LEVEL_CEILING_M && fit.normal[1] < ROUGHLY_LEVEL_NORMAL_Y
     : heightM > LOWEST_SLOPE_MIDDLE_M && widthOf(fit) > NARROWEST_SLOPE_M;
   return isCeiling ? { plane, samples, spotM2, areaM2: samples.length * spotM2 } : null;
@@ -105,12 +105,8 @@ function* withoutHidden(spots, planes, outline) {
 
 /** Gives `{ planes, spots }`. A spot is `{ x, y, z, areaM2, plane }`, with the index of its plane. */
 export function* findCeilingPlanes(plan, outline, directions, allPlanes) {
-  const patches = [];
-  for (const plane of allPlanes.filter(
-    ({ normal, centre }) => normal[1] < STEEPEST_NORMAL_Y && isOnStorey(plan, centre),
-  )) {
-    patches.push(yield* patchOver(plan, outline, directions, plane));
-  }
+  const overhead = allPlanes.filter(({ normal, centre }) => normal[1] < STEEPEST_NORMAL_Y && isOnStorey(plan, centre));
+  const patches = yield* mapJobs(overhead, (plane) => patchOver(plan, outline, directions, plane));
 
   const { positions } = plan.surface;
   const planes = [];

@@ -7,14 +7,14 @@
 // Furniture with ceiling above it is left out, and so are the sides of soffits and beams.
 import { greatest } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
-import { distanceToSegment } from "../../../geometry/lines.js";
+import { distanceAlongLine, inFrontOfLine } from "../../../geometry/lines.js";
 import { dot2, midpoint2 } from "../../../geometry/vector2.js";
-import { directionOfWall, wallLengthM } from "../room.js";
+import { mapInSteps } from "../../../utils/jobs.js";
+import { directionOfWall, distanceToWall, lineOfWall, wallLengthM } from "../room.js";
 import { HIGHEST_DOOR_M, PAST_WALL_M, ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";
 import { isOnStorey, isOverheadAt } from "./planView.js";
 import { isNarrow, runsOfPlane } from "./runs.js";
-import { mapInSteps } from "./steps.js";
-import { alongLine, inFrontOfLine, liesOn, lineOf, quarterTurnsOf, SAME_LINE_M, stretchOfLine } from "./stretches.js";
+import { liesOn, quarterTurnsOf, SAME_LINE_M, stretchOfLine } from "./stretches.js";
 
 const UPRIGHT_NORMAL_Y = Math.sin(toRadians(12));
 const LEAST_WALL_TOP_M = 1.1;
@@ -51,14 +51,14 @@ function kindOfStanding(plan, run) {
 /** The face turned square to the large face that bears most on it. */
 function squared(face, flatFaces) {
   const point = midpoint2(face.start, face.end);
-  const bearingOf = ({ areaM2, start, end }) => areaM2 / (NEIGHBOURING_M + distanceToSegment(point, [start, end])) ** 2;
+  const bearingOf = (other) => other.areaM2 / (NEIGHBOURING_M + distanceToWall(other, point)) ** 2;
   const turns = quarterTurnsOf(directionOfWall(greatest(flatFaces, bearingOf) ?? face));
   const direction = greatest(turns, (turn) => dot2(turn, directionOfWall(face)));
   return { ...face, ...stretchOfLine({ point, direction }, -wallLengthM(face) / 2, wallLengthM(face) / 2) };
 }
 
-function comesWithin(reachM, face, { start, end }) {
-  return [face.start, face.end].some((point) => distanceToSegment(point, [start, end]) < reachM);
+function comesWithin(reachM, face, other) {
+  return [face.start, face.end].some((point) => distanceToWall(other, point) < reachM);
 }
 
 /** A narrow face is a short wall, one fold of a curtain, or only a rounded corner, which gives null. */
@@ -76,16 +76,17 @@ function judgeCurtain(face, { flat }) {
     wall.kind === "wall" &&
     comesWithin(CURTAIN_TO_WALL_M, curtain, wall) &&
     dot2(directionOfWall(wall), directionOfWall(curtain)) > NEARLY_SQUARE_COSINE &&
-    inFrontOfLine(lineOf(wall), curtain.start) > SAME_LINE_M;
+    inFrontOfLine(lineOfWall(wall), curtain.start) > SAME_LINE_M;
   return flat.some(isItsWall) ? null : curtain;
 }
 
 /** Where no ceiling was scanned, a wardrobe still shows by the strip of wall above and behind it. */
 function standsBefore(face, other) {
   if (other.kind !== "lintel" || other.isWholePlane || other.topM < face.topM + ROUNDED_EDGE_M / 2) return false;
-  const line = lineOf(face);
+  const line = lineOfWall(face);
   const depthM = -inFrontOfLine(line, other.start);
-  const overlapM = Math.min(wallLengthM(face), alongLine(line, other.end)) - Math.max(0, alongLine(line, other.start));
+  const overlapM =
+    Math.min(wallLengthM(face), distanceAlongLine(line, other.end)) - Math.max(0, distanceAlongLine(line, other.start));
   return depthM > ROUNDED_EDGE_M && depthM < LONGEST_FURNITURE_M && overlapM > MOSTLY * wallLengthM(face);
 }
 
@@ -95,7 +96,7 @@ function judgeByNeighbours(plan, face, neighbours) {
   if (face.isFolded) return judgeCurtain(face, neighbours);
   if (isNarrow(face)) return judgeNarrow(face, neighbours);
   const carriesOn = (other) =>
-    other.kind === "wall" && liesOn(lineOf(other), face) && comesWithin(WIDEST_DOOR_M, face, other);
+    other.kind === "wall" && liesOn(lineOfWall(other), face) && comesWithin(WIDEST_DOOR_M, face, other);
   return face.kind === "doubtful" && neighbours.flat.some(carriesOn) ? { ...face, kind: "wall" } : face;
 }
 

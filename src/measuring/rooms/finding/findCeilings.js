@@ -2,14 +2,14 @@ import { groups, median, sum } from "d3-array";
 import { growRing } from "../../../geometry/offset.js";
 import { areaOf, perimeterOf, ringContains, signedAreaOf } from "../../../geometry/polygon.js";
 import { areaOfShape, overlapOfShapes } from "../../../geometry/shapes.js";
+import { mapInSteps } from "../../../utils/jobs.js";
+import { thinOut } from "../../../utils/lists.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { levelCeilingPlane, SEAM_M, shapeOfCeiling, soffitEdgesOfCeiling } from "../ceilings.js";
+import { isLevelPlane, levelCeilingPlane, SEAM_M, shapeOfCeiling, soffitEdgesOfCeiling } from "../ceilings.js";
 import { outlineOf } from "../room.js";
 import { cutIntoPieces, directionsOf } from "./ceilingPieces.js";
-import { findCeilingPlanes, isLevel } from "./ceilingPlanes.js";
-import { mapInSteps } from "./steps.js";
+import { findCeilingPlanes } from "./ceilingPlanes.js";
 import { quarterTurnsOf } from "./stretches.js";
-import { thinned } from "./thinning.js";
 
 // Less than this may be the underside of a cupboard or a lamp.
 const LEAST_SEEN_SHARE = 0.1;
@@ -35,7 +35,7 @@ function* joinPieces(pieces, outline) {
 /** How much of a ring's ceiling was seen, and at what level. */
 function seenWithin({ ring, plane }, spots) {
   const ofPlane = spots.filter((spot) => spot.plane === plane);
-  const chosen = thinned(ofPlane, MOST_SPOTS);
+  const chosen = thinOut(ofPlane, MOST_SPOTS);
   const inside = chosen.filter((spot) => ringContains(ring, spot.x, spot.z));
   return {
     areaM2: (sum(inside, (spot) => spot.areaM2) * ofPlane.length) / chosen.length,
@@ -48,12 +48,14 @@ function* describeCeilings(walls, rings, { planes, spots }) {
   const ceilings = rings.map(({ ring, plane }, index) => {
     // Two soffits that share a plane may still differ by a few centimetres.
     const hasOwnLevel =
-      isLevel(planes[plane]) && seen[index].areaM2 > 0 && rings.filter((other) => other.plane === plane).length > 1;
+      isLevelPlane(planes[plane]) &&
+      seen[index].areaM2 > 0 &&
+      rings.filter((other) => other.plane === plane).length > 1;
     return { id: `ceiling-${index + 1}`, ring, plane: hasOwnLevel ? levelCeilingPlane(seen[index].y) : planes[plane] };
   });
 
   const room = { walls, ceilings };
-  return yield* mapInSteps(ceilings.entries(), ([index, ceiling]) => {
+  return yield* mapInSteps(ceilings, (ceiling, index) => {
     const shape = shapeOfCeiling(room, ceiling);
     const areaM2 = areaOfShape(shape);
     const isSoffit =

@@ -1,8 +1,8 @@
 import { max, min, sum } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
 import { ringContains } from "../../../geometry/polygon.js";
+import { thinOut } from "../../../utils/lists.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { thinned } from "./thinning.js";
 
 const LEVEL_NORMAL_Y = Math.cos(toRadians(6));
 const MOST_SAMPLES = 800;
@@ -21,7 +21,7 @@ function* levelsBetween([lowY, highY], planes, { positions, weights }, isWanted)
   for (const { normal, centre, members, areaM2 } of planes) {
     if (normal[1] < LEVEL_NORMAL_Y || centre[1] < lowY || centre[1] > highY) continue;
     let [total, wanted, ySum] = [0, 0, 0];
-    for (const sample of thinned(members, MOST_SAMPLES)) {
+    for (const sample of thinOut(members, MOST_SAMPLES)) {
       total += weights[sample];
       if (!isWanted(positions[3 * sample], positions[3 * sample + 2])) continue;
       wanted += weights[sample];
@@ -33,28 +33,25 @@ function* levelsBetween([lowY, highY], planes, { positions, weights }, isWanted)
   return levels;
 }
 
+const isNearTo = (standpoint) => (x, z) => Math.hypot(x - standpoint[0], z - standpoint[2]) < NEARBY_M;
+
+function lowestOfAtLeast(leastAreaM2, levels) {
+  const large = levels.filter((level) => level.areaM2 >= leastAreaM2);
+  return min(large, (level) => level.y);
+}
+
 /** The y of the lowest large level surface under the phone. */
-export function* floorBelow([phoneX, phoneY, phoneZ], planes, surface) {
-  const isNearby = (x, z) => Math.hypot(x - phoneX, z - phoneZ) < NEARBY_M;
-  const levels = yield* levelsBetween([phoneY - MOST_HOLD_M, phoneY - LEAST_HOLD_M], planes, surface, isNearby);
+export function* floorBelow(standpoint, planes, surface) {
+  const heights = [standpoint[1] - MOST_HOLD_M, standpoint[1] - LEAST_HOLD_M];
+  const levels = yield* levelsBetween(heights, planes, surface, isNearTo(standpoint));
   if (levels.length === 0) throw new Refusal("roomFinding.noFloor");
-  const leastAreaM2 = LEAST_SHARE_OF_LARGEST * max(levels, (level) => level.areaM2);
-  return min(
-    levels.filter((level) => level.areaM2 >= leastAreaM2),
-    (level) => level.y,
-  );
+  return lowestOfAtLeast(LEAST_SHARE_OF_LARGEST * max(levels, (level) => level.areaM2), levels);
 }
 
 /** The y of the floor of the storey above the phone, or Infinity if the scan shows none. */
-export function* floorAbove([phoneX, , phoneZ], planes, surface, floorY) {
-  const isAbove = (x, z) => Math.hypot(x - phoneX, z - phoneZ) < NEARBY_M;
-  const levels = yield* levelsBetween([floorY + LOWEST_STOREY_M, Infinity], planes, surface, isAbove);
-  return (
-    min(
-      levels.filter((level) => level.areaM2 > LEAST_STOREY_M2),
-      (level) => level.y,
-    ) ?? Infinity
-  );
+export function* floorAbove(standpoint, planes, surface, floorY) {
+  const levels = yield* levelsBetween([floorY + LOWEST_STOREY_M, Infinity], planes, surface, isNearTo(standpoint));
+  return lowestOfAtLeast(LEAST_STOREY_M2, levels) ?? Infinity;
 }
 
 /** The mean y of that floor over the whole room, so that heights do not depend on where the phone was. */

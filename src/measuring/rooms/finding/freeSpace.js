@@ -1,12 +1,11 @@
 // The cells in plan that surely belong to the room: those that can be reached from the standpoint, over scanned floor
 // or under scanned ceiling, without passing a wall or a doorway.
-import { range } from "d3-array";
 import { cellAt, cellCountOf, xOfColumn, zOfRow } from "../../../geometry/heightGrid.js";
-import { moveAlong2, rotate2 } from "../../../geometry/vector2.js";
+import { directionsAround, moveAlong2 } from "../../../geometry/vector2.js";
+import { mapInSteps } from "../../../utils/jobs.js";
+import { thinOut } from "../../../utils/lists.js";
 import { barriersOf } from "./barriers.js";
 import { cellsAlong, isSeen, PLAN_CELL_M } from "./planView.js";
-import { mapInSteps } from "./steps.js";
-import { thinned } from "./thinning.js";
 
 const SIGHT_LINES = 360;
 const SIGHT_M = 6;
@@ -17,7 +16,7 @@ const CELLS_PER_STEP = 4000;
 const MOST_POINTS = 1000;
 
 function pointsAround(centre, radiusM, count) {
-  return range(count).map((index) => moveAlong2(centre, rotate2([1, 0], (2 * Math.PI * index) / count), radiusM));
+  return directionsAround(count).map((direction) => moveAlong2(centre, direction, radiusM));
 }
 
 /** The standpoint, or a spot beside it if it lies in a doorway or against a wall. */
@@ -76,5 +75,5 @@ export function* findFreeSpace(plan, faces, standpoint) {
     yield;
   }
   const centreOf = (cell) => [xOfColumn(plan, cell % plan.columns), zOfRow(plan, Math.floor(cell / plan.columns))];
-  return { isFree: space.isFree, centre, points: thinned(space.cells, MOST_POINTS).map(centreOf) };
+  return { isFree: space.isFree, centre, points: thinOut(space.cells, MOST_POINTS).map(centreOf) };
 }

@@ -6,7 +6,7 @@ import { crossesItself, edgesOf, signedAreaOf } from "../../../geometry/polygon.
 import { distance2, toPlan } from "../../../geometry/vector2.js";
 import { stage } from "../../../utils/jobs.js";
 import { Refusal } from "../../../utils/refusal.js";
-import { outlineOf } from "../room.js";
+import { lineOfWall, outlineOf } from "../room.js";
 import { findFaces } from "./faces.js";
 import { findCeilings } from "./findCeilings.js";
 import { floorAbove, floorBelow, floorWithin } from "./floor.js";
@@ -14,7 +14,7 @@ import { findFreeSpace } from "./freeSpace.js";
 import { findOpenings } from "./openings.js";
 import { traceOutline } from "./outline.js";
 import { planViewOf } from "./planView.js";
-import { liesOn, lineOf } from "./stretches.js";
+import { liesOn } from "./stretches.js";
 import { tidyOutline } from "./tidyOutline.js";
 import { fitSides } from "./wallFit.js";
 import { findWallLines } from "./wallLines.js";
@@ -91,7 +91,7 @@ export function* measureRoomWithin(scan, tappedPoints, standpoint) {
   const tapped = edgesOf(corners).map(([start, end]) => ({ start, end, faces: [] }));
   const fitted = yield* stage(0.7, 0.8, fitSides(survey.plan, tapped));
   const sides = (enclosesRoom(outlineOf({ walls: fitted })) ? fitted : tapped).map((side) => {
-    const line = lineOf(side);
+    const line = lineOfWall(side);
     return { ...side, faces: survey.faces.filter((face) => liesOn(line, face)) };
   });
   return yield* stage(0.8, 1, roomWithin(sides, survey));

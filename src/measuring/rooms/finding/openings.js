@@ -1,5 +1,6 @@
 // Doors and windows are found by their reveals. The sensor's labels only add those that lie flush with the wall.
 import { FACE_CLASS } from "../../../geometry/mesh.js";
+import { mapJobs } from "../../../utils/jobs.js";
 import { wallLengthM } from "../room.js";
 import { WIDEST_DOOR_M } from "./buildingSizes.js";
 import { depthOfJambs, depthToFilling, placesAround, revealsOf } from "./reveals.js";
@@ -112,10 +113,7 @@ function* openingsOfWall(plan, wall) {
 }
 
 export function* findOpenings(plan, walls) {
-  const openings = [];
-  for (const wall of walls) {
-    if (!wall.open && wallLengthM(wall) > LEAST_SIZES.window.widthM)
-      openings.push(...(yield* openingsOfWall(plan, wall)));
-  }
-  return openings.map((opening, index) => ({ id: `opening-${index + 1}`, ...opening }));
+  const roomy = walls.filter((wall) => !wall.open && wallLengthM(wall) > LEAST_SIZES.window.widthM);
+  const openings = yield* mapJobs(roomy, (wall) => openingsOfWall(plan, wall));
+  return openings.flat().map((opening, index) => ({ id: `opening-${index + 1}`, ...opening }));
 }

@@ -1,14 +1,14 @@
 // The outline is the cheapest way round the standpoint along the wall lines, turning only where two of them cross.
 // So a corner needs no scanning, and a wall carries on behind whatever hides it.
-import { extent, max, min, pairs } from "d3-array";
+import { max, min, pairs } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
-import { crossingOfLines } from "../../../geometry/lines.js";
+import { crossingOfLines, distanceAlongLine } from "../../../geometry/lines.js";
 import { distance2, dot2 } from "../../../geometry/vector2.js";
+import { mapInSteps } from "../../../utils/jobs.js";
 import { CORNER_REACH_M } from "./buildingSizes.js";
 import { cheapestLoop } from "./cheapestLoop.js";
 import { cellsAlong } from "./planView.js";
-import { mapInSteps } from "./steps.js";
-import { alongLine, stretchOfLine } from "./stretches.js";
+import { stretchOfLine } from "./stretches.js";
 
 const COST_PER_M = {
   wall: 0.05,
@@ -34,7 +34,11 @@ const GENTLEST_TURN_COSINE = Math.cos(toRadians(4));
 const SHARPEST_TURN_COSINE = Math.cos(toRadians(145));
 
 const spansOf = (line) =>
-  line.faces.map(({ start, end, kind }) => ({ fromM: alongLine(line, start), toM: alongLine(line, end), kind }));
+  line.faces.map(({ start, end, kind }) => ({
+    fromM: distanceAlongLine(line, start),
+    toM: distanceAlongLine(line, end),
+    kind,
+  }));
 
 /** Gives `costTo(alongM)`: the cost of following the line from `fromM` to there. */
 function costsAlong(plan, { isFree }, line, [fromM, toM]) {
@@ -80,8 +84,14 @@ function addCorner({ centre, reachM }, nodes, first, second) {
   if (cosine > GENTLEST_TURN_COSINE || cosine < SHARPEST_TURN_COSINE) return;
   const point = crossingOfLines(first, second);
   if (distance2(point, centre) > reachM) return;
-  const onFirst = { index: nodes.length, line: first, point, alongM: alongLine(first, point), links: [] };
-  const onSecond = { index: nodes.length + 1, line: second, point, alongM: alongLine(second, point), links: [] };
+  const onFirst = { index: nodes.length, line: first, point, alongM: distanceAlongLine(first, point), links: [] };
+  const onSecond = {
+    index: nodes.length + 1,
+    line: second,
+    point,
+    alongM: distanceAlongLine(second, point),
+    links: [],
+  };
   const isSeen = isSeenNear(first, onFirst.alongM) && isSeenNear(second, onSecond.alongM);
   const isOblique = Math.abs(cosine) > NEARLY_SQUARE_COSINE;
   const cost = (isSeen ? SEEN_CORNER_COST : HIDDEN_CORNER_COST) + (isOblique ? OBLIQUE_CORNER_COST : 0);
@@ -94,13 +104,8 @@ function addCorner({ centre, reachM }, nodes, first, second) {
 
 function linkAlong(plan, space, line) {
   if (line.nodes.length < 2) return;
-  const costTo = costsAlong(
-    plan,
-    space,
-    line,
-    extent(line.nodes, (node) => node.alongM),
-  );
   line.nodes.sort((a, b) => a.alongM - b.alongM);
+  const costTo = costsAlong(plan, space, line, [line.nodes[0].alongM, line.nodes.at(-1).alongM]);
   pairs(line.nodes, (from, to) => from.links.push({ to: to.index, cost: costTo(to.alongM) - costTo(from.alongM) }));
 }
 

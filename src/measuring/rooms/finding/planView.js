@@ -4,9 +4,9 @@
 //   underfootM   the lowest surface that faces up, or Infinity
 //   firstSample  the start of a chain of all its samples, which `nextSample` carries on
 import { range } from "d3-array";
-import { cellAt, cellCountOf, frameAround } from "../../../geometry/heightGrid.js";
+import { cellAt, cellCountOf, frameAround, planBoundsOf } from "../../../geometry/heightGrid.js";
 import { boundsOf2 } from "../../../geometry/polygon.js";
-import { direction2, distance2, toPlan } from "../../../geometry/vector2.js";
+import { direction2, distance2 } from "../../../geometry/vector2.js";
 import { inChunks } from "../../../utils/jobs.js";
 import { clamp } from "../../../utils/limits.js";
 
@@ -52,11 +52,10 @@ function addSamples(plan, start, end) {
 }
 
 export function* planViewOf(surface, bounds, standpoint, { floorY, nextFloorY }) {
-  const [min, max] = [bounds.min.map((least) => least - MARGIN_M), bounds.max.map((most) => most + MARGIN_M)].map(
-    (corner) =>
-      toPlan(corner.map((value, axis) => clamp(value, standpoint[axis] - REACH_M, standpoint[axis] + REACH_M))),
-  );
-  const frame = frameAround({ min, max }, { finestCellM: PLAN_CELL_M, mostCells: Infinity });
+  const withinReach = (valueM, axis) => clamp(valueM, standpoint[axis] - REACH_M, standpoint[axis] + REACH_M);
+  const min = bounds.min.map((leastM, axis) => withinReach(leastM - MARGIN_M, axis));
+  const max = bounds.max.map((mostM, axis) => withinReach(mostM + MARGIN_M, axis));
+  const frame = frameAround(planBoundsOf({ min, max }), { finestCellM: PLAN_CELL_M, mostCells: Infinity });
   const cellCount = cellCountOf(frame);
   const plan = {
     ...frame,
@@ -73,7 +72,9 @@ export function* planViewOf(surface, bounds, standpoint, { floorY, nextFloorY })
 }
 
 export const isSeen = (plan, cell) => plan.overheadM[cell] > 0 || plan.underfootM[cell] < Infinity;
-export const isOnStorey = (plan, [, y]) => y > plan.floorY && y < plan.nextFloorY;
+
+/** A thin loft floor can come out level with the ceiling under it, which is on this storey all the same. */
+export const isOnStorey = (plan, [, y]) => y > plan.floorY && y < plan.nextFloorY + FLOOR_BAND_M;
 
 /** The cells along a stretch `{ start, end }`, `inwardM` to the side where a wall has its room. */
 export function cellsAlong(plan, { start, end }, inwardM, stepM = PLAN_CELL_M) {

@@ -1,5 +1,5 @@
 // Finds the edges and the depth of an opening from the places round its rough box.
-import { median, sum } from "d3-array";
+import { bisectLeft, cumsum, median, sum } from "d3-array";
 import { WAVINESS_M } from "./wallMap.js";
 
 const SEARCH_M = 0.17;
@@ -18,8 +18,8 @@ const NARROWEST_FRAME_M = 0.03;
 export function steepestPart(marks) {
   const weightOf = (mark) => mark.areaM2 * mark.turn ** 4;
   const sorted = [...marks].sort((a, b) => a.atM - b.atM);
-  let untilHalf = sum(marks, weightOf) / 2;
-  const middle = sorted.find((mark) => (untilHalf -= weightOf(mark)) <= 0);
+  const weightsSoFar = cumsum(sorted, weightOf);
+  const middle = sorted[bisectLeft(weightsSoFar, weightsSoFar.at(-1) / 2)];
   const near = marks.filter((mark) => Math.abs(mark.atM - middle.atM) < SAME_REVEAL_M);
   return sum(near, (mark) => weightOf(mark) * mark.atM) / sum(near, weightOf);
 }

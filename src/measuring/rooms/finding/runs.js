@@ -3,6 +3,7 @@
 import { median, sum } from "d3-array";
 import { dot2, normalize2, toPlan } from "../../../geometry/vector2.js";
 import { inChunks } from "../../../utils/jobs.js";
+import { splitIntoRuns } from "../../../utils/lists.js";
 import { wallLengthM } from "../room.js";
 import { ROUNDED_EDGE_M } from "./buildingSizes.js";
 import { isOverheadAt } from "./planView.js";
@@ -54,15 +55,6 @@ function addToColumns({ surface, floorY }, members, { point, direction }, profil
 
 const hangs = (column) => column.bottomM > HANGING_ABOVE_M;
 
-function groupByHanging(columns) {
-  const groups = [];
-  columns.forEach((column, index) => {
-    if (index === 0 || hangs(column) !== hangs(columns[index - 1])) groups.push([]);
-    groups.at(-1).push(column);
-  });
-  return groups;
-}
-
 function runOf(line, columns) {
   return {
     ...stretchOfLine(line, columns[0].fromM - HALF_SAMPLE_M, columns.at(-1).toM + HALF_SAMPLE_M),
@@ -97,7 +89,8 @@ export function* runsOfPlane(plan, { normal, centre, members }) {
     addToColumns(plan, members, line, profile, start, end),
   );
 
-  const groups = groupByHanging([...profile.columns.values()].sort((a, b) => a.fromM - b.fromM));
+  const inOrder = [...profile.columns.values()].sort((a, b) => a.fromM - b.fromM);
+  const groups = splitIntoRuns(inOrder, (first, column) => hangs(first) === hangs(column));
   return groups
     .map((columns) => withoutFurniture(plan, line, columns))
     .filter((columns) => columns.length > 0)

@@ -1,8 +1,8 @@
 // Takes out the kinks, jogs and chamfers that are too small to be more than drift, trim or a rounded corner.
 import { crossingOfLines, distanceToSegment } from "../../../geometry/lines.js";
 import { distance2, dot2 } from "../../../geometry/vector2.js";
-import { directionOfWall, wallLengthM } from "../room.js";
-import { lineOf, PARALLEL_COSINE } from "./stretches.js";
+import { directionOfWall, lineOfWall, wallLengthM } from "../room.js";
+import { PARALLEL_COSINE } from "./stretches.js";
 
 const SHORTEST_WALL_M = 0.13;
 const SHORTEST_CHAMFER_M = 0.3;
@@ -17,7 +17,7 @@ function straightened(sides) {
 }
 
 function sharpened([first, middle, last]) {
-  const corner = crossingOfLines(lineOf(first), lineOf(last));
+  const corner = crossingOfLines(lineOfWall(first), lineOfWall(last));
   const isNear = corner && distance2(corner, middle.start) < SHORTEST_CHAMFER_M;
   return isNear
     ? [

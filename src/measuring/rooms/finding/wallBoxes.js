@@ -1,29 +1,14 @@
 // A box is a rectangle on a wall: `{ leftM, rightM, bottomM, topM }`.
 import { extent, max, range, sum } from "d3-array";
+import { groupIndices, membersOf } from "../../../geometry/groups.js";
+import { markCells } from "../../../geometry/heightGridMarks.js";
+import { regionsOfMarks } from "../../../geometry/heightGridRegions.js";
+import { mapInSteps } from "../../../utils/jobs.js";
 import { isSolid, WALL_CELL_M } from "./wallMap.js";
 
 const LEAST_CELLS = 9;
 // A row or column with less than this share of the fullest one is a ragged edge.
 const LEAST_FILL = 0.4;
-
-/** Takes the patch of marked cells that hangs together with `seed` out of `isMarked`. */
-function takePatch(isMarked, columns, seed) {
-  const cells = [];
-  const take = (cell) => {
-    if (isMarked[cell] !== 1) return;
-    isMarked[cell] = 0;
-    cells.push(cell);
-  };
-  take(seed);
-  for (let index = 0; index < cells.length; index++) {
-    const cell = cells[index];
-    if (cell % columns > 0) take(cell - 1);
-    if (cell % columns < columns - 1) take(cell + 1);
-    take(cell - columns);
-    take(cell + columns);
-  }
-  return cells;
-}
 
 function filledSpan(indices) {
   const counts = new Uint16Array(max(indices) + 1);
@@ -34,18 +19,16 @@ function filledSpan(indices) {
 }
 
 /** The box round each patch of cells that pass `isWanted(cell)`. */
-export function* boxesAround({ columns, rows }, isWanted) {
-  const isMarked = new Uint8Array(columns * rows).map((_, cell) => isWanted(cell));
-  const boxes = [];
-  for (let seed = isMarked.indexOf(1); seed >= 0; seed = isMarked.indexOf(1, seed)) {
-    yield;
-    const cells = takePatch(isMarked, columns, seed);
-    if (cells.length < LEAST_CELLS) continue;
-    const [leftM, rightM] = filledSpan(cells.map((cell) => cell % columns));
-    const [bottomM, topM] = filledSpan(cells.map((cell) => Math.floor(cell / columns)));
-    boxes.push({ leftM, rightM, bottomM, topM });
-  }
-  return boxes;
+export function* boxesAround(map, isWanted) {
+  const { regionOf, cellCounts } = yield* regionsOfMarks(map, yield* markCells(map, isWanted));
+  const patches = yield* groupIndices(regionOf, cellCounts.length);
+  const large = range(cellCounts.length).filter((patch) => cellCounts[patch] >= LEAST_CELLS);
+  return yield* mapInSteps(large, (patch) => {
+    const cells = membersOf(patches, patch);
+    const [leftM, rightM] = filledSpan(cells.map((cell) => cell % map.columns));
+    const [bottomM, topM] = filledSpan(cells.map((cell) => Math.floor(cell / map.columns)));
+    return { leftM, rightM, bottomM, topM };
+  });
 }
 
 /** The share of a box's cells that pass `isCounted(cell)`. */

@@ -1,12 +1,13 @@
 // Settles each side of the outline on its wall's own samples, and finds the corners anew.
-import { greatest, group, mean, median, range, sum } from "d3-array";
+import { greatest, group, mean, median, sum } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
-import { crossingOfLines } from "../../../geometry/lines.js";
+import { crossingOfLines, pointOnLine } from "../../../geometry/lines.js";
 import { cross2, distance2, dot2, moveAlong2, normalize2, perpendicular2 } from "../../../geometry/vector2.js";
-import { wallLengthM } from "../room.js";
+import { mapInSteps, mapJobs } from "../../../utils/jobs.js";
+import { lineOfWall, wallLengthM } from "../room.js";
 import { ROUNDED_EDGE_M } from "./buildingSizes.js";
 import { samplesWithin } from "./planView.js";
-import { bandAround, lineOf, pointOnLine, quarterTurnsOf } from "./stretches.js";
+import { bandAround, quarterTurnsOf } from "./stretches.js";
 import { placesOf } from "./wallView.js";
 
 const BAND_M = 0.17;
@@ -62,7 +63,7 @@ function refit(places, fit) {
 }
 
 function* fitLine(plan, side) {
-  const line = lineOf(side);
+  const line = lineOfWall(side);
   const lengthM = wallLengthM(side);
   const marginM = Math.min(ROUNDED_EDGE_M, lengthM / 3);
   const samples = yield* samplesWithin(plan, bandAround(side, BAND_M, BAND_M));
@@ -73,15 +74,9 @@ function* fitLine(plan, side) {
 
   // The side's own direction may straddle two layers. The normals never do, but they are noisier.
   const slopeOfNormals = -median(places, (place) => place.facesRight / place.facesIn);
-  const layers = [];
-  for (const slope of [0, slopeOfNormals]) {
-    layers.push(...layersAt(slope, places));
-    yield;
-  }
-  const fit = range(REFITS).reduce(
-    (last) => refit(places, last),
-    greatest(layers, (layer) => layer.worth),
-  );
+  const layers = yield* mapInSteps([0, slopeOfNormals], (slope) => layersAt(slope, places));
+  let fit = greatest(layers.flat(), (layer) => layer.worth);
+  for (let round = 0; round < REFITS; round++) fit = refit(places, fit);
   const inward = perpendicular2(line.direction);
   return {
     point: moveAlong2(pointOnLine(line, fit.alongM), inward, fit.inFrontM),
@@ -104,8 +99,7 @@ function squareWhereInDoubt(lines) {
 }
 
 export function* fitSides(plan, sides) {
-  const lines = [];
-  for (const side of sides) lines.push(yield* fitLine(plan, side));
+  const lines = yield* mapJobs(sides, (side) => fitLine(plan, side));
   squareWhereInDoubt(lines);
   const corners = sides.map(({ start }, index) => {
     const crossing = crossingOfLines(lines.at(index - 1), lines[index]);

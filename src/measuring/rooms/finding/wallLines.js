@@ -1,22 +1,13 @@
 // The lines along which a room's outline may run: `{ point, direction, faces }`.
 // A line with no faces is a guess, there to close the outline where no wall was scanned.
 import { cross, greatest, quantile, sum } from "d3-array";
-import { distanceToSegment } from "../../../geometry/lines.js";
+import { distanceAlongLine, inFrontOfLine } from "../../../geometry/lines.js";
 import { distance2, dot2, midpoint2, perpendicular2, scale2 } from "../../../geometry/vector2.js";
-import { directionOfWall, inwardOf, wallLengthM } from "../room.js";
+import { mapInSteps } from "../../../utils/jobs.js";
+import { directionOfWall, distanceToWall, inwardOf, lineOfWall, wallLengthM } from "../room.js";
 import { CORNER_REACH_M } from "./buildingSizes.js";
 import { PLAN_CELL_M, shareAlong } from "./planView.js";
-import { mapInSteps } from "./steps.js";
-import {
-  alongLine,
-  inFrontOfLine,
-  liesOn,
-  lineOf,
-  PARALLEL_COSINE,
-  quarterTurnsOf,
-  SAME_LINE_M,
-  stretchOfLine,
-} from "./stretches.js";
+import { liesOn, PARALLEL_COSINE, quarterTurnsOf, SAME_LINE_M, stretchOfLine } from "./stretches.js";
 
 // The search takes time with the square of the number of lines.
 const MOST_SEEN_LINES = 60;
@@ -41,7 +32,7 @@ function* linesThrough(faces) {
   for (const face of faces) {
     const line = lines.find((known) => liesOn(known, face));
     if (line) line.faces.push(face);
-    else if (lines.length < MOST_SEEN_LINES) lines.push({ ...lineOf(face), faces: [face] });
+    else if (lines.length < MOST_SEEN_LINES) lines.push({ ...lineOfWall(face), faces: [face] });
     yield;
   }
   return lines;
@@ -50,12 +41,12 @@ function* linesThrough(faces) {
 /** Where a wall steps in or out by a hand's breadth, the return between its parts is too rounded to show as a plane. */
 function returnBetween(first, second) {
   if (distance2(first.end, second.start) > DEEPEST_RETURN_M + CORNER_REACH_M) return [];
-  const line = lineOf(first);
+  const line = lineOfWall(first);
   const stepM = inFrontOfLine(line, second.start);
   const isStep =
     dot2(line.direction, directionOfWall(second)) > PARALLEL_COSINE &&
     Math.abs(first.topM - second.topM) < SAME_TOP_M &&
-    Math.abs(alongLine(line, second.start) - wallLengthM(first)) < CORNER_REACH_M &&
+    Math.abs(distanceAlongLine(line, second.start) - wallLengthM(first)) < CORNER_REACH_M &&
     Math.abs(stepM) > SAME_LINE_M &&
     Math.abs(stepM) < DEEPEST_RETURN_M;
   if (!isStep) return [];
@@ -72,7 +63,7 @@ function* linesAcrossLooseEnds(walls, faces) {
       face !== wall &&
       face.kind !== "doubtful" &&
       dot2(directionOfWall(face), directionOfWall(wall)) > -PARALLEL_COSINE &&
-      distanceToSegment(point, [face.start, face.end]) < CORNER_REACH_M;
+      distanceToWall(face, point) < CORNER_REACH_M;
     if (lines.length >= 2 * MOST_LOOSE_ENDS) break;
     if (!faces.some(meets))
       lines.push(...[1, -1].map((way) => ({ point, direction: scale2(inwardOf(wall), way), faces: [] })));

@@ -1,6 +1,6 @@
 import { inChunks } from "../../../utils/jobs.js";
+import { thinOut } from "../../../utils/lists.js";
 import { directionOfWall } from "../room.js";
-import { thinned } from "./thinning.js";
 
 const SAMPLES_PER_CHUNK = 4000;
 
@@ -9,7 +9,7 @@ const SAMPLES_PER_CHUNK = 4000;
  * `heightM`, `inFrontM`), its normal (`facesRight`, `facesUp`, `facesIn`) and its `areaM2`.
  */
 export function* placesOf({ surface, floorY }, stretch, allSamples, mostCount) {
-  const samples = thinned(allSamples, mostCount);
+  const samples = thinOut(allSamples, mostCount);
   const standsFor = allSamples.length / samples.length;
   const { positions, normals, weights } = surface;
   const [dx, dz] = directionOfWall(stretch);

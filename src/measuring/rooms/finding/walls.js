@@ -1,10 +1,11 @@
 // Turns the sides of an outline into a room's walls: seen, inferred or open.
 import { pairs, sum } from "d3-array";
-import { wallLengthM } from "../room.js";
+import { distanceAlongLine, gapsBetweenSpans, pointOnLine } from "../../../geometry/lines.js";
+import { mapInSteps } from "../../../utils/jobs.js";
+import { lineOfWall, wallLengthM } from "../room.js";
 import { ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";
 import { isFloorAt, isSeen, shareAlong } from "./planView.js";
-import { mapInSteps } from "./steps.js";
-import { alongLine, lineOf, pointOnLine, stretchOfLine } from "./stretches.js";
+import { stretchOfLine } from "./stretches.js";
 
 const LEAST_SEEN_SHARE = 0.3;
 const LEAST_BLIND_GAP_M = 0.8;
@@ -14,18 +15,11 @@ const THRESHOLD_DEPTHS_M = [0.05, 0.35];
 
 /** The parts `[fromM, toM]` of a side along which no wall stands or hangs. */
 function gapsIn(side) {
-  const line = lineOf(side);
-  const lengthM = wallLengthM(side);
+  const line = lineOfWall(side);
   const spans = side.faces
     .filter((face) => face.kind !== "doubtful")
-    .map((face) => [Math.min(lengthM, alongLine(line, face.start)), alongLine(line, face.end)]);
-  const gaps = [];
-  let reachedM = 0;
-  for (const [fromM, toM] of [...spans.sort((a, b) => a[0] - b[0]), [lengthM, lengthM]]) {
-    if (fromM > reachedM) gaps.push([reachedM, fromM]);
-    reachedM = Math.max(reachedM, toM);
-  }
-  return gaps;
+    .map((face) => [distanceAlongLine(line, face.start), distanceAlongLine(line, face.end)]);
+  return gapsBetweenSpans(spans, wallLengthM(side));
 }
 
 export function seenShareOf(sides) {
@@ -41,7 +35,7 @@ function isBlind(plan, gap) {
 }
 
 function wallsOfSide(plan, side) {
-  const line = lineOf(side);
+  const line = lineOfWall(side);
   const lengthM = wallLengthM(side);
   const floorRunsOn = (stretch) => THRESHOLD_DEPTHS_M.every((behindM) => isFloorAt(plan, stretch, -behindM));
   const gaps = gapsIn(side);

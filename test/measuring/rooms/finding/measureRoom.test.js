@@ -4,7 +4,7 @@ import { box } from "../../../../dev/scenes/shapes.js";
 import { transformPoint, turnAndShift } from "../../../../src/geometry/transform.js";
 import { transformScan } from "../../../../src/geometry/transformScan.js";
 import { fromPlan } from "../../../../src/geometry/vector2.js";
-import { sizesOfCeiling } from "../../../../src/measuring/rooms/ceilings.js";
+import { sizesOfCeiling, soffitEdgesOf } from "../../../../src/measuring/rooms/ceilings.js";
 import { measureRoomWithin } from "../../../../src/measuring/rooms/finding/measureRoom.js";
 import { floorAreaM2, wallLengthM } from "../../../../src/measuring/rooms/room.js";
 import { finishJob } from "../../../../src/utils/jobs.js";
@@ -23,6 +23,10 @@ describe("a room with a doorway, a window, a soffit and a slope", () => {
   const scan = scanOf(flat().facets, { isMissed: ([x]) => x > 6 });
   const sameSizes = sizesOf(roomIn(scan)).map(about);
   const between = (least, most) => fc.integer({ min: 1000 * least, max: 1000 * most }).map((value) => value / 1000);
+
+  test("has a step at the soffit, and none where the slope meets the level ceiling", () => {
+    expect(soffitEdgesOf(roomIn(scan)).map((edge) => edge.stepM)).toEqual([about(0.3)]);
+  });
 
   test("keeps its sizes when the scan is turned and moved", () => {
     const shifts = fc.tuple(between(-50, 50), between(-3, 3), between(-50, 50));
