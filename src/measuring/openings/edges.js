@@ -64,8 +64,9 @@ function* levelEdgeOf(surface, gap, sign) {
     const ledge = yield* samplesThatAre(surface, ledges, between(outwards, atM - REVEAL_REACH_M, atM + REVEAL_REACH_M));
     const before = between(outwards, firstEndM, atM - 2 * REVEAL_REACH_M);
     if (yield* isWalledAcross(surface, gap, yield* samplesThatAre(surface, wall.face, inGap, before))) break;
-    if (yield* spansGap(surface, gap, ledge))
+    if (yield* spansGap(surface, gap, ledge)) {
       return sign * (yield* settleOnReveal(surface, wall, outwards, atM, inGap));
+    }
   }
 
   // A sill above eye level is out of sight, but the wall's face still stops there.

@@ -41,8 +41,9 @@ const turnRightDeg = (camera, towards) => turnBetweenDeg(toPlan(forwardOf(camera
 
 function stepTowards(shot, camera) {
   const way = subtract2(toPlan(shot.point), toPlan(positionOf(camera)));
-  if (!isAtPoint(camera, shot.point))
+  if (!isAtPoint(camera, shot.point)) {
     return { step: "walk", arrowDeg: turnRightDeg(camera, way), distanceM: length2(way) };
+  }
   if (aimErrorDeg(camera, shot) <= AIMED_WITHIN_DEG) return { step: "shoot", arrowDeg: 0 };
 
   const rightDeg = turnRightDeg(camera, toPlan(shot.direction));

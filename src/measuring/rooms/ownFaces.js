@@ -23,8 +23,9 @@ export function* ownFacesOf(room, mesh, rooms) {
       const y = cellInFront(3 * face + 1);
       const z = cellInFront(3 * face + 2);
       const key = keyOfCell(x, y, z);
-      if (!isOwnByCell.has(key))
+      if (!isOwnByCell.has(key)) {
         isOwnByCell.set(key, roomNearest(rooms, [x * CELL_M, y * CELL_M, z * CELL_M]) === room);
+      }
       if (isOwnByCell.get(key)) kept.push(face);
     }
   });

@@ -47,8 +47,9 @@ function markSamplesOn({ normal, centre, box, bit }, { positions }, samples, mar
       const y = positions[3 * sample + 1];
       const z = positions[3 * sample + 2];
       const heightM = x * normalX + y * normalY + z * normalZ - offsetM;
-      if (heightM < ON_PLANE_M && heightM > -ON_PLANE_M && isNearBox(box, x, y, z, ROUNDED_EDGE_M))
+      if (heightM < ON_PLANE_M && heightM > -ON_PLANE_M && isNearBox(box, x, y, z, ROUNDED_EDGE_M)) {
         marks[sample] |= bit;
+      }
     }
   });
 }

@@ -24,8 +24,9 @@ function widestCornerDeg(points) {
 
 export function measureCircle(points) {
   const { radiusM } = circleThrough(points);
-  if (!Number.isFinite(radiusM) || widestCornerDeg(points) > WIDEST_CORNER_DEG)
+  if (!Number.isFinite(radiusM) || widestCornerDeg(points) > WIDEST_CORNER_DEG) {
     throw new Refusal("measure.circleInLine");
+  }
   return { value: 2 * radiusM, extras: { circumference: 2 * Math.PI * radiusM, area_circle: Math.PI * radiusM ** 2 } };
 }
 

@@ -43,8 +43,9 @@ export function requireFit(room, corrected) {
     for (const element of corrected[list]) {
       const earlier = room[list].find(({ id }) => id === element.id);
       const allowedM = Math.max(0, earlier ? measureM(room, earlier) : 0) + SLACK_M;
-      if (measureM(corrected, element) > allowedM)
+      if (measureM(corrected, element) > allowedM) {
         throw new Refusal(`rooms.refused.${name}`, { elementId: element.id });
+      }
     }
   }
   return corrected;

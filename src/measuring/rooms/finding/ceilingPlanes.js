@@ -41,8 +41,9 @@ const widthOf = (fit) => Math.sqrt(12) * fit.widthRmsM;
 function tidyPlane(fit, directions) {
   const fall = toPlan(fit.normal);
   const tiltSine = length2(fall);
-  if (tiltSine < LEVEL_SINE || tiltSine * widthOf(fit) < LEAST_RISE_M)
+  if (tiltSine < LEVEL_SINE || tiltSine * widthOf(fit) < LEAST_RISE_M) {
     return { ...levelCeilingPlane(0), centre: fit.centre };
+  }
   const nearest = greatest(directions, (direction) => dot2(direction, fall));
   const [x, z] = dot2(nearest, fall) > NEARLY_SQUARE_COSINE * tiltSine ? scale2(nearest, tiltSine) : fall;
   return { normal: [x, fit.normal[1], z], centre: fit.centre };

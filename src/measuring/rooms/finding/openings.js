@@ -103,8 +103,9 @@ function overlap(a, b) {
 function* openingsOfWall(plan, wall) {
   const map = yield* mapWall(plan, wall);
   const found = yield* recessedOpenings(plan, wall, map);
-  if (plan.surface.classes)
+  if (plan.surface.classes) {
     found.push(...(yield* flushOpenings(wall, map, "door")), ...(yield* flushOpenings(wall, map, "window")));
+  }
   const openings = [];
   for (const opening of found) {
     if (!openings.some((known) => overlap(known, opening))) openings.push(opening);

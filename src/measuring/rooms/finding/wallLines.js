@@ -65,8 +65,9 @@ function* linesAcrossLooseEnds(walls, faces) {
       dot2(directionOfWall(face), directionOfWall(wall)) > -PARALLEL_COSINE &&
       distanceToWall(face, point) < CORNER_REACH_M;
     if (lines.length >= 2 * MOST_LOOSE_ENDS) break;
-    if (!faces.some(meets))
+    if (!faces.some(meets)) {
       lines.push(...[1, -1].map((way) => ({ point, direction: scale2(inwardOf(wall), way), faces: [] })));
+    }
     yield;
   }
   return lines;
