@@ -1,5 +1,4 @@
 import { registerRootComponent } from "expo";
-import { experimental_LayoutConformance as LayoutConformance } from "react-native";
 import App from "./App.js";
 import { sensor } from "./modules/depth-ar/index.js";
 import { cameraPermission } from "./src/services/cameraPermission.js";
@@ -37,14 +36,8 @@ const services = {
   gl,
 };
 
-// By default a phone stretches a view over all its parent's room as soon as one of its children may grow, where CSS
-// fits it to its content. The unit toggle would push the rest of its row off the screen.
 function PhoneApp() {
-  return (
-    <LayoutConformance mode="strict">
-      <App services={services} />
-    </LayoutConformance>
-  );
+  return <App services={services} />;
 }
 
 registerRootComponent(PhoneApp);

@@ -15,6 +15,7 @@ export default function UnitToggle() {
       ]}
       value={unitSystem}
       onChange={(chosen) => changeProject(app, { unitSystem: chosen })}
+      sharesRow
       className="self-center"
     />
   );

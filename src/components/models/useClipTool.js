@@ -50,6 +50,7 @@ export function useClipTool(captureId, model) {
         options={Object.keys(AXES).map((value) => ({ value, ...t(`models.clip.axes.${value}`) }))}
         value={axisName}
         onChange={setAxisName}
+        sharesRow
       />
       <RangeSlider
         labels={t(`models.clip.sides.${axisName}`)}

@@ -10,10 +10,10 @@ function Entry({ entry: { number, colour, name, value, onPress } }) {
   return (
     <Touchable label={`${number}. ${name}, ${value}`} onPress={onPress} className="flex-row items-center gap-2 px-3">
       <View className="h-3 w-3 rounded-full" style={{ backgroundColor: colour }} />
-      <AppText variant="note" numberOfLines={1} className="shrink grow text-white">
+      <AppText variant="note" numberOfLines={1} className="shrink text-white">
         {number}. {name}
       </AppText>
-      <AppText variant="label" className="text-white">
+      <AppText variant="label" className="ml-auto text-white">
         {value}
       </AppText>
     </Touchable>
@@ -42,6 +42,7 @@ export default function Legend({ title, entries, foldedCount = 1 }) {
         keyExtractor={(entry) => String(entry.number)}
         renderItem={({ item }) => <Entry entry={item} />}
         indicatorStyle="white"
+        className="grow-0"
       />
     </View>
   );
