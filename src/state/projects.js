@@ -14,18 +14,24 @@ export function closeProject(app) {
   app.projects.setState({ project: null, records: {} });
 }
 
+/** Like `editCapture`, for what belongs to no capture. */
+export async function editProject(app, projectId, edit) {
+  const { result } = await app.enqueueEdit(() => app.store.save({ projectId }, edit));
+  return result;
+}
+
 /** Returns the new project's id. */
 export async function createProject(app, name) {
   const projectId = app.store.newId();
   const { unitSystem } = app.settings.getState();
-  await app.store.save({ projectId }, (change) => change.insert("projects", { id: projectId, name, unitSystem }));
+  await editProject(app, projectId, (change) => change.insert("projects", { id: projectId, name, unitSystem }));
   return projectId;
 }
 
 /** Changes the open project's `name` or `unitSystem`. */
 export async function changeProject(app, fields) {
   const projectId = app.projects.getState().project.id;
-  await app.store.save({ projectId }, (change) => change.update("projects", projectId, fields));
+  await editProject(app, projectId, (change) => change.update("projects", projectId, fields));
   const { project } = app.projects.getState();
   if (project?.id === projectId) app.projects.setState({ project: { ...project, ...fields } });
 }

@@ -1,8 +1,7 @@
 import { difference, group } from "d3-array";
 import { v4 as uuid } from "uuid";
-import { Cancelled } from "../utils/jobs.js";
 import { createQueue } from "../utils/queue.js";
-import { Refusal } from "../utils/refusal.js";
+import { orRefuse } from "../utils/orRefuse.js";
 import { createChange } from "./change.js";
 import { entryOf, projectFolder, SCRATCH_FOLDER } from "./paths.js";
 import { inTransaction, prepareDatabase } from "./prepareDatabase.js";
@@ -16,16 +15,6 @@ const PROJECT_CARDS_QUERY = `
     (SELECT thumbnailPath FROM captures WHERE projectId = projects.id AND thumbnailPath IS NOT NULL
       ORDER BY rowid DESC LIMIT 1) AS thumbnailPath
   FROM projects ORDER BY updatedAt DESC, rowid DESC`;
-
-/** Gives what `work` does. A failure that has no message of its own gets the one named `key`. */
-export async function orRefuse(key, work) {
-  try {
-    return await work();
-  } catch (error) {
-    if (error instanceof Refusal || error instanceof Cancelled) throw error;
-    throw new Refusal(key, {}, { cause: error });
-  }
-}
 
 /** The rows and files of every project. A change is saved whole or not at all. */
 export function createStore({ openDatabase, files, randomBytes }) {

@@ -8,6 +8,7 @@ export const storage = {
   writeFailed: "It could not be saved, so nothing was changed. Check that the device has free space, and try again.",
   fileMissing: "A file of this capture is missing. Its saved values are still under Results in its menu.",
   scanDamaged: "The scan’s file is damaged. Its saved values are still under Results in the capture’s menu.",
+  leftOut: "Left out",
   lowTitle: "Storage is nearly full",
   low: "Less than 500 MB is free, so a scan may not fit. Delete old projects or other files first.",
   startAnyway: "Start anyway",

@@ -9,6 +9,7 @@ export const storage = {
     "Det gick inte att spara, så inget ändrades. Kontrollera att enheten har ledigt utrymme och försök igen.",
   fileMissing: "En fil i den här mätningen saknas. De sparade värdena finns kvar under Resultat i dess meny.",
   scanDamaged: "Skanningens fil är skadad. De sparade värdena finns kvar under Resultat i mätningens meny.",
+  leftOut: "Utelämnat",
   lowTitle: "Lagringen är nästan full",
   low: "Mindre än 500 MB är ledigt, så en skanning kanske inte får plats. Radera gamla projekt eller andra filer först.",
   startAnyway: "Starta ändå",

@@ -7,7 +7,7 @@ import { hasFigures } from "../../measuring/excavation/figures.js";
 import { runJob } from "../../utils/jobs.js";
 import { excavationOf } from "../excavation/edits.js";
 import { loadPlanAndSection } from "../excavation/views.js";
-import { messageOf } from "../failures.js";
+import { failureSection } from "../exporting/failureSection.js";
 
 /** The key of the amount that Materials starts from. */
 export const LOOSE_VOLUME = "looseVolume";
@@ -33,9 +33,7 @@ async function drawingSections(app, excavation, format) {
     const [plan, section] = await drawingsOf(app, excavation, format);
     return [await sectionOf(plan, t("excavation.plan.key")), await sectionOf(section, sectionKey(excavation, format))];
   } catch (error) {
-    // A lost ground file must not keep the figures from being shared.
-    const { key, values } = messageOf(error);
-    return [{ title: t("excavation.plan.title"), notes: [t(key, values)] }];
+    return [failureSection(error, format)];
   }
 }
 

@@ -1,7 +1,8 @@
 import { openingDrawing, openingName, openingSection, openingShapes } from "../../exports/elements/opening.js";
 import { meanPoint } from "../../geometry/vector3.js";
 import { measureOpening } from "../../measuring/openings/measureOpening.js";
-import { dxfFile, sketchSection } from "../elements/sketches.js";
+import { sketchSection } from "../elements/sketches.js";
+import { dxfFile } from "../exporting/dxfFile.js";
 import { assetOf, loadScan, RAW_SCAN } from "../scanning/scanFiles.js";
 import { modelFiles } from "../viewer/models.js";
 

@@ -2,7 +2,8 @@ import { flightSection, profileDrawing, stepShapes, stepsSection } from "../../e
 import { flightOf } from "../../measuring/stairs/flight.js";
 import { measureStairs } from "../../measuring/stairs/measureStairs.js";
 import { stepMeshOf } from "../../measuring/stairs/stepModel.js";
-import { dxfFile, sketchSection } from "../elements/sketches.js";
+import { sketchSection } from "../elements/sketches.js";
+import { dxfFile } from "../exporting/dxfFile.js";
 import { loadScan } from "../scanning/scanFiles.js";
 import { modelFiles } from "../viewer/models.js";
 

@@ -1,4 +1,3 @@
-import { writeDxf } from "../../exports/drawings/dxf/writeDxf.js";
 import { drawingFigures } from "../../exports/drawings/figures.js";
 import { drawingOfRecord } from "../../exports/stakeout/siteDrawing.js";
 import { asMarkedShapes, referenceShapes } from "../../exports/stakeout/siteShapes.js";
@@ -6,6 +5,7 @@ import { progressOf, stakeoutSections } from "../../exports/stakeout/stakeoutSec
 import { layoutsOf } from "../../measuring/stakeout/layouts.js";
 import { arePinned } from "../../measuring/stakeout/referenceLines.js";
 import { runJob } from "../../utils/jobs.js";
+import { dxfFile } from "../exporting/dxfFile.js";
 
 function summary({ referenceLines, stakeTargets }, format) {
   if (stakeTargets.length > 0) return progressOf(stakeTargets, format);
@@ -19,11 +19,6 @@ async function sections(app, record, format) {
   return [plan, ...stakeoutSections(record, format)];
 }
 
-const dxf = {
-  extension: "dxf",
-  write: (app, record, format, run) => run(writeDxf(drawingOfRecord(record, format), format)),
-};
-
 export const stakeout = {
   type: "stakeout",
   screenFor: (record) => (arePinned(record.referenceLines) ? "Stakeout" : "StakeoutSetup"),
@@ -33,5 +28,5 @@ export const stakeout = {
     ...referenceShapes(record, format),
     ...layoutsOf(record).flatMap(asMarkedShapes),
   ],
-  files: (record) => (arePinned(record.referenceLines) ? { dxf } : {}),
+  files: (record) => (arePinned(record.referenceLines) ? { dxf: dxfFile(drawingOfRecord) } : {}),
 };

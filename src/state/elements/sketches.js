@@ -1,4 +1,3 @@
-import { writeDxf } from "../../exports/drawings/dxf/writeDxf.js";
 import { drawingFigures } from "../../exports/drawings/figures.js";
 import { runJob } from "../../utils/jobs.js";
 
@@ -6,9 +5,4 @@ import { runJob } from "../../utils/jobs.js";
 export async function sketchSection(drawing, format, share) {
   const figures = await runJob(drawingFigures([drawing], format, share));
   return { title: format.t("elements.sketch"), figures, notes: [format.t("elements.starNote")] };
-}
-
-/** A kind's DXF file of what `drawingOf(record, format)` gives. */
-export function dxfFile(drawingOf) {
-  return { extension: "dxf", write: (_app, record, format, run) => run(writeDxf(drawingOf(record, format), format)) };
 }

@@ -15,7 +15,7 @@ async function updateWithFigures(change, record, fields, ground) {
   const changes = { ...fields, ...(await runJob(figuresOf({ ...earlier, ...fields }, ground))) };
   change.update("excavations", earlier.id, changes);
   const isReshaped = SHAPING_FIELDS.some((name) => name in changes && changes[name] !== earlier[name]);
-  if (isReshaped) for (const { id } of record.snapshots) change.remove("snapshots", id);
+  if (isReshaped) change.removeAll("snapshots", record.snapshots);
 }
 
 /** Changes any of the sizes, the bulk factor, the truck capacity and `prefersLevel`. */

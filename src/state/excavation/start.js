@@ -2,7 +2,7 @@
 import { DEFAULT_BULK_FACTOR } from "../../measuring/excavation/measureExcavation.js";
 import { layoutOf } from "../../measuring/stakeout/layouts.js";
 import { groundOf } from "../../measuring/terrain/ground.js";
-import { runJob } from "../../utils/jobs.js";
+import { Cancelled, runJob } from "../../utils/jobs.js";
 import { createCapture } from "../captures.js";
 import { editCapture, readRecord } from "../records.js";
 import { loadGround } from "../stakeout/ground.js";
@@ -32,10 +32,14 @@ async function prepareExcavation(app, siteId, layoutId) {
 
 /** Gives the id of the capture that excavates a stake-out's closed layout, and creates it if there is none. */
 export async function excavateLayout(app, stakeoutId, layoutId, format) {
-  const records = Object.values(app.projects.getState().records);
-  const existing = records.find((record) => excavationOf(record)?.sourceLayoutId === layoutId);
-  if (existing) return existing.capture.id;
-  return createCapture(app, "excavation", format, await prepareExcavation(app, stakeoutId, layoutId));
+  const isOfLayout = (record) => excavationOf(record)?.sourceLayoutId === layoutId;
+  const existing = () => Object.values(app.projects.getState().records).find(isOfLayout);
+  if (existing()) return existing().capture.id;
+  const insert = await prepareExcavation(app, stakeoutId, layoutId);
+  return createCapture(app, "excavation", format, (change) => {
+    if (existing()) throw new Cancelled();
+    return insert(change);
+  });
 }
 
 /** For a capture that was started from the picker, once its layout is typed. */

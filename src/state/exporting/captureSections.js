@@ -4,7 +4,7 @@ import { formatIn, sectionIn } from "../../exports/quantities.js";
 import { itemsOf } from "../../measuring/tools/items.js";
 import { usefulSnapshots } from "../../measuring/tools/snapshots.js";
 import { runJob } from "../../utils/jobs.js";
-import { kindOf } from "../captureKinds/index.js";
+import { hasResults, kindOf } from "../captureKinds/index.js";
 import { estimatesOf } from "../materials/estimates.js";
 
 // More than this, and the PDF is too large to send.
@@ -34,6 +34,7 @@ async function pictureSections(app, record, format) {
 
 /** A capture's part of a report or CSV. */
 export async function captureSections(app, record, format, { withPictures }) {
+  if (!hasResults(record)) return [];
   const estimates = await runJob(estimatesOf(record, format));
   return [
     ...((await kindOf(record.capture).sections?.(app, record, format, { withPictures })) ?? []),

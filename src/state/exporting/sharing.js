@@ -3,25 +3,23 @@ import { fileName } from "../../exports/fileName.js";
 import { paperFor } from "../../exports/report/paper.js";
 import { reportHtml } from "../../exports/report/reportHtml.js";
 import { Cancelled, runJob } from "../../utils/jobs.js";
+import { orRefuse } from "../../utils/orRefuse.js";
 import { Refusal } from "../../utils/refusal.js";
 import { hasResults, kindOf } from "../captureKinds/index.js";
 import { projectShoppingSection } from "../materials/estimates.js";
 import { keepDraftIfComplete } from "../measure/drafts.js";
-import { readRecord } from "../records.js";
+import { editProject } from "../projects.js";
+import { editCapture, readRecord } from "../records.js";
 import { captureSections } from "./captureSections.js";
 
 async function writeReport(app, project, records, format, closingSection) {
   const chapters = [];
   for (const record of records) {
-    const sections = hasResults(record) ? await captureSections(app, record, format, { withPictures: true }) : [];
+    const sections = await captureSections(app, record, format, { withPictures: true });
     chapters.push({ capture: record.capture, sections });
   }
   const html = reportHtml({ project, chapters, closingSection, madeAt: new Date().toISOString() }, format);
-  try {
-    return await app.services.printToPdf(html, paperFor(format.unitSystem));
-  } catch (error) {
-    throw new Refusal("exporting.printFailed", {}, { cause: error });
-  }
+  return orRefuse("exporting.printFailed", () => app.services.printToPdf(html, paperFor(format.unitSystem)));
 }
 
 async function writeTables(app, record, format) {
@@ -35,27 +33,26 @@ export function filesOf(project, record) {
   return {
     pdf: { extension: "pdf", write: (app, current, format) => writeReport(app, project, [current], format) },
     csv: { extension: "csv", write: writeTables },
-    ...kindOf(record.capture).files?.(record),
+    ...(hasResults(record) && kindOf(record.capture).files?.(record)),
   };
 }
 
 /** Stores an export in the project's folder, in place of the last one like it, and opens the share sheet. */
 async function keepAndShare(app, { project, capture, formatName, caveat = "", extension, content }) {
-  const owner = { projectId: project.id, captureId: capture?.id ?? null };
   const name = fileName(capture ? [project.name, capture.name, caveat] : [project.name], extension);
-  const { result: path } = await app.store.save(owner, async (change) => {
-    for (const earlier of await app.store.select("exports", "projectId", project.id)) {
-      if (earlier.captureId === owner.captureId && earlier.format === formatName) change.remove("exports", earlier.id);
-    }
-    const newPath = await change.writeNamedFile(name, content);
-    change.insert("exports", { format: formatName, path: newPath });
-    return newPath;
-  });
+  const isLikeThis = (earlier) => earlier.captureId === (capture?.id ?? null) && earlier.format === formatName;
+  async function keep(change) {
+    change.removeAll("exports", (await app.store.select("exports", "projectId", project.id)).filter(isLikeThis));
+    const path = await change.writeNamedFile(name, content);
+    change.insert("exports", { format: formatName, path });
+    return path;
+  }
+  const path = await (capture ? editCapture(app, capture.id, keep) : editProject(app, project.id, keep));
   await app.services.share(app.services.files.uriOf(path));
 }
 
 async function recordWithDraftKept(app, captureId) {
-  if ((await readRecord(app, captureId)).capture.draft) await keepDraftIfComplete(app, captureId);
+  await keepDraftIfComplete(app, captureId);
   return readRecord(app, captureId);
 }
 

@@ -1,8 +1,17 @@
 import { compose, invertRigid } from "../../geometry/transform.js";
 import { MOST_PHOTOS } from "../../measuring/photoModel/photo.js";
+import { Cancelled } from "../../utils/jobs.js";
+import { orRefuse } from "../../utils/orRefuse.js";
 import { Refusal } from "../../utils/refusal.js";
 import { requireTracking } from "../camera.js";
 import { editCapture, readRecord } from "../records.js";
+
+const idsOf = (frames) => frames.map((frame) => frame.id).join();
+
+export const areSameFrames = (frames, others) => idsOf(frames) === idsOf(others);
+
+/** What a model remembers of the frames that it was built from. */
+export const posesOf = (frames) => frames.map(({ id, camera }) => ({ id, camera }));
 
 export function requireRoomForFrame({ photoFrames }) {
   if (photoFrames.length >= MOST_PHOTOS) throw new Refusal("photos.full", { most: MOST_PHOTOS });
@@ -12,10 +21,11 @@ export function requireRoomForFrame({ photoFrames }) {
 async function captureAnchoredPhoto(ar, id, file, smallFile) {
   const pinned = ar.latestFrame().camera;
   await ar.addAnchor(id, pinned);
-  const photo = await ar.capturePhoto(file.uri, smallFile.uri).catch((error) => {
-    throw new Refusal("photos.notTaken", {}, { cause: error });
-  });
-  const jump = compose((await ar.readAnchors())[id], invertRigid(pinned));
+  const photo = await orRefuse("photos.notTaken", () => ar.capturePhoto(file.uri, smallFile.uri));
+  const anchor = (await ar.readAnchors())[id];
+  // The session has ended, and the frame that the photo was posed in with it.
+  if (!anchor) throw new Cancelled();
+  const jump = compose(anchor, invertRigid(pinned));
   await ar.addAnchor(id, compose(jump, photo.camera));
   return photo;
 }

@@ -1,12 +1,11 @@
 import { BUILDER_VERSION, partsOfModel } from "../../measuring/photoModel/photoModel.js";
 import { runJob, stage } from "../../utils/jobs.js";
 import { loadScan, prepareScanEdit } from "../scanning/scanFiles.js";
+import { areSameFrames, posesOf } from "./frames.js";
 import { loadWholeScan, scanPathsOf, sourceOf, standpointsOf } from "./scanSources.js";
 
 const ROLE = "photoModel";
 const UNSEEN_COLOUR = "#B4B7BD";
-
-const idsOf = (rows) => rows.map((row) => row.id).join();
 
 /** A model that shows a room or an object which has since been deleted does not count. */
 export function hasPhotoModel(record) {
@@ -19,7 +18,7 @@ export function needsRebuild(record) {
   const [built] = record.photoModels;
   return (
     built.builderVersion < BUILDER_VERSION ||
-    idsOf(built.frames) !== idsOf(record.photoFrames) ||
+    !areSameFrames(built.frames, record.photoFrames) ||
     built.scanFiles.length !== scanPathsOf(record).length
   );
 }
@@ -49,11 +48,11 @@ async function build(app, record, { signal, onProgress }) {
 
   return async (change, current) => {
     await storeMesh(change, current);
-    for (const { id } of current.photoModels) change.remove("photoModels", id);
+    change.removeAll("photoModels", current.photoModels);
     change.insert("photoModels", {
       builderVersion: BUILDER_VERSION,
       scanFiles: scanPathsOf(record),
-      frames: frames.map(({ id, camera }) => ({ id, camera })),
+      frames: posesOf(frames),
     });
   };
 }

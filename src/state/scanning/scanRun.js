@@ -17,6 +17,7 @@ const GLANCE_S = 4;
 /**
  * One scan for a capture, saved as it grows. `mode` is "mesh" or "points". The other options go to `startMeshScan`.
  * `status` holds `{ count, limit, stoppedBy }`, where `stoppedBy` is "heat" or "limit" once it has stopped by itself.
+ * `peek()` gives the scan so far, once something has been gathered.
  */
 export function createScanRun(app, captureId, { mode, ...gatherOptions }) {
   const status = createStore(() => ({ count: 0, limit: Infinity, stoppedBy: null }));
@@ -110,5 +111,5 @@ export function createScanRun(app, captureId, { mode, ...gatherOptions }) {
     await stop();
   }
 
-  return { status, start, leave: () => (isGlance ? abandon() : stop()), abandon, finish };
+  return { status, start, peek: () => scanning.read(), leave: () => (isGlance ? abandon() : stop()), abandon, finish };
 }

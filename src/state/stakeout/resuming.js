@@ -5,7 +5,7 @@ import { transformScan } from "../../geometry/transformScan.js";
 import { matchLines, moveLines } from "../../measuring/stakeout/matchLines.js";
 import { arePinned, withPin } from "../../measuring/stakeout/referenceLines.js";
 import { riseOverGround } from "../../measuring/stakeout/siteGround.js";
-import { runJob } from "../../utils/jobs.js";
+import { Cancelled, runJob } from "../../utils/jobs.js";
 import { requireTracking } from "../camera.js";
 import { editCapture, readRecord } from "../records.js";
 import { saveWorldMap } from "../worldMap.js";
@@ -44,7 +44,10 @@ export async function pinLineAgain(app, captureId, linesSoFar) {
 
 function siteFrameBy(app, fit) {
   requireTracking(app);
-  return compose(frameOf(app, NEW_PINS_ANCHOR), fit.transform);
+  const frame = frameOf(app, NEW_PINS_ANCHOR);
+  // The pins have been accepted already, or their session is over.
+  if (!frame) throw new Cancelled();
+  return compose(frame, fit.transform);
 }
 
 /** The lines say little about height, since they slope and an edge can be pinned at its top or its foot. */

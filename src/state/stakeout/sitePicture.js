@@ -1,9 +1,15 @@
+import { Refusal } from "../../utils/refusal.js";
 import { createFramedSpace } from "../measure/framedSpace.js";
 import { takeSnapshot } from "../measure/snapshots.js";
 import { requireSiteFrame } from "./siteFrame.js";
 
 /** Keeps the present view for the report, in the site frame, so that it stays right after any correction. */
 export function takeSitePicture(app, captureId) {
-  const toWorld = () => requireSiteFrame(app, captureId);
-  return takeSnapshot(app, captureId, createFramedSpace(app, toWorld));
+  const space = createFramedSpace(app, () => requireSiteFrame(app, captureId));
+  async function takePicture(file) {
+    const view = await space.takePicture(file);
+    if (!view) throw new Refusal("photos.notTaken");
+    return view;
+  }
+  return takeSnapshot(app, captureId, { ...space, takePicture });
 }
