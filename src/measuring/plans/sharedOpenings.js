@@ -7,7 +7,7 @@ const SHARED_SIZES = ["widthM", "heightM"];
 // These may truly differ between the two sides.
 const OWN_SIZES = ["sillM", "depthM"];
 
-export const middleOf = (opening) => opening.offsetM + opening.widthM / 2;
+const middleOf = (opening) => opening.offsetM + opening.widthM / 2;
 const levelOfMiddle = ({ room, opening }) => room.floorY + opening.sillM + opening.heightM / 2;
 
 function areTwoSides(first, second) {

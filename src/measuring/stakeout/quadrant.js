@@ -27,7 +27,7 @@ export function flipAcross({ crossing, away }, lineName) {
 }
 
 /** The direction in which a line runs along the quadrant, from the crossing. */
-export function alongLine({ away }, lineName) {
+function directionAlong({ away }, lineName) {
   const direction = perpendicular2(away[lineName]);
   return scale2(direction, Math.sign(dot2(direction, away[OTHER_LINE[lineName]])));
 }
@@ -35,12 +35,12 @@ export function alongLine({ away }, lineName) {
 /** The point at these square distances from the two lines, whatever the angle between them. */
 export function pointAtOffsets(quadrant, { fromAM, fromBM }) {
   const { crossing, away } = quadrant;
-  const along = alongLine(quadrant, "A");
+  const along = directionAlong(quadrant, "A");
   const alongM = (fromBM - fromAM * dot2(away.A, away.B)) / dot2(along, away.B);
   return stepFrom(crossing, quadrant, "A", [alongM, fromAM]);
 }
 
 /** The point that lies `alongM` along a line and `squareM` square to it, counted from `start`. */
 export function stepFrom(start, quadrant, lineName, [alongM, squareM]) {
-  return moveAlong2(moveAlong2(start, alongLine(quadrant, lineName), alongM), quadrant.away[lineName], squareM);
+  return moveAlong2(moveAlong2(start, directionAlong(quadrant, lineName), alongM), quadrant.away[lineName], squareM);
 }

@@ -55,7 +55,7 @@ function* settleOnReveals(map, allPlaces, rough) {
     yield;
     const places = placesAround(allPlaces, box);
     yield;
-    return { box, places, reveals: revealsOf(places, box) };
+    return { box, places, reveals: yield* revealsOf(places, box) };
   }
   let best = yield* lookAt(rough);
   for (const edge of Object.keys(rough)) {

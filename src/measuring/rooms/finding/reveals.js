@@ -27,7 +27,7 @@ export function steepestPart(marks) {
 const JAMB = { position: "alongM", across: "heightM", facing: "facesRight" };
 const SILL_OR_HEAD = { position: "heightM", across: "alongM", facing: "facesUp" };
 
-function revealNear(places, { position, across, facing }, way, roughM, [fromM, toM]) {
+function* revealNear(places, { position, across, facing }, way, roughM, [fromM, toM]) {
   const marks = places
     .filter(
       (place) =>
@@ -37,6 +37,7 @@ function revealNear(places, { position, across, facing }, way, roughM, [fromM, t
         place[across] < toM,
     )
     .map((place) => ({ atM: place[position], turn: way * place[facing], areaM2: place.areaM2 }));
+  yield;
   const meanDepthM = sum(marks, (mark) => mark.areaM2 * (mark.turn - TURNED_SINE)) / (toM - fromM);
   return meanDepthM > LEAST_MEAN_DEPTH_M ? steepestPart(marks) : null;
 }
@@ -52,13 +53,13 @@ export function placesAround(places, { leftM, rightM, bottomM, topM }, marginM =
 }
 
 /** A box whose sides are where their reveals lie, or null where none was seen. */
-export function revealsOf(places, { leftM, rightM, bottomM, topM }) {
+export function* revealsOf(places, { leftM, rightM, bottomM, topM }) {
   const shallow = places.filter((place) => place.inFrontM > -DEEPEST_REVEAL_M);
   return {
-    leftM: revealNear(shallow, JAMB, 1, leftM, [bottomM, topM]),
-    rightM: revealNear(shallow, JAMB, -1, rightM, [bottomM, topM]),
-    bottomM: revealNear(shallow, SILL_OR_HEAD, 1, bottomM, [leftM, rightM]),
-    topM: revealNear(shallow, SILL_OR_HEAD, -1, topM, [leftM, rightM]),
+    leftM: yield* revealNear(shallow, JAMB, 1, leftM, [bottomM, topM]),
+    rightM: yield* revealNear(shallow, JAMB, -1, rightM, [bottomM, topM]),
+    bottomM: yield* revealNear(shallow, SILL_OR_HEAD, 1, bottomM, [leftM, rightM]),
+    topM: yield* revealNear(shallow, SILL_OR_HEAD, -1, topM, [leftM, rightM]),
   };
 }
 
