@@ -10,7 +10,9 @@ import Page from "../components/Page.js";
 import Segments from "../components/Segments.js";
 import TipsButton from "../components/TipsButton.js";
 import UnitToggle from "../components/UnitToggle.js";
-import { openingDrawing, remarkOnSize } from "../exports/elements/opening.js";
+import { remarkOnSize } from "../exports/elements/opening.js";
+import { openingDrawing } from "../exports/elements/openingDrawing.js";
+import { nameOfSize } from "../exports/elements/sizes.js";
 import { OPENING_RULES } from "../measuring/tapedSizes.js";
 import { setOpeningKind, tapeOpening } from "../state/elements/edits.js";
 import { useApp, useFormat, useRecord } from "../state/hooks.js";
@@ -51,7 +53,7 @@ export default function OpeningScreen({ route }) {
         {Object.keys(OPENING_RULES).map((name) => (
           <SizeRow
             key={name}
-            name={t(`elements.sizes.${name}`)}
+            name={nameOfSize(opening, name, format)}
             value={show("joinery", opening[name])}
             remark={remarkOnSize(opening, name, format)}
             onPress={() => askForTaped(name)}

@@ -8,7 +8,8 @@ import Page from "../components/Page.js";
 import SectionCard from "../components/SectionCard.js";
 import TipsButton from "../components/TipsButton.js";
 import UnitToggle from "../components/UnitToggle.js";
-import { flightSection, profileDrawing, stepsSection } from "../exports/elements/stairs.js";
+import { stairDrawing } from "../exports/elements/stairDrawing.js";
+import { flightSection, stepsSection } from "../exports/elements/stairs.js";
 import { flightOf } from "../measuring/stairs/flight.js";
 import { rulesOfStep } from "../measuring/tapedSizes.js";
 import { tapeStep } from "../state/elements/edits.js";
@@ -22,7 +23,7 @@ export default function StairsScreen({ navigation, route }) {
   const showModal = useModal();
   const record = useRecord(captureId);
   const steps = record.stairSteps;
-  const drawing = useMemo(() => profileDrawing(steps, format), [steps, format]);
+  const drawing = useMemo(() => stairDrawing(steps, format), [steps, format]);
 
   const askForTaped = (index) =>
     showModal(TapedSizesModal, {

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { canMeasure } from "../../ar/session.js";
-import { progressOf } from "../../exports/stakeout/stakeoutSections.js";
+import { progressOf } from "../../exports/stakeout/names.js";
 import { warningsFor } from "../../measuring/stakeout/accuracy.js";
 import { guidedTargetOf } from "../../measuring/stakeout/layouts.js";
 import { useApp, useArStatus, useFormat, useRecord } from "../../state/hooks.js";
@@ -8,10 +8,10 @@ import { takeSitePicture } from "../../state/stakeout/sitePicture.js";
 import { guideTo, markTarget, proposeMark, skipTarget } from "../../state/stakeout/targets.js";
 import { amount } from "../../utils/units.js";
 import AppText from "../AppText.js";
-import Button from "../Button.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import MenuModal from "../modals/MenuModal.js";
 import { useModal } from "../modals/useModal.js";
+import MainButton from "../stage/MainButton.js";
 import SideButton from "../stage/SideButton.js";
 import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
@@ -45,13 +45,12 @@ function MarkingActions({ captureId, aim, target, isOnTarget }) {
         label={t("stakeout.guide.skip")}
         onPress={() => skipTarget(app, captureId, target)}
       />
-      <Button
+      <MainButton
         icon="flag"
         label={t("stakeout.guide.mark")}
         tone={isOnTarget ? "success" : "primary"}
         disabled={!isTracking}
         onPress={mark}
-        className="min-h-[64px] flex-1"
       />
     </>
   );
@@ -70,7 +69,7 @@ function FinishingActions({ captureId, onCompare }) {
         disabled={!isTracking}
         onPress={() => takeSitePicture(app, captureId).then(() => app.services.haptics.tap())}
       />
-      <Button icon="list" label={t("stakeout.comparison.open")} onPress={onCompare} className="min-h-[64px] flex-1" />
+      <MainButton icon="list" label={t("stakeout.comparison.open")} onPress={onCompare} />
     </>
   );
 }

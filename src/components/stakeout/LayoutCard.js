@@ -1,6 +1,5 @@
 import { View } from "react-native";
-import { layoutName } from "../../exports/stakeout/names.js";
-import { progressOf } from "../../exports/stakeout/stakeoutSections.js";
+import { layoutName, progressOf } from "../../exports/stakeout/names.js";
 import { guidedTargetOf, isMarked } from "../../measuring/stakeout/layouts.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { deleteLayout } from "../../state/stakeout/layouts.js";

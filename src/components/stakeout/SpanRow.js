@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { differenceFromDesign, spanName } from "../../exports/stakeout/stakeoutSections.js";
+import { spanName } from "../../exports/stakeout/names.js";
+import { differenceFromDesign } from "../../exports/stakeout/stakeoutSections.js";
 import { isOnTarget } from "../../measuring/stakeout/guidance.js";
 import { useFormat } from "../../state/hooks.js";
 import { colours, tintOf } from "../../utils/theme.js";

@@ -1,10 +1,9 @@
-import { View } from "react-native";
-import { spanName } from "../../exports/stakeout/stakeoutSections.js";
+import { spanName } from "../../exports/stakeout/names.js";
 import { TAPE_RULE } from "../../measuring/stakeout/comparison.js";
 import { useFormat } from "../../state/hooks.js";
 import { amount } from "../../utils/units.js";
 import AppText from "../AppText.js";
-import Button from "../Button.js";
+import FormButtons from "../forms/FormButtons.js";
 import NumberField from "../forms/NumberField.js";
 import { useNumberForm } from "../forms/useNumberForm.js";
 import GlassModal from "../modals/GlassModal.js";
@@ -26,15 +25,11 @@ export default function TapeModal({ span, onSubmit, onClose }) {
         isLarge
         autoFocus
       />
-      <View className="flex-row gap-3">
-        <Button label={t("common.cancel")} tone="quiet" onPress={onClose} className="flex-1" />
-        <Button
-          label={t("common.save")}
-          disabled={!form.isValid}
-          onPress={() => onSubmit(form.values.tapedM).then(onClose)}
-          className="flex-1"
-        />
-      </View>
+      <FormButtons
+        isValid={form.isValid}
+        onCancel={onClose}
+        onSave={() => onSubmit(form.values.tapedM).then(onClose)}
+      />
     </GlassModal>
   );
 }

@@ -1,23 +1,19 @@
 import { colours } from "../../utils/theme.js";
-import { sizeShapes } from "./sizes.js";
+import { sizeShapes, sizesTable } from "./sizes.js";
 
 export const BOX_SIZES = ["widthM", "depthM", "heightM"];
 
 // One line along all twelve edges, through the four corners on the floor and the four over them.
 const EDGE_WALK = [0, 1, 2, 3, 0, 4, 5, 1, 5, 6, 2, 6, 7, 3, 7, 4];
 
-export function boxSection(box, { t }) {
-  const columns = [
-    { heading: t("report.quantity") },
-    { heading: t("report.value"), quantity: "joinery" },
-    { heading: t("elements.remark") },
-  ];
+export function boxSection(box, format) {
+  const { t } = format;
   const rows = BOX_SIZES.map((name) => [
     t(`elements.sizes.${name}`),
     box[name],
     box.unseen.includes(name) ? t("furniture.sideUnseen") : "",
   ]);
-  return { title: t("furniture.outerSizes"), table: { columns, rows } };
+  return { title: t("furniture.outerSizes"), table: sizesTable(rows, format) };
 }
 
 export function boxShapes(box, format) {

@@ -1,11 +1,8 @@
-import { midpoint2 } from "../../geometry/vector2.js";
 import { flightOf, RISE_SPREAD_LIMIT_M } from "../../measuring/stairs/flight.js";
 import { nosingOf } from "../../measuring/stairs/stepAxes.js";
-import { sideProfileOf } from "../../measuring/stairs/stepModel.js";
 import { isTaped } from "../../measuring/tapedSizes.js";
 import { colours } from "../../utils/theme.js";
 import { amount } from "../../utils/units.js";
-import { dimension, label, line } from "../drawings/drawing.js";
 import { factsTable } from "../table.js";
 import { sizeText, tapedRemark } from "./sizes.js";
 
@@ -81,47 +78,4 @@ export function stepShapes(steps, format) {
     dots: nosingOf(step),
     labels: [{ point: step.middle, number: step.index + 1, text: `↑ ${sizeText(step, "riseM", format)}` }],
   }));
-}
-
-function stepLabels(step, { foot, nosing }, format) {
-  const sizes = step.goingM === null ? ["riseM"] : ["riseM", "goingM"];
-  return [
-    label(nosing, String(step.index + 1), { towards: [-1, 0], isSmall: true }),
-    label(midpoint2(foot, nosing), sizes.map((name) => sizeText(step, name, format)).join(" × "), {
-      towards: [1, 0],
-      isSmall: true,
-    }),
-  ];
-}
-
-/** The stair from the side, with any turns straightened out. */
-export function profileDrawing(steps, format) {
-  const { oddStep, totalRiseM } = flightOf(steps);
-  const profile = sideProfileOf(steps);
-  const cornersOf = ({ foot, nosing, back }) => [foot, nosing, back];
-  const [lengthM] = profile.at(-1).nosing;
-  const totals = [
-    dimension([0, 0], [0, totalRiseM], format.show("joinery", totalRiseM), { row: 2 }),
-    dimension([lengthM, 0], [0, 0], format.show("joinery", lengthM)),
-  ];
-  return {
-    title: format.t("elements.profileTitle"),
-    layers: [
-      {
-        name: "STAIR",
-        stroke: "thick",
-        items: [line([[0, 0], ...profile.flatMap(({ nosing, back }) => [nosing, back])])],
-      },
-      {
-        name: "ODD_STEP",
-        tone: "orange",
-        stroke: "thick",
-        items: oddStep ? [line(cornersOf(profile[oddStep.index]))] : [],
-      },
-      {
-        name: "DIMENSIONS",
-        items: [...totals, ...steps.flatMap((step, index) => stepLabels(step, profile[index], format))],
-      },
-    ],
-  };
 }

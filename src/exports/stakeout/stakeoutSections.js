@@ -2,17 +2,12 @@ import { toPlan } from "../../geometry/vector2.js";
 import { accuracyOf, warningsFor } from "../../measuring/stakeout/accuracy.js";
 import { doubtfulMarksOf, spansOf } from "../../measuring/stakeout/comparison.js";
 import { ON_TARGET_M } from "../../measuring/stakeout/guidance.js";
-import { isMarked, layoutsOf } from "../../measuring/stakeout/layouts.js";
+import { layoutsOf } from "../../measuring/stakeout/layouts.js";
 import { angleOfLinesDeg, offsetFrom, pinGapOf } from "../../measuring/stakeout/referenceLines.js";
 import { amount } from "../../utils/units.js";
 import { factsTable } from "../table.js";
-import { controlPointName, layoutName } from "./names.js";
+import { controlPointName, layoutName, progressOf, spanName } from "./names.js";
 
-export function progressOf(targets, { t }) {
-  return t("stakeout.progress", { marked: targets.filter(isMarked).length, total: targets.length });
-}
-
-export const spanName = ({ kind, name }, { t }) => t(`stakeout.spans.${kind}`, { name });
 export const differenceFromDesign = ({ designedM }, lengthM) => (lengthM === null ? null : lengthM - designedM);
 
 /** Why a layout's pegs may be wrong although its table looks right. */

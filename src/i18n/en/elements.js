@@ -1,3 +1,8 @@
+const tapingTip = {
+  title: "Taped values",
+  text: "Tap a size to replace it with your tape’s. The scanned one is kept, and the report tells them apart. Always tape what will be made to measure.",
+};
+
 export const elements = {
   kind: "Kind",
   kinds: { door: "Door", window: "Window", unknown: "Opening" },
@@ -11,6 +16,7 @@ export const elements = {
     goingM: "Going",
     pitchDeg: "Pitch",
   },
+  threshold: "Threshold height",
   short: { widthM: "W", heightM: "H", depthM: "D", sillM: "Sill", revealM: "Reveal" },
   scanHints: {
     opening: "Scan both reveals, the head, and down to the floor",
@@ -73,10 +79,7 @@ export const elements = {
         title: "Scanning a door or window",
         text: "Stand 1–2 m (3–6 ft) away, and draw curtains aside. Step left and right so that the camera sees into both reveals, and take in the wall all round and the floor below.",
       },
-      {
-        title: "Taped values",
-        text: "Tap a size to replace it with your tape’s. The scanned one is kept, and the report tells them apart. Always tape what will be made to measure.",
-      },
+      tapingTip,
     ],
     stairs: [
       {
@@ -87,10 +90,7 @@ export const elements = {
         title: "The odd step",
         text: "People trip where one step differs from the rest. The one that differs most is shown in orange.",
       },
-      {
-        title: "Taped values",
-        text: "Tap a size to replace it with your tape’s. The scanned one is kept, and the report tells them apart. Always tape what will be made to measure.",
-      },
+      tapingTip,
     ],
   },
 };

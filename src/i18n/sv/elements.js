@@ -1,3 +1,8 @@
+const tapingTip = {
+  title: "Bandmått",
+  text: "Tryck på ett mått för att byta ut det mot måttbandets. Det skannade sparas, och rapporten skiljer dem åt. Kontrollmät alltid det som ska måttbeställas.",
+};
+
 export const elements = {
   kind: "Typ",
   kinds: { door: "Dörr", window: "Fönster", unknown: "Öppning" },
@@ -9,8 +14,9 @@ export const elements = {
     revealM: "Smygdjup",
     riseM: "Steghöjd",
     goingM: "Stegdjup",
-    pitchDeg: "Vinkel",
+    pitchDeg: "Lutning",
   },
+  threshold: "Tröskelhöjd",
   short: { widthM: "B", heightM: "H", depthM: "D", sillM: "Bröstning", revealM: "Smyg" },
   scanHints: {
     opening: "Skanna båda smygarna, överkanten och ned till golvet",
@@ -21,21 +27,21 @@ export const elements = {
   scanAgain: "Skanna om",
   scanAgainQuestion: { title: "Skanna om?", text: "Den här skanningen och dess mått kastas." },
   remark: "Anmärkning",
-  tapedTitle: "Uppmätt värde",
-  taped: "Uppmätt.",
-  tapedOver: "Uppmätt. Skannat till %{scanned}.",
+  tapedTitle: "Bandmått",
+  taped: "Bandmått.",
+  tapedOver: "Bandmått. Skannat till %{scanned}.",
   scannedAs: "Skannat till %{scanned}",
   useScanned: "Återgå till skannat",
   unseen: {
-    heightM: "Syntes inte. Skanna både över- och underkant, eller mät upp.",
-    sillM: "Syntes inte. Skanna från underkanten ned till golvet, eller mät upp.",
-    revealM: "Syntes inte. Skanna in i smygen från sidan, eller mät upp.",
+    heightM: "Syntes inte. Skanna både över- och underkant, eller mät med band.",
+    sillM: "Syntes inte. Skanna från underkanten ned till golvet, eller mät med band.",
+    revealM: "Syntes inte. Skanna in i smygen från sidan, eller mät med band.",
   },
   openingNote:
     "Måtten gäller mellan smygarna, utan avdrag för drevmån. Bröstningen räknas från golvet, och smygen från väggytan till karmen eller genom en öppen dörröppning.",
   sketch: "Skiss",
   fromAbove: "Plan",
-  starNote: "En stjärna markerar ett uppmätt mått.",
+  starNote: "En stjärna markerar ett bandmått.",
   profileTitle: "Sidoprofil, steghöjd × stegdjup, med svängar uträtade",
   steps: "Steg",
   step: "Steg %{number}",
@@ -77,10 +83,7 @@ export const elements = {
         title: "Skanna en dörr eller ett fönster",
         text: "Stå 1–2 m ifrån och dra undan gardiner. Ta ett steg åt vänster och höger så att kameran ser in i båda smygarna, och få med väggen runt om och golvet nedanför.",
       },
-      {
-        title: "Uppmätta värden",
-        text: "Tryck på ett mått för att byta ut det mot måttbandets. Det skannade sparas, och rapporten skiljer dem åt. Kontrollmät alltid det som ska måttbeställas.",
-      },
+      tapingTip,
     ],
     stairs: [
       {
@@ -91,10 +94,7 @@ export const elements = {
         title: "Det avvikande steget",
         text: "Man snubblar där ett steg skiljer sig från de andra. Det som avviker mest visas i orange.",
       },
-      {
-        title: "Uppmätta värden",
-        text: "Tryck på ett mått för att byta ut det mot måttbandets. Det skannade sparas, och rapporten skiljer dem åt. Kontrollmät alltid det som ska måttbeställas.",
-      },
+      tapingTip,
     ],
   },
 };

@@ -1,4 +1,5 @@
-import { openingDrawing, openingName, openingSection, openingShapes } from "../../exports/elements/opening.js";
+import { openingName, openingSection, openingShapes } from "../../exports/elements/opening.js";
+import { openingDrawing } from "../../exports/elements/openingDrawing.js";
 import { meanPoint } from "../../geometry/vector3.js";
 import { measureOpening } from "../../measuring/openings/measureOpening.js";
 import { sketchSection } from "../elements/sketches.js";

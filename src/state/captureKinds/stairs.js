@@ -1,4 +1,5 @@
-import { flightSection, profileDrawing, stepShapes, stepsSection } from "../../exports/elements/stairs.js";
+import { stairDrawing } from "../../exports/elements/stairDrawing.js";
+import { flightSection, stepShapes, stepsSection } from "../../exports/elements/stairs.js";
 import { flightOf } from "../../measuring/stairs/flight.js";
 import { measureStairs } from "../../measuring/stairs/measureStairs.js";
 import { stepMeshOf } from "../../measuring/stairs/stepModel.js";
@@ -7,7 +8,7 @@ import { dxfFile } from "../exporting/dxfFile.js";
 import { loadScan } from "../scanning/scanFiles.js";
 import { modelFiles } from "../viewer/models.js";
 
-const drawingOf = (record, format) => profileDrawing(record.stairSteps, format);
+const drawingOf = (record, format) => stairDrawing(record.stairSteps, format);
 
 export const loadStepModel = (_app, record) => stepMeshOf(record.stairSteps);
 

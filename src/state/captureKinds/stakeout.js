@@ -1,7 +1,8 @@
 import { drawingFigures } from "../../exports/drawings/figures.js";
+import { progressOf } from "../../exports/stakeout/names.js";
 import { drawingOfRecord } from "../../exports/stakeout/siteDrawing.js";
 import { asMarkedShapes, referenceShapes } from "../../exports/stakeout/siteShapes.js";
-import { progressOf, stakeoutSections } from "../../exports/stakeout/stakeoutSections.js";
+import { stakeoutSections } from "../../exports/stakeout/stakeoutSections.js";
 import { layoutsOf } from "../../measuring/stakeout/layouts.js";
 import { arePinned } from "../../measuring/stakeout/referenceLines.js";
 import { runJob } from "../../utils/jobs.js";
