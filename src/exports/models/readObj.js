@@ -4,6 +4,7 @@ import { Refusal } from "../../utils/refusal.js";
 
 const BYTES_PER_CHUNK = 50_000;
 const CORNERS_PER_CHUNK = 10_000;
+const NUMBERS_PER_COPY = 500_000;
 
 const codesOf = (letters) => [...letters].map((letter) => letter.charCodeAt(0));
 const [NEWLINE, SPACE, MINUS, DOT, SLASH, ZERO, E, F, T, V] = codesOf("\n -./0eftv");
@@ -13,10 +14,10 @@ const damaged = () => new Refusal("storage.scanDamaged");
 const newList = (NumberArray) => ({ numbers: new NumberArray(0), length: 0 });
 const numbersOf = ({ numbers, length }) => numbers.subarray(0, length);
 
-function makeRoom(list, count) {
+function* makeRoom(list, count) {
   if (list.length + count <= list.numbers.length) return;
   const larger = new list.numbers.constructor(2 * (list.length + count));
-  larger.set(numbersOf(list));
+  yield* inChunks(list.length, NUMBERS_PER_COPY, (start, end) => larger.set(list.numbers.subarray(start, end), start));
   list.numbers = larger;
 }
 
@@ -93,7 +94,7 @@ function* readLists(bytes) {
   for (let start = 0; start < bytes.length;) {
     const end = bytes.indexOf(NEWLINE, start + BYTES_PER_CHUNK) + 1 || bytes.length;
     // The densest line is a long face, where the four bytes of "1/1 " add six numbers.
-    for (const list of Object.values(lists)) makeRoom(list, 2 * (end - start));
+    for (const list of Object.values(lists)) yield* stage(0, 0, makeRoom(list, 2 * (end - start)));
     readLines(bytes, start, end, lists);
     start = end;
     yield end / bytes.length;
@@ -101,19 +102,30 @@ function* readLists(bytes) {
   return { points: numbersOf(lists.points), places: numbersOf(lists.places), corners: numbersOf(lists.corners) };
 }
 
+function* pickRows(numbers, width, rows) {
+  const picked = new Float32Array(width * rows.length);
+  yield* inChunks(rows.length, CORNERS_PER_CHUNK, (start, end) => {
+    for (let at = start; at < end; at++) {
+      for (let column = 0; column < width; column++) picked[width * at + column] = numbers[width * rows[at] + column];
+    }
+  });
+  return picked;
+}
+
 /** A point on a seam of the picture has several places in it, and becomes a vertex for each. */
 function* meshOfLists({ points, places, corners }) {
   const [pointCount, placeCount] = [points.length / 3, places.length / 2];
   const faces = new Uint32Array(corners.length / 2);
-  const [positions, uvs] = [newList(Float32Array), newList(Float32Array)];
+  const [pointOfVertex, placeOfVertex] = [new Uint32Array(faces.length), new Uint32Array(faces.length)];
   const firstPlaceOf = new Int32Array(pointCount).fill(-1);
   const firstVertexOf = new Uint32Array(pointCount);
   const seamVertices = new Map();
+  let vertexCount = 0;
 
   function addVertex(point, place) {
-    for (let axis = 0; axis < 3; axis++) positions.numbers[positions.length++] = points[3 * point + axis];
-    for (let axis = 0; axis < 2; axis++) uvs.numbers[uvs.length++] = places[2 * place + axis];
-    return positions.length / 3 - 1;
+    pointOfVertex[vertexCount] = point;
+    placeOfVertex[vertexCount] = place;
+    return vertexCount++;
   }
 
   function seamVertex(point, place) {
@@ -123,8 +135,6 @@ function* meshOfLists({ points, places, corners }) {
   }
 
   yield* inChunks(faces.length, CORNERS_PER_CHUNK, (start, end) => {
-    makeRoom(positions, 3 * (end - start));
-    makeRoom(uvs, 2 * (end - start));
     for (let corner = start; corner < end; corner++) {
       const point = corners[2 * corner];
       const place = corners[2 * corner + 1];
@@ -136,7 +146,8 @@ function* meshOfLists({ points, places, corners }) {
       faces[corner] = firstPlaceOf[point] === place ? firstVertexOf[point] : seamVertex(point, place);
     }
   });
-  return { positions: numbersOf(positions), faces, uvs: numbersOf(uvs) };
+  const positions = yield* pickRows(points, 3, pointOfVertex.subarray(0, vertexCount));
+  return { positions, faces, uvs: yield* pickRows(places, 2, placeOfVertex.subarray(0, vertexCount)) };
 }
 
 /** A job that reads an OBJ file with one picture as `{ positions, faces, uvs }`. */
