@@ -2,8 +2,8 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { decode } from "fast-png";
+import { Quaternion, Vector3 } from "three";
 import { fromAxes } from "../../src/geometry/transform.js";
-import { cross, moveAlong } from "../../src/geometry/vector3.js";
 
 const IMAGE_SIZE = { imageWidth: 1920, imageHeight: 1440 };
 const MM_PER_M = 1000;
@@ -14,9 +14,7 @@ const SENSOR_AXES = [
   [0, 0, -1],
 ];
 
-function turnByQuaternion(direction, [x, y, z, w]) {
-  return moveAlong(direction, cross([x, y, z], moveAlong(cross([x, y, z], direction), direction, w)), 2);
-}
+const turnByQuaternion = (axis, turn) => new Vector3(...axis).applyQuaternion(new Quaternion(...turn)).toArray();
 
 function readRows(path) {
   const lines = readFileSync(path, "utf8").trim().split("\n");

@@ -11,6 +11,12 @@ export function boxContains(box, point) {
   return intoBox(box, point).every((value, axis) => value >= box.min[axis] && value <= box.max[axis]);
 }
 
+/** For a box with no heading. It takes the point as three numbers, so that a hot loop can ask without making an array. */
+export function isNearBox({ min, max }, x, y, z, marginM) {
+  const isPastMin = x > min[0] - marginM && y > min[1] - marginM && z > min[2] - marginM;
+  return isPastMin && x < max[0] + marginM && y < max[1] + marginM && z < max[2] + marginM;
+}
+
 /** Corner 0 is `min`. Adding 4, 2 or 1 to a corner's index moves it along x, y or z. */
 export function cornersOfBox(box) {
   return cross(...[0, 1, 2].map((axis) => [box.min[axis], box.max[axis]])).map((corner) => outOfBox(box, corner));

@@ -53,6 +53,18 @@ export function cellAt({ origin, cellM, columns, rows }, x, z) {
   return column >= 0 && column < columns && row >= 0 && row < rows ? (row | 0) * columns + (column | 0) : -1;
 }
 
+/** The cells of a frame in the square that reaches `reachM` from a point. */
+export function cellsAround(frame, [x, , z], reachM) {
+  const steps = Math.round(reachM / frame.cellM);
+  const cells = [];
+  for (let down = -steps; down <= steps; down++) {
+    for (let across = -steps; across <= steps; across++) {
+      cells.push(cellAt(frame, x + across * frame.cellM, z + down * frame.cellM));
+    }
+  }
+  return cells.filter((cell) => cell >= 0);
+}
+
 export const isSeenAt = (grid, x, z) => grid.seen[cellAt(grid, x, z)] === 1;
 
 /** The height between cell centres. Beside a hole it is the nearest cell's, and the grid's edge runs on for ever. */

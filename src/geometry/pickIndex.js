@@ -2,6 +2,7 @@
 // neighbours stand together. `levels[0]` has the box around each block of that list, as its least and its greatest
 // corner, and each further level has the boxes around groups of those in the level before.
 import { inChunks, stage } from "../utils/jobs.js";
+import { groupIndices } from "./groups.js";
 import { boundsOfScan, faceCountOf, isMesh, vertexCountOf } from "./mesh.js";
 
 export const BLOCK_SIZE = 64;
@@ -9,6 +10,7 @@ export const GROUP_SIZE = 8;
 
 const CELL_BITS = 6;
 const CELLS_PER_SIDE = 2 ** CELL_BITS;
+const CELL_COUNT = CELLS_PER_SIDE ** 3;
 const ROWS_PER_CHUNK = 15_000;
 const BOXES_PER_CHUNK = 100;
 
@@ -30,21 +32,15 @@ function* cellsOfVertices({ positions }, { min, max }) {
   return cells;
 }
 
-/** A counting sort of the faces by the cell of their first corner, or of the points by their own. */
-function* orderByCell(scan, cells) {
+/** The faces in order of the cell of their first corner, or the points in order of their own. */
+function* orderByCell(scan, vertexCells) {
+  if (!isMesh(scan)) return (yield* groupIndices(vertexCells, CELL_COUNT)).members;
   const { faces } = scan;
-  const order = new Uint32Array(isMesh(scan) ? faceCountOf(scan) : cells.length);
-  const nextPlaces = new Uint32Array(CELLS_PER_SIDE ** 3 + 1);
-  yield* inChunks(order.length, ROWS_PER_CHUNK, (start, end) => {
-    for (let row = start; row < end; row++) nextPlaces[cells[faces ? faces[3 * row] : row] + 1]++;
+  const faceCells = new Uint32Array(faceCountOf(scan));
+  yield* inChunks(faceCells.length, ROWS_PER_CHUNK, (start, end) => {
+    for (let face = start; face < end; face++) faceCells[face] = vertexCells[faces[3 * face]];
   });
-  yield* inChunks(CELLS_PER_SIDE ** 3, ROWS_PER_CHUNK, (start, end) => {
-    for (let cell = start; cell < end; cell++) nextPlaces[cell + 1] += nextPlaces[cell];
-  });
-  yield* inChunks(order.length, ROWS_PER_CHUNK, (start, end) => {
-    for (let row = start; row < end; row++) order[nextPlaces[cells[faces ? faces[3 * row] : row]]++] = row;
-  });
-  return order;
+  return (yield* groupIndices(faceCells, CELL_COUNT)).members;
 }
 
 function boxOfBlock({ positions, faces }, order, block) {

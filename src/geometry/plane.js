@@ -1,6 +1,7 @@
 // A plane is `{ normal, centre }`: a unit normal, and a point on the plane.
 import { EigenvalueDecomposition, Matrix } from "ml-matrix";
-import { cross, dot, length, meanPoint, moveAlong, normalize, subtract, UP } from "./vector3.js";
+import { fromAxes, invertRigid } from "./transform.js";
+import { cross, dot, length, meanPoint, moveAlong, normalize, scale, subtract, UP } from "./vector3.js";
 
 // Below this sine of its tilt, a plane has no level direction of its own to speak of.
 const LEVEL_SINE = 0.01;
@@ -47,4 +48,10 @@ export function coordinatesOfPlane(plane) {
     },
     toSpace: ([along, up]) => moveAlong(moveAlong(plane.centre, right, along), upwards, up),
   };
+}
+
+/** The transform that lays a plane flat, so that a height grid can cover it: heights are then along its normal. */
+export function layFlat(plane) {
+  const [right, upwards] = axesOfPlane(plane);
+  return invertRigid(fromAxes([right, plane.normal, scale(upwards, -1)], plane.centre));
 }

@@ -1,6 +1,7 @@
 // Ways to choose samples of a surface. A choice is a Uint32Array of sample indices, and never holds a broken sample.
 import { sum } from "d3-array";
 import { inChunks } from "../utils/jobs.js";
+import { boundsOfScan } from "./mesh.js";
 import { emptySurface } from "./surface.js";
 
 const SAMPLES_PER_CHUNK = 8000;
@@ -82,4 +83,8 @@ export function* partOfSurface({ positions, normals, weights }, samples) {
     }
   });
   return part;
+}
+
+export function* boundsOfSamples(surface, samples) {
+  return yield* boundsOfScan(yield* partOfSurface(surface, samples));
 }

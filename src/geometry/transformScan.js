@@ -1,6 +1,5 @@
 import { inChunks } from "../utils/jobs.js";
-import { axesOfPlane } from "./plane.js";
-import { compose, fromAxes, invertRigid, positionOf, transformPositions, translation } from "./transform.js";
+import { compose, positionOf, transformPositions, translation } from "./transform.js";
 import { scale } from "./vector3.js";
 
 const POINTS_PER_CHUNK = 15_000;
@@ -19,10 +18,4 @@ export function* transformScan(transform, scan) {
   if (!scan.normals) return { ...scan, positions };
   const turn = compose(translation(scale(positionOf(transform), -1)), transform);
   return { ...scan, positions, normals: yield* transformAll(turn, scan.normals) };
-}
-
-/** The transform that lays a plane flat, so that a height grid can cover it: heights are then along its normal. */
-export function layFlat(plane) {
-  const [right, upwards] = axesOfPlane(plane);
-  return invertRigid(fromAxes([right, plane.normal, scale(upwards, -1)], plane.centre));
 }

@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 import { floodFrom } from "../../src/geometry/flood.js";
-import { samplesNear, samplesWhere } from "../../src/geometry/samples.js";
+import { allSamplesOf, samplesNear } from "../../src/geometry/samples.js";
 import { surfaceOf } from "../../src/geometry/surface.js";
 import { finishJob } from "../../src/utils/jobs.js";
 
@@ -12,7 +12,7 @@ const surface = finishJob(
     normals: Float32Array.from(xs.flatMap(() => [0, 1, 0])),
   }),
 );
-const everySample = finishJob(samplesWhere(surface, () => true));
+const everySample = finishJob(allSamplesOf(surface));
 const flood = (samples, gapM) => [...finishJob(floodFrom(surface, samples, [0.35, 0.02, 0], gapM)).sort()];
 
 test("a flood stops at a wide gap", () => {
@@ -21,6 +21,10 @@ test("a flood stops at a wide gap", () => {
 
 test("a flood crosses a gap narrower than its limit", () => {
   expect(flood(everySample, 0.22)).toEqual(range(20));
+});
+
+test.each([-0.001, 0.001])("a flood starts from a seed %d m beside its nearest sample", (asideM) => {
+  expect(finishJob(floodFrom(surface, everySample, [0.35 + asideM, 0, 0], 0.05))).toHaveLength(10);
 });
 
 test("a flood keeps to the samples that it is given", () => {

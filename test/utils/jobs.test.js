@@ -1,4 +1,4 @@
-import { Cancelled, inChunks, runJob, stage } from "../../src/utils/jobs.js";
+import { Cancelled, inChunks, mapJobs, runJob, stage } from "../../src/utils/jobs.js";
 
 function* endlessJob() {
   while (true) yield 0.5;
@@ -40,4 +40,10 @@ test("a running job reports its progress", async () => {
   await runJob(endlessJob(), { signal: controller.signal, onProgress }).catch(() => {});
 
   expect(onProgress).toHaveBeenCalledWith(0.5);
+});
+
+test("jobs that run in turn each take their share of the progress", () => {
+  const progress = Array.from(mapJobs(["first", "second"], () => inChunks(1, 1, () => {})));
+
+  expect(progress).toEqual([0, 0.5]);
 });

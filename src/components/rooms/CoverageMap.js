@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { toDegrees } from "../../geometry/angles.js";
 import { facingOf, positionOf, transformPoint } from "../../geometry/transform.js";
 import { fromPlan, toPlan } from "../../geometry/vector2.js";
-import { COVERAGE_CELL_M } from "../../measuring/rooms/coverage.js";
+import { COVERAGE_CELL_M } from "../../measuring/rooms/coverageCells.js";
 import { outlineOf } from "../../measuring/rooms/room.js";
 import { useArStatus, useFormat } from "../../state/hooks.js";
 import { roomToWorld } from "../../state/rooms/planFrame.js";

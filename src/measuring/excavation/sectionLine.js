@@ -2,19 +2,9 @@
 import { extent } from "d3-array";
 import polylabel from "polylabel";
 import { toRadians } from "../../geometry/angles.js";
-import { crossingOfLines } from "../../geometry/lines.js";
+import { crossingOfLines, distanceAlongLine, inFrontOfLine, lineThrough, pointOnLine } from "../../geometry/lines.js";
 import { edgesOf, perimeterOf } from "../../geometry/polygon.js";
-import {
-  add2,
-  cross2,
-  direction2,
-  distance2,
-  dot2,
-  midpoint2,
-  moveAlong2,
-  scale2,
-  subtract2,
-} from "../../geometry/vector2.js";
+import { add2, cross2, direction2, distance2, dot2, midpoint2, scale2 } from "../../geometry/vector2.js";
 import { Refusal } from "../../utils/refusal.js";
 import { alongLongestSide } from "./dig.js";
 
@@ -25,16 +15,14 @@ const LEAST_GAP_SHARE = 0.02;
 // A finger cannot tap two points exactly in line with a side, and 5.00 m would then read 5.01 m.
 const SNAP_SINE = Math.sin(toRadians(5));
 
-const lineThrough = (points) => ({ point: points[0], direction: direction2(...points) });
-
 /** How far along an endless line it crosses the edges of these rings. */
 function crossingsAlong(line, rings) {
-  const isToTheLeft = (corner) => cross2(line.direction, subtract2(corner, line.point)) > 0;
+  const isInFront = (corner) => inFrontOfLine(line, corner) > 0;
   return rings
     .flatMap(edgesOf)
-    .filter(([start, end]) => isToTheLeft(start) !== isToTheLeft(end))
-    .map((edge) => crossingOfLines(line, lineThrough(edge)) ?? edge[0])
-    .map((crossing) => dot2(subtract2(crossing, line.point), line.direction));
+    .filter(([start, end]) => isInFront(start) !== isInFront(end))
+    .map((edge) => crossingOfLines(line, lineThrough(...edge)) ?? edge[0])
+    .map((crossing) => distanceAlongLine(line, crossing));
 }
 
 /** Lengthwise through the widest part of the layout. Its centre would not do: that of a U lies outside it. */
@@ -58,8 +46,8 @@ export function sectionPointsOfTaps(taps, layout) {
 
 /** The two ends of the section through `points`, a little beyond the outermost of `rings`. */
 export function sectionLineAcross(points, rings) {
-  const line = lineThrough(points);
+  const line = lineThrough(...points);
   const [firstM, lastM] = extent(crossingsAlong(line, rings));
   const endsM = [firstM - GROUND_SHOWN_BEYOND_M, lastM + GROUND_SHOWN_BEYOND_M];
-  return endsM.map((alongM) => moveAlong2(line.point, line.direction, alongM));
+  return endsM.map((alongM) => pointOnLine(line, alongM));
 }

@@ -1,10 +1,9 @@
 import { least } from "d3-array";
-import { pointOfCell } from "../../geometry/heightGrid.js";
+import { cellsAround, pointOfCell } from "../../geometry/heightGrid.js";
 import { ringsAbove } from "../../geometry/heightGridShapes.js";
 import { areaOf } from "../../geometry/polygon.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { distance2, fromPlan, toPlan } from "../../geometry/vector2.js";
-import { cellsAround } from "./freeFloor.js";
 
 const LEAST_AREA_M2 = 0.1;
 

@@ -1,7 +1,7 @@
 // Free floor is a height grid whose `seen` cells are scanned, have headroom, and can be walked to from where the user
 // stood. A seat or a table top has headroom too, but it is more than a step up.
 import { quantile } from "d3-array";
-import { cellAt, emptyGrid, frameAround, keepCells, planBoundsOf } from "../../geometry/heightGrid.js";
+import { cellAt, cellsAround, emptyGrid, frameAround, keepCells, planBoundsOf } from "../../geometry/heightGrid.js";
 import { findRegions } from "../../geometry/heightGridRegions.js";
 import { inChunks } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";
@@ -39,18 +39,6 @@ function* openSurfaces(surface, bounds) {
     if (y > heights[cell] + HIGHEST_STEP_M && y < heights[cell] + HEADROOM_M) seen[cell] = 0;
   });
   return grid;
-}
-
-/** The cells of a frame in the square that reaches `reachM` from a point. */
-export function cellsAround(frame, [x, , z], reachM) {
-  const steps = Math.round(reachM / frame.cellM);
-  const cells = [];
-  for (let down = -steps; down <= steps; down++) {
-    for (let across = -steps; across <= steps; across++) {
-      cells.push(cellAt(frame, x + across * frame.cellM, z + down * frame.cellM));
-    }
-  }
-  return cells.filter((cell) => cell >= 0);
 }
 
 function cellsUnderfoot(grid, standpoint) {

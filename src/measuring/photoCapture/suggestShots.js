@@ -2,13 +2,12 @@
 // of the scan that it is there to cover.
 import { cross as pairsOf, greatest, range, sum } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
-import { pointOfCell, seenCellsOf } from "../../geometry/heightGrid.js";
+import { cellsAround, pointOfCell, seenCellsOf } from "../../geometry/heightGrid.js";
 import { fromAxes } from "../../geometry/transform.js";
 import { cross, distance, moveAlong, normalize, scale, UP } from "../../geometry/vector3.js";
 import { inChunks, mapJobs, stage } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";
 import { isInPicture, MOST_PHOTOS, projectionOf } from "../photoModel/photo.js";
-import { cellsAround } from "./freeFloor.js";
 import { isClearBetween } from "./sightLines.js";
 
 const EYE_HEIGHT_M = 1.4;

@@ -1,24 +1,16 @@
 // What a running room scan has seen so far, cheap enough to keep up with the mesh.
 // Keep `coverageOfBlock` of each mesh block by the block's id, and hand them all to `summariseCoverage`.
 import { greatest, mean, quantile, range } from "d3-array";
-import { keyOfCell } from "../../geometry/cellKeys.js";
-import { surfaceOf } from "../../geometry/surface.js";
 import { add2, directionsAround, normalize2 } from "../../geometry/vector2.js";
-import { inChunks } from "../../utils/jobs.js";
+import { thinOut } from "../../utils/lists.js";
+import { COVERAGE_CELL_M, keyAt, mergeBlocks } from "./coverageCells.js";
 import { HIGHEST_DOOR_M } from "./finding/buildingSizes.js";
-
-export const COVERAGE_CELL_M = 0.2;
-
-const SAMPLES_PER_CHUNK = 5000;
-const CELLS_PER_CHUNK = 2000;
-const LEVEL_NORMAL_Y = 0.85;
-const OVERHEAD_NORMAL_Y = -0.5;
-const UPRIGHT_NORMAL_Y = 0.3;
 
 // A phone is held between these heights, so a table is too near it to be the floor, and a stairwell too far.
 const LEAST_HOLD_M = 0.9;
 const MOST_HOLD_M = 2.1;
 const LOW_SHARE = 0.2;
+const CELLS_FOR_FLOOR_LEVEL = 3000;
 const FLOOR_BAND_M = 0.2;
 const LEAST_CEILING_M = 1;
 const LEAST_WALL_TOP_M = 1.5;
@@ -30,64 +22,6 @@ const SIGHT_M = 12;
 const LEAST_GAP_DIRECTIONS = 4;
 // Furniture hides much of a floor, so this share of it counts as all.
 const ENOUGH = { floor: 0.5, ceiling: 0.7, walls: 0.95 };
-
-const keyAt = (x, z) => keyOfCell(x / COVERAGE_CELL_M, 0, z / COVERAGE_CELL_M);
-const middleOfCellM = (placeM) => (Math.floor(placeM / COVERAGE_CELL_M) + 0.5) * COVERAGE_CELL_M;
-
-function emptyCell(x, z) {
-  return {
-    key: keyAt(x, z),
-    centre: [middleOfCellM(x), middleOfCellM(z)],
-    levelY: Infinity,
-    overheadY: -Infinity,
-    uprightTopY: -Infinity,
-    uprightFootY: Infinity,
-  };
-}
-
-function addSamples(cells, { positions, normals, weights }, start, end) {
-  for (let sample = start; sample < end; sample++) {
-    if (weights[sample] === 0) continue;
-    const x = positions[3 * sample];
-    const z = positions[3 * sample + 2];
-    const key = keyAt(x, z);
-    if (!cells.has(key)) cells.set(key, emptyCell(x, z));
-    const cell = cells.get(key);
-    const y = positions[3 * sample + 1];
-    const normalY = normals[3 * sample + 1];
-    if (normalY > LEVEL_NORMAL_Y && y < cell.levelY) cell.levelY = y;
-    if (normalY < OVERHEAD_NORMAL_Y && y > cell.overheadY) cell.overheadY = y;
-    if (normalY > UPRIGHT_NORMAL_Y || normalY < -UPRIGHT_NORMAL_Y) continue;
-    if (y > cell.uprightTopY) cell.uprightTopY = y;
-    if (y < cell.uprightFootY) cell.uprightFootY = y;
-  }
-}
-
-/** What one block of mesh, in the scan's frame, shows of each cell in plan. */
-export function* coverageOfBlock(mesh) {
-  const surface = yield* surfaceOf(mesh);
-  const cells = new Map();
-  yield* inChunks(surface.count, SAMPLES_PER_CHUNK, (start, end) => addSamples(cells, surface, start, end));
-  return [...cells.values()];
-}
-
-function* mergeBlocks(blocks) {
-  const cells = new Map();
-  const merge = (cell) => {
-    const known = cells.get(cell.key) ?? cell;
-    cells.set(cell.key, {
-      centre: cell.centre,
-      levelY: Math.min(known.levelY, cell.levelY),
-      overheadY: Math.max(known.overheadY, cell.overheadY),
-      uprightTopY: Math.max(known.uprightTopY, cell.uprightTopY),
-      uprightFootY: Math.min(known.uprightFootY, cell.uprightFootY),
-    });
-  };
-  for (const block of blocks) {
-    yield* inChunks(block.length, CELLS_PER_CHUNK, (start, end) => block.slice(start, end).forEach(merge));
-  }
-  return cells;
-}
 
 function cellTests(cells, phoneY) {
   const levels = cells.map((cell) => cell.levelY).filter((y) => y > phoneY - MOST_HOLD_M && y < phoneY - LEAST_HOLD_M);
@@ -133,7 +67,7 @@ function widestGap(looks) {
 export function* summariseCoverage(blocks, standpoint) {
   const cells = yield* mergeBlocks(blocks);
   const allCells = [...cells.values()];
-  const { isFloor, isCeiling, isWall } = cellTests(allCells, standpoint[1]);
+  const { isFloor, isCeiling, isWall } = cellTests(thinOut(allCells, CELLS_FOR_FLOOR_LEVEL), standpoint[1]);
   const looks = [];
   for (const direction of DIRECTIONS) {
     looks.push(lookAlong(cells, standpoint, direction, isWall));

@@ -1,4 +1,5 @@
 import { boxContains, cornersOfBox, outOfBox } from "../../geometry/box.js";
+import { layFlat } from "../../geometry/plane.js";
 import {
   compose,
   IDENTITY,
@@ -9,7 +10,7 @@ import {
   transformPoint,
   turnAndShift,
 } from "../../geometry/transform.js";
-import { layFlat, transformScan } from "../../geometry/transformScan.js";
+import { transformScan } from "../../geometry/transformScan.js";
 import { distance, meanPoint, midpoint, normalize, UP } from "../../geometry/vector3.js";
 import { isInPicture, projectionOf } from "../photoModel/photo.js";
 import { outerSizesOf, tightBoxOf } from "./tightBox.js";

@@ -1,4 +1,4 @@
-import { toDegrees } from "../../geometry/angles.js";
+import { turnBetweenDeg } from "../../geometry/angles.js";
 import { dot2, length2, perpendicular2, subtract2 } from "../../geometry/vector2.js";
 import { isAtMost } from "../../utils/limits.js";
 
@@ -11,5 +11,5 @@ export function wayTo(target, from, facing) {
   const way = subtract2(target, from);
   const forwardM = dot2(way, facing);
   const rightM = dot2(way, perpendicular2(facing));
-  return { forwardM, rightM, distanceM: length2(way), bearingDeg: toDegrees(Math.atan2(rightM, forwardM)) };
+  return { forwardM, rightM, distanceM: length2(way), bearingDeg: turnBetweenDeg(facing, way) };
 }

@@ -2,9 +2,9 @@
 // It has the `box` around its samples, and a `bit` of its own for marking the samples that lie on it.
 import { sort } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
-import { boundsOfScan } from "../../geometry/mesh.js";
+import { isNearBox } from "../../geometry/box.js";
 import { heightAbovePlane, projectOntoPlane } from "../../geometry/plane.js";
-import { partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples.js";
+import { boundsOfSamples, samplesNear, samplesWhere } from "../../geometry/samples.js";
 import { dot, meanPoint } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";
@@ -28,15 +28,6 @@ const SAME_BACKDROP = { angleDeg: 30, levelM: 0.12 };
 
 const SAMPLES_PER_CHUNK = 15_000;
 
-export function* boxAround(surface, samples) {
-  return yield* boundsOfScan(yield* partOfSurface(surface, samples));
-}
-
-export function isNearBox({ min, max }, x, y, z, marginM) {
-  const isPastMin = x > min[0] - marginM && y > min[1] - marginM && z > min[2] - marginM;
-  return isPastMin && x < max[0] + marginM && y < max[1] + marginM && z < max[2] + marginM;
-}
-
 function markSamplesOn({ normal, centre, box, bit }, { positions }, samples, marks) {
   const [normalX, normalY, normalZ] = normal;
   const offsetM = dot(normal, centre);
@@ -58,12 +49,11 @@ function markSamplesOn({ normal, centre, box, bit }, { positions }, samples, mar
 export function* findBackdrops({ surface, planes }, tap) {
   const marks = new Int32Array(surface.count);
   const backdrops = [];
-  for (const plane of planes
-    .filter((candidate) => heightAbovePlane(tap, candidate) > ON_PLANE_M)
-    .slice(0, MOST_BACKDROPS)) {
+  const behindTap = planes.filter((plane) => heightAbovePlane(tap, plane) > ON_PLANE_M);
+  for (const plane of behindTap.slice(0, MOST_BACKDROPS)) {
     const { members } = plane;
     const bit = 1 << backdrops.length;
-    backdrops.push({ ...plane, bit, box: yield* boxAround(surface, members) });
+    backdrops.push({ ...plane, bit, box: yield* boundsOfSamples(surface, members) });
     yield* inChunks(members.length, SAMPLES_PER_CHUNK, (start, end) => {
       for (let index = start; index < end; index++) marks[members[index]] = bit;
     });

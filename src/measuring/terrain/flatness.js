@@ -1,9 +1,9 @@
 // The scan is turned so that the tapped surface lies flat. A wall or a ceiling is then a height grid like any ground.
-import { cross, mode, range } from "d3-array";
+import { mode } from "d3-array";
 import { angleBetweenDeg, toRadians } from "../../geometry/angles.js";
 import {
   cellAreaOf,
-  cellAt,
+  cellsAround,
   eachCell,
   emptyGrid,
   frameAround,
@@ -20,11 +20,11 @@ import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
 import { findRegions } from "../../geometry/heightGridRegions.js";
 import { valuesAtVertices } from "../../geometry/heightGridShapes.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
-import { fitPlaneToPoints, projectOntoPlane } from "../../geometry/plane.js";
+import { fitPlaneToPoints, layFlat, projectOntoPlane } from "../../geometry/plane.js";
 import { spreadOf } from "../../geometry/robustFit.js";
 import { indicesWhere } from "../../geometry/samples.js";
 import { invertRigid, transformDirection, transformPoint } from "../../geometry/transform.js";
-import { layFlat, transformScan } from "../../geometry/transformScan.js";
+import { transformScan } from "../../geometry/transformScan.js";
 import { toPlan } from "../../geometry/vector2.js";
 import { pointAt, scale, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
@@ -70,8 +70,7 @@ function* tappedSurfaceIn(grid) {
   const isAtEdge = yield* widenMarks(grid, yield* markCells(grid, (cell) => !grid.seen[cell]), 1);
   const gentle = yield* keepCells(grid, (cell) => !isNearSteep[cell] && !isAtEdge[cell]);
   const { regionOf } = yield* findRegions(gentle, Infinity);
-  const stepsM = range(-BESIDE_TAP_M, BESIDE_TAP_M, cellM);
-  const besideTap = cross(stepsM, stepsM, (x, z) => regionOf[cellAt(grid, x, z)]);
+  const besideTap = cellsAround(grid, [0, 0, 0], BESIDE_TAP_M).map((cell) => regionOf[cell]);
   const tapped = mode(besideTap.filter((region) => region >= 0));
   return yield* keepCells(gentle, (cell) => regionOf[cell] === tapped);
 }

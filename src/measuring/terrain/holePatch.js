@@ -2,6 +2,7 @@
 // and the hole is filled like any other, so the patch follows the surface around it.
 import { cross, extent, transpose, zip } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
+import { isNearBox } from "../../geometry/box.js";
 import { cellAt, eachCell, frameAround, planBoundsOf, pointOfCell, smoothGrid } from "../../geometry/heightGrid.js";
 import { fillHoles } from "../../geometry/heightGridFill.js";
 import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
@@ -10,13 +11,13 @@ import { regionsOfMarks } from "../../geometry/heightGridRegions.js";
 import { meshOfGrid } from "../../geometry/heightGridShapes.js";
 import { keepFaces } from "../../geometry/keepFaces.js";
 import { boundsOfScan, faceCountOf, vertexCountOf } from "../../geometry/mesh.js";
-import { heightAbovePlane, projectOntoPlane } from "../../geometry/plane.js";
+import { heightAbovePlane, layFlat, projectOntoPlane } from "../../geometry/plane.js";
 import { indicesWhere, itemsAt, samplesWhere } from "../../geometry/samples.js";
 import { invertRigid, transformPoint } from "../../geometry/transform.js";
-import { layFlat, transformScan } from "../../geometry/transformScan.js";
+import { transformScan } from "../../geometry/transformScan.js";
 import { pointAt, UP } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
-import { formCorner, isNearBox } from "./backdrops.js";
+import { formCorner } from "./backdrops.js";
 import { ON_PLANE_M } from "./planesNearTap.js";
 
 const GRID_SIZE = { finestCellM: 0.05, mostCells: 20_000 };

@@ -6,11 +6,12 @@ import { cellsUnder } from "../../geometry/heightGridMarks.js";
 import { ringsAbove } from "../../geometry/heightGridShapes.js";
 import { crossingOfLines } from "../../geometry/lines.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
+import { layFlat } from "../../geometry/plane.js";
 import { areaOf, crossesItself, edgesOf } from "../../geometry/polygon.js";
 import { partOfSurface, samplesWhere } from "../../geometry/samples.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { invertRigid, transformPoint, turnAndShift } from "../../geometry/transform.js";
-import { layFlat, transformScan } from "../../geometry/transformScan.js";
+import { transformScan } from "../../geometry/transformScan.js";
 import { direction2, distance2, fromPlan, meanPoint2, rotate2 } from "../../geometry/vector2.js";
 
 const GRID_SIZE = { finestCellM: 0.08, mostCells: 20_000 };

@@ -1,16 +1,17 @@
 import { bisectLeft, mean, sum } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
+import { isNearBox } from "../../geometry/box.js";
 import { floodFrom } from "../../geometry/flood.js";
 import { keepFaces } from "../../geometry/keepFaces.js";
 import { faceCountOf, isMesh, joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
-import { indicesWhere, partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples.js";
+import { boundsOfSamples, indicesWhere, partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples.js";
 import { pointAt } from "../../geometry/vector3.js";
-import { inChunks, stage } from "../../utils/jobs.js";
+import { inChunks, mapJobs, stage } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";
 import { Refusal } from "../../utils/refusal.js";
 import { amount } from "../../utils/units.js";
-import { boxAround, findBackdrops, isNearBox, touchedBackdrops } from "./backdrops.js";
+import { findBackdrops, touchedBackdrops } from "./backdrops.js";
 import { patchBackdrop } from "./holePatch.js";
 import { ON_PLANE_M, planesNearTap } from "./planesNearTap.js";
 
@@ -42,7 +43,7 @@ function* floodObject({ surface, marks }, candidates, tap) {
 
   const withinReach = yield* samplesNear(surface, tap, OBJECT_REACH_M, members);
   const isTooLarge = withinReach.length < members.length;
-  const box = yield* boxAround(surface, members);
+  const box = yield* boundsOfSamples(surface, members);
   const isInBox = (corner) => isNearBox(box, ...corner, STICKING_OUT_M);
   const backdrops = candidates.filter((backdrop) => !isInBox(backdrop.box.min) || !isInBox(backdrop.box.max));
   if (isTooLarge || backdrops.length === candidates.length) return { members, backdrops, isTooLarge };
@@ -89,9 +90,9 @@ export function* selectObject(mesh, tap) {
   if (isTooLarge) throw new Refusal("terrain.objectTooLarge", { reach: amount("length", OBJECT_REACH_M) });
 
   const object = yield* stage(0.7, 0.7, partOfSurface(scene.surface, members));
-  const touched = yield* touchedBackdrops(scene.surface, backdrops, probes);
-  const holes = [];
-  for (const backdrop of touched) holes.push(yield* stage(0.8, 0.8, patchBackdrop(scene, object, backdrop, touched)));
+  const touched = yield* stage(0.7, 0.7, touchedBackdrops(scene.surface, backdrops, probes));
+  const patching = mapJobs(touched, (backdrop) => patchBackdrop(scene, object, backdrop, touched));
+  const holes = yield* stage(0.8, 1, patching);
   const removed = yield* markRemoved(scene, [members, ...holes.map((hole) => hole.skirt)]);
   return { ...removed, patch: yield* joinMeshes(holes.map((hole) => hole.patch)) };
 }
@@ -101,11 +102,8 @@ export function* selectObject(mesh, tap) {
  * this removal and earlier ones: keep that count with the mesh, so that the tools can tell them from scanned surface.
  */
 export function* withoutObject(mesh, { isRemoved, patch }) {
-  const keptFaces = yield* stage(
-    0,
-    0.2,
-    indicesWhere(faceCountOf(mesh), (face) => !isRemoved[face]),
-  );
+  const isKept = (face) => !isRemoved[face];
+  const keptFaces = yield* stage(0, 0.2, indicesWhere(faceCountOf(mesh), isKept));
   const kept = yield* stage(0.2, 0.8, keepFaces(mesh, keptFaces));
   const patched = yield* stage(0.8, 1, joinMeshes([kept, patch]));
   const scannedFaceCount = bisectLeft(keptFaces, faceCountOf(mesh) - (mesh.patchFaceCount ?? 0));

@@ -28,6 +28,7 @@ const RAMP = { mostSlopeDeg: 20, mostWidthM: 2.5 };
 const ROUGHEST_PAVING_M = 0.011;
 
 const LEAST_DROPPING_SHARE = 0.15;
+const FRONT_DROPS_SHARE = 0.25;
 const SAME_DROP_M = 0.04;
 
 // Contours keep this far from what is built, whose rounded foot would crowd them.
@@ -38,7 +39,7 @@ const placeOf = (plane) => ({ centre: plane.centre, normal: plane.normal, slopeD
 
 // A step drops one rise at its front, and more at its open ends.
 function riseOfStep(dropsM) {
-  const frontM = quantile(dropsM, 0.25);
+  const frontM = quantile(dropsM, FRONT_DROPS_SHARE);
   return median(dropsM.filter((dropM) => dropM < frontM + SAME_DROP_M));
 }
 
@@ -60,10 +61,9 @@ const isTread = (slab) => slab.widthM <= STEP.mostWidthM && slab.slopeDeg <= STE
 
 /** The ground shows through an open stair, so the treads just under a tread are asked before it. */
 function heightsBeside(tread, slabs, lowest) {
+  const isJustUnder = ({ centre }) => centre[1] < tread.centre[1] && tread.centre[1] - centre[1] <= STEP.mostRiseM;
   const lowerTreads = slabs
-    .filter(
-      (slab) => isTread(slab) && slab.centre[1] < tread.centre[1] && tread.centre[1] - slab.centre[1] <= STEP.mostRiseM,
-    )
+    .filter((slab) => isTread(slab) && isJustUnder(slab))
     .map((slab) => ({ ring: slab.outline.map(toPlan), heightM: slab.centre[1] }));
   return (x, z) => lowerTreads.find(({ ring }) => ringContains(ring, x, z))?.heightM ?? heightAt(lowest, x, z);
 }
@@ -109,13 +109,8 @@ function* builtPlanesOf(scan, lowest) {
 function* groundBetween(planes, lowest) {
   const ground = yield* withoutStandingThings(lowest);
   const paved = planes.filter((plane) => plane.kind !== "wall").map((plane) => plane.outline.map(toPlan));
-  const isPaved = yield* cellsInside(
-    ground,
-    uniteShapes(
-      paved.flatMap((ring) => growRing(ring, CLEARANCE_M)),
-      [],
-    ),
-  );
+  const withClearance = paved.flatMap((ring) => growRing(ring, CLEARANCE_M));
+  const isPaved = yield* cellsInside(ground, uniteShapes(withClearance, []));
   const unpaved = yield* keepCells(ground, (cell) => !isPaved[cell]);
   return unpaved.seen.includes(1) ? unpaved : ground;
 }

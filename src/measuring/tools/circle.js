@@ -1,7 +1,9 @@
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { coordinatesOfPlane } from "../../geometry/plane.js";
+import { directionsAround, scale2 } from "../../geometry/vector2.js";
 import { add, cross, distance, dot, moveAlong, normalize, scale, subtract } from "../../geometry/vector3.js";
 import { Refusal } from "../../utils/refusal.js";
+import { closedOutline } from "./area.js";
 
 // A triangle with a wider corner than this spans under 30° of its circle, and a millimetre swings the diameter.
 const WIDEST_CORNER_DEG = 165;
@@ -32,10 +34,8 @@ export function measureCircle(points) {
 
 export function outlineOfCircle(circle) {
   const { toSpace } = coordinatesOfPlane(circle);
-  return Array.from({ length: OUTLINE_SEGMENTS + 1 }, (_, index) => {
-    const angle = (2 * Math.PI * index) / OUTLINE_SEGMENTS;
-    return toSpace([circle.radiusM * Math.cos(angle), circle.radiusM * Math.sin(angle)]);
-  });
+  const ring = directionsAround(OUTLINE_SEGMENTS).map((direction) => toSpace(scale2(direction, circle.radiusM)));
+  return closedOutline(ring);
 }
 
 export const circleOutline = (points) => outlineOfCircle(circleThrough(points));

@@ -4,6 +4,7 @@ import { inChunks } from "../../utils/jobs.js";
 
 // The floor right under a point may be hidden by a worktop or a bed, so the search widens in steps.
 const SEARCH_RADII_M = [0.2, 0.4, 0.8, 1.4, 2.2];
+const FARTHEST_M = SEARCH_RADII_M.at(-1);
 const LEAST_FLOOR_M2 = 0.04;
 const LEAST_UPWARD_NORMAL = 0.9;
 // A point on the floor itself may lie a little under the noisy mesh.
@@ -20,10 +21,10 @@ function addToPatches(patches, point, { positions, normals, weights, classes }, 
     const at = 3 * sample;
     if (!(normals[at + 1] >= LEAST_UPWARD_NORMAL && positions[at + 1] <= point[1] + BELOW_SLACK_M)) continue;
     const awayM = Math.hypot(positions[at] - point[0], positions[at + 2] - point[2]);
+    if (awayM > FARTHEST_M || FURNITURE_CLASSES.includes(classes?.[sample])) continue;
+
     let ring = 0;
     while (awayM > SEARCH_RADII_M[ring]) ring++;
-    if (ring === SEARCH_RADII_M.length || FURNITURE_CLASSES.includes(classes?.[sample])) continue;
-
     const band = Math.round(positions[at + 1] / LEVEL_BAND_M);
     const key = band * SEARCH_RADII_M.length + ring;
     if (!patches.has(key)) patches.set(key, { band, ring, areaM2: 0, labelledM2: 0, heightSum: 0 });

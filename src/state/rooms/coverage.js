@@ -1,7 +1,8 @@
 import { createStore } from "zustand/vanilla";
 import { repeatWhileTracking } from "../../ar/whileTracking.js";
 import { positionOf } from "../../geometry/transform.js";
-import { coverageOfBlock, summariseCoverage } from "../../measuring/rooms/coverage.js";
+import { summariseCoverage } from "../../measuring/rooms/coverage.js";
+import { coverageOfBlock } from "../../measuring/rooms/coverageCells.js";
 import { runJob } from "../../utils/jobs.js";
 
 const SUMMARY_REST_S = 0.7;

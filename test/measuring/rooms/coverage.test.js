@@ -1,5 +1,6 @@
 import { box } from "../../../dev/scenes/shapes.js";
-import { coverageOfBlock, summariseCoverage } from "../../../src/measuring/rooms/coverage.js";
+import { summariseCoverage } from "../../../src/measuring/rooms/coverage.js";
+import { coverageOfBlock } from "../../../src/measuring/rooms/coverageCells.js";
 import { finishJob } from "../../../src/utils/jobs.js";
 import { scanOf, shellOf, STANDPOINT } from "../../support/roomScans.js";
 

@@ -34,6 +34,10 @@ test("the length is that of the run that was scanned", () => {
   expect(measure(pipeScan({ ...DRAIN, end: [6, 0, 0] }), ON_DRAIN).lengthM).toBeCloseTo(6, 1);
 });
 
+test("half of a pipe is an arc of 180°", () => {
+  expect(Math.abs(measure(asPoints(pipeScan(DRAIN)), ON_DRAIN).arcDeg - 180)).toBeLessThan(15);
+});
+
 test("a pipe is told from the floor under it and a thicker pipe beside it", () => {
   const beside = pipeScan({ ...DRAIN, start: [0, 0, 0.17], end: [1.2, 0, 0.17], diameterM: 0.2 });
   const floor = panelScan([0, -0.055, 0.5], [1.2, 0, 0], [0, 0, -1], DENSE);

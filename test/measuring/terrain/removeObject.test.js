@@ -3,7 +3,8 @@ import { asPoints, boxScan, groundScan, joined, panelScan, rectangle } from "../
 import { frameAround } from "../../../src/geometry/heightGrid.js";
 import { heightGridOfScan } from "../../../src/geometry/heightGridOfScan.js";
 import { vertexCountOf } from "../../../src/geometry/mesh.js";
-import { layFlat, transformScan } from "../../../src/geometry/transformScan.js";
+import { layFlat } from "../../../src/geometry/plane.js";
+import { transformScan } from "../../../src/geometry/transformScan.js";
 import { fromPlan } from "../../../src/geometry/vector2.js";
 import { pointAt, UP } from "../../../src/geometry/vector3.js";
 import { selectObject, withoutObject } from "../../../src/measuring/terrain/removeObject.js";
