@@ -50,6 +50,7 @@ function sampleRow(picture, row, { left, right, stride, farthestM }, surface) {
   const rayY = (cy - row) / fy;
   const [rowX, rowY, rowZ] = transformDirection(picture.camera, [0, rayY, -1]);
   const reachAtOneMetre = NORMAL_REACH_M * fx;
+  const jumpPerPixelAtOneMetre = 1 / (fx * LEAST_FACING_COSINE);
   const areaAtOneMetre = (stride * stride) / (fx * fy);
 
   let { count } = surface;
@@ -59,7 +60,7 @@ function sampleRow(picture, row, { left, right, stride, farthestM }, surface) {
     if (confidence[pixel] !== HIGH_CONFIDENCE || !(depthM >= NEAREST_M && depthM <= farthestM)) continue;
 
     const reach = (reachAtOneMetre / depthM + 1) | 0;
-    const jumpM = (reach * depthM) / (fx * LEAST_FACING_COSINE);
+    const jumpM = reach * depthM * jumpPerPixelAtOneMetre;
     const leftM = column >= reach ? depths[pixel - reach] : NaN;
     const rightM = column + reach < width ? depths[pixel + reach] : NaN;
     const aboveM = row >= reach ? depths[pixel - reach * width] : NaN;

@@ -41,8 +41,16 @@ function endsOn(segment, other) {
   return segment.some((end) => distanceToSegment(end, other) < TOUCHING_M);
 }
 
+function liesBefore(first, second, axis) {
+  return Math.max(first[0][axis], first[1][axis]) + TOUCHING_M < Math.min(second[0][axis], second[1][axis]);
+}
+
+const areApartAlong = (axis, first, second) => liesBefore(first, second, axis) || liesBefore(second, first, axis);
+
 /** Whether two segments cross or touch. */
 export function segmentsMeet(first, second) {
+  // Most edges of a ring are far from each other, and this tells so many times sooner.
+  if (areApartAlong(0, first, second) || areApartAlong(1, first, second)) return false;
   return (straddles(first, second) && straddles(second, first)) || endsOn(first, second) || endsOn(second, first);
 }
 

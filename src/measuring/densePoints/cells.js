@@ -37,7 +37,13 @@ export function cellAt({ bricks }, x, y, z) {
   return bricks.get(brickKeyOf(x, y, z))?.[slotOf(x, y, z)] ?? NO_CELL;
 }
 
-function openCell(cells, x, y, z) {
+function openBrick(bricks, key) {
+  const brick = new Uint32Array(CELLS_PER_BRICK);
+  bricks.set(key, brick);
+  return brick;
+}
+
+function openCell(cells, knownBrick, x, y, z) {
   const { bricks, mostCells, middle } = cells;
   const dx = x - middle[0];
   const dy = y - middle[1];
@@ -47,9 +53,8 @@ function openCell(cells, x, y, z) {
   cells.isFull = cells.count === mostCells || bricks.size * LEAST_MEAN_CELLS_IN_BRICK >= mostCells;
   if (cells.isFull) return NO_CELL;
 
-  const key = brickKeyOf(x, y, z);
-  if (!bricks.has(key)) bricks.set(key, new Uint32Array(CELLS_PER_BRICK));
-  bricks.get(key)[slotOf(x, y, z)] = ++cells.count;
+  const brick = knownBrick ?? openBrick(bricks, brickKeyOf(x, y, z));
+  brick[slotOf(x, y, z)] = ++cells.count;
   return cells.count;
 }
 
@@ -72,7 +77,7 @@ export function addToCells(cells, { positions, normals, weights }, start, end) {
     // Most pixels fall in the same brick as the one before.
     if (brickKey !== lastBrickKey || !brick) brick = bricks.get(brickKey);
     lastBrickKey = brickKey;
-    const cell = brick?.[slotOf(x, y, z)] || openCell(cells, x, y, z);
+    const cell = brick?.[slotOf(x, y, z)] || openCell(cells, brick, x, y, z);
     if (cell === NO_CELL) continue;
 
     // A pixel that covers little surface saw it from near and straight on, and deserves more trust.
