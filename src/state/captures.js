@@ -29,7 +29,10 @@ export async function deleteCapture(app, captureId) {
   app.jobs.getState()[captureId]?.cancel();
 }
 
-function restingStatus(app, capture) {
+function restingStatus(app, record) {
+  const { capture } = record;
+  // A rebuild that failed has been seen by now, and what the capture had before it still stands.
+  if (capture.status === "failed" && kindOf(capture).isComplete?.(record)) return { status: "ready", failure: null };
   const isCutOff = capture.status === "processing" && !app.jobs.getState()[capture.id];
   if (isCutOff) return { status: "failed", failure: { key: "captures.cutOff" } };
   if (capture.status !== "capturing") return null;
@@ -41,7 +44,7 @@ export async function settleCapture(app, captureId) {
   await keepDraftIfComplete(app, captureId);
   await editCapture(app, captureId, (change, record) => {
     if (record.capture.status === "capturing" && isEmptyRecord(record)) return change.remove("captures", captureId);
-    const fields = restingStatus(app, record.capture);
+    const fields = restingStatus(app, record);
     if (fields) change.update("captures", captureId, fields);
   });
 }

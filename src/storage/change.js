@@ -42,8 +42,10 @@ export function createChange({ owner, rows, files, newId }) {
 
     removeAll: (table, removed) => removed.forEach(({ id }) => change.remove(table, id)),
 
-    /** These three return the new file's path. */
+    /** These return the new file's path. */
     writeFile: (extension, content) => write(newPath(`.${extension}`), content),
+    writeFloats: ({ buffer, byteOffset, byteLength }) =>
+      change.writeFile("floats", new Uint8Array(buffer, byteOffset, byteLength)),
     writeNamedFile: (name, content) => write(newPath(`/${name}`), content),
     async adoptFile(extension, scratchPath) {
       const path = newPath(`.${extension}`);

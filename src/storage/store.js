@@ -2,6 +2,7 @@ import { difference, group } from "d3-array";
 import { v4 as uuid } from "uuid";
 import { createQueue } from "../utils/queue.js";
 import { orRefuse } from "../utils/orRefuse.js";
+import { Refusal } from "../utils/refusal.js";
 import { createChange } from "./change.js";
 import { entryOf, projectFolder, SCRATCH_FOLDER } from "./paths.js";
 import { inTransaction, prepareDatabase } from "./prepareDatabase.js";
@@ -40,7 +41,8 @@ export function createStore({ openDatabase, files, randomBytes }) {
     await prepareDatabase(database);
     rows = await openRows(database);
     recordTables = rows.tablesWithColumn("captureId").filter((table) => table !== "exports");
-    await clearStrays();
+    // Strays only take up room, and must not keep the projects from opening.
+    await clearStrays().catch(console.error);
   }
 
   async function readCapture(captureId, tables) {
@@ -111,6 +113,14 @@ export function createStore({ openDatabase, files, randomBytes }) {
     }
   }
 
+  const readFile = (path) => orRefuse("storage.fileMissing", () => files.read(path));
+
+  async function readFloats(path, count) {
+    const bytes = await readFile(path);
+    if (bytes.length !== Float32Array.BYTES_PER_ELEMENT * count) throw new Refusal("storage.scanDamaged");
+    return new Float32Array(new Uint8Array(bytes).buffer);
+  }
+
   const read = (work) => orRefuse("storage.readFailed", () => enqueue(work));
   const write = (work) => orRefuse("storage.writeFailed", () => enqueue(work));
 
@@ -126,7 +136,8 @@ export function createStore({ openDatabase, files, randomBytes }) {
     readCapture: (captureId) => read(() => readCapture(captureId, recordTables)),
     /** The records of a project's captures, by id, from the oldest to the newest. */
     readCapturesOf: (projectId) => read(() => readCapturesOf(projectId)),
-    readFile: (path) => orRefuse("storage.fileMissing", () => files.read(path)),
+    readFile,
+    readFloats,
     readFileAsBase64: (path) => orRefuse("storage.fileMissing", () => files.readBase64(path)),
 
     /**

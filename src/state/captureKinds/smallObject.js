@@ -15,6 +15,7 @@ export const smallObject = {
   resumeScreen: "SmallObjectCapture",
   summary,
   process: buildObject,
+  isComplete: ({ objectModels }) => objectModels.length > 0,
   hasResults: ({ objectModels, photoFrames }) => objectModels.length > 0 || photoFrames.length > 0,
   quantities: { length: "joinery", area: "smallArea" },
   sections: (_app, record, format) => objectSections(record, format),

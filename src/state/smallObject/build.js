@@ -3,16 +3,16 @@ import { readTexture } from "../../exports/models/readTexture.js";
 import { nameOfPhoto } from "../../exports/smallObject/photosZip.js";
 import { placeObject } from "../../measuring/smallObject/placeObject.js";
 import { Cancelled, stage } from "../../utils/jobs.js";
+import { orRefuse } from "../../utils/orRefuse.js";
 import { Refusal } from "../../utils/refusal.js";
+import { areSameFrames } from "../photos/frames.js";
 import { prepareObjectEdit } from "./objectFiles.js";
 
 const FEWEST_PHOTOS = 10;
 // The system's part of the progress bar. It takes minutes, and reading its model a moment.
 const SYSTEM_SHARE = 0.95;
 
-const idsOf = (frames) => frames.map((frame) => frame.id).join();
-
-export const haveFramesChanged = ({ objectModels: [model], photoFrames }) => idsOf(model.frames) !== idsOf(photoFrames);
+export const haveFramesChanged = ({ objectModels: [model], photoFrames }) => !areSameFrames(model.frames, photoFrames);
 
 export function requireEnoughPhotos({ photoFrames }) {
   if (photoFrames.length < FEWEST_PHOTOS) throw new Refusal("smallObject.tooFewPhotos", { fewest: FEWEST_PHOTOS });
@@ -20,13 +20,9 @@ export function requireEnoughPhotos({ photoFrames }) {
 
 /** The system takes a folder with nothing but the photos in it. */
 async function prepareFolders({ store, services: { files } }, frames, images, output) {
-  try {
-    await files.makeFolder(output.path);
-    for (const [index, frame] of frames.entries()) {
-      await files.write(`${images.path}/${nameOfPhoto(index)}`, await store.readFile(frame.path));
-    }
-  } catch (cause) {
-    throw cause instanceof Refusal ? cause : new Refusal("storage.writeFailed", {}, { cause });
+  await files.makeFolder(output.path);
+  for (const [index, frame] of frames.entries()) {
+    await files.write(`${images.path}/${nameOfPhoto(index)}`, await store.readFile(frame.path));
   }
 }
 
@@ -45,7 +41,7 @@ function reconstruct(app, frames, { signal, onProgress, run }) {
   const { ar, store } = app;
   const control = { signal, onProgress: (fraction) => onProgress(SYSTEM_SHARE * fraction) };
   async function buildIn(images, output) {
-    await prepareFolders(app, frames, images, output);
+    await orRefuse("storage.writeFailed", () => prepareFolders(app, frames, images, output));
     const poses = await ar.reconstruct(images.uri, output.uri, control);
     return { poses, ...(await readOutput(app, output, run)) };
   }

@@ -1,27 +1,25 @@
 import { writePhotosZip } from "../../exports/smallObject/photosZip.js";
 import { vertexCountOf } from "../../geometry/mesh.js";
-import { Refusal } from "../../utils/refusal.js";
+import { posesOf } from "../photos/frames.js";
 import { loadScan, prepareScanEdit } from "../scanning/scanFiles.js";
 import { modelFiles } from "../viewer/models.js";
 
 const ROLE = "object";
-const UV_BYTES = 2 * Float32Array.BYTES_PER_ELEMENT;
 
 /** Gives the edit that stores what placeObject made of these frames, in place of any earlier model. */
 export async function prepareObjectEdit({ mesh, ...facts }, texture, frames) {
   const asset = { role: ROLE, photoFrames: frames.length, rebuiltAt: new Date().toISOString() };
   const storeMesh = await prepareScanEdit(mesh, asset);
-  const { buffer, byteOffset, byteLength } = mesh.uvs;
 
   return async (change, record) => {
     await storeMesh(change, record);
-    for (const { id } of record.objectModels) change.remove("objectModels", id);
-    for (const { id } of record.snapshots) change.remove("snapshots", id);
+    change.removeAll("objectModels", record.objectModels);
+    change.removeAll("snapshots", record.snapshots);
     change.insert("objectModels", {
       ...facts,
       texturePath: await change.writeFile(texture.extension, texture.bytes),
-      uvsPath: await change.writeFile("uvs", new Uint8Array(buffer, byteOffset, byteLength)),
-      frames: frames.map(({ id, camera }) => ({ id, camera })),
+      uvsPath: await change.writeFloats(mesh.uvs),
+      frames: posesOf(frames),
     });
   };
 }
@@ -29,9 +27,7 @@ export async function prepareObjectEdit({ mesh, ...facts }, texture, frames) {
 /** The model's mesh, with its `uvs`. */
 export async function loadObject(app, record) {
   const mesh = await loadScan(app, record, ROLE);
-  const bytes = await app.store.readFile(record.objectModels[0].uvsPath);
-  if (bytes.length !== UV_BYTES * vertexCountOf(mesh)) throw new Refusal("storage.scanDamaged");
-  return { ...mesh, uvs: new Float32Array(bytes.slice().buffer) };
+  return { ...mesh, uvs: await app.store.readFloats(record.objectModels[0].uvsPath, 2 * vertexCountOf(mesh)) };
 }
 
 const texturedWriter = (formatName) => async (app, record, _, run) => {

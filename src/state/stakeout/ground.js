@@ -59,13 +59,10 @@ function gatherInSite(app, captureId) {
 export function keepGround(app, captureId, onGround) {
   const gathering = gatherInSite(app, captureId);
   let earlier;
-  let earlierVertexCount;
   let savedRevision = 0;
 
   async function readEarlier() {
-    const record = await readRecord(app, captureId);
-    earlierVertexCount = assetOf(record, GROUND)?.vertexCount ?? 0;
-    earlier = await readStoredGround(app, record);
+    earlier = await readStoredGround(app, await readRecord(app, captureId));
     if (earlier) onGround(earlier.ground);
   }
 
@@ -75,7 +72,8 @@ export function keepGround(app, captureId, onGround) {
     if (revision === savedRevision) return;
     const seen = await gathering.read();
     const scan = earlier ? await runJob(extendGround(earlier, seen)) : seen;
-    const storeScan = vertexCountOf(scan) > earlierVertexCount && (await prepareScanEdit(scan, { role: GROUND }));
+    const hasGrown = vertexCountOf(scan) > (earlier ? vertexCountOf(earlier.scan) : 0);
+    const storeScan = hasGrown && (await prepareScanEdit(scan, { role: GROUND }));
     const isKept = await editCapture(app, captureId, async (change, record) => {
       if (storeScan && hasSite(record)) await storeScan(change, record);
       return hasSite(record);
