@@ -1,34 +1,14 @@
-import AppText from "../components/AppText.js";
 import Button from "../components/Button.js";
-import Message from "../components/Message.js";
 import MenuModal from "../components/modals/MenuModal.js";
 import { useModal } from "../components/modals/useModal.js";
 import Page from "../components/Page.js";
-import CaptureCard from "../components/projects/CaptureCard.js";
+import CaptureList from "../components/projects/CaptureList.js";
 import { useRenameAndDelete } from "../components/projects/useRenameAndDelete.js";
 import RoundButton from "../components/RoundButton.js";
 import UnitToggle from "../components/UnitToggle.js";
 import { shareProjectReport } from "../state/exporting/sharing.js";
 import { useApp, useFormat, useProjects } from "../state/hooks.js";
 import { changeProject, deleteProject } from "../state/projects.js";
-
-const CAPTURE_TYPES = ["measure", "room", "element", "scan", "stakeout", "excavation"];
-
-function CaptureGroup({ type, records }) {
-  const { t } = useFormat();
-  const newestFirst = records.filter((record) => record.capture.type === type).reverse();
-  if (newestFirst.length === 0) return null;
-  return (
-    <>
-      <AppText variant="label" role="heading" className="px-1 pt-1 text-ink-quiet">
-        {t(`captures.groups.${type}`)}
-      </AppText>
-      {newestFirst.map((record) => (
-        <CaptureCard key={record.capture.id} record={record} />
-      ))}
-    </>
-  );
-}
 
 export default function ProjectScreen({ navigation, route }) {
   const { projectId } = route.params;
@@ -74,13 +54,8 @@ export default function ProjectScreen({ navigation, route }) {
   );
 
   return (
-    <Page title={name} tools={tools} footer={footer}>
-      {records.length === 0 && (
-        <Message icon="scan-outline" title={t("captures.emptyTitle")} text={t("captures.empty")} />
-      )}
-      {CAPTURE_TYPES.map((type) => (
-        <CaptureGroup key={type} type={type} records={records} />
-      ))}
+    <Page title={name} tools={tools} footer={footer} scrolls={false}>
+      <CaptureList records={records} />
     </Page>
   );
 }

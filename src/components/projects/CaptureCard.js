@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { View } from "react-native";
 import { kindNameOf, kindOf, screenOf } from "../../state/captureKinds/index.js";
 import { useFormat, useProcessing } from "../../state/hooks.js";
@@ -6,6 +7,7 @@ import { colours, shadows } from "../../utils/theme.js";
 import AppText from "../AppText.js";
 import Icon from "../Icon.js";
 import ProgressBar from "../ProgressBar.js";
+import PlanThumbnail from "../rooms/PlanThumbnail.js";
 import Touchable from "../Touchable.js";
 import { CAPTURE_LOOKS } from "./captureLooks.js";
 import Thumbnail from "./Thumbnail.js";
@@ -16,7 +18,7 @@ function summaryOf(record, format) {
   return status === "ready" ? kindOf(record.capture).summary(record, format) : format.t(`captures.statuses.${status}`);
 }
 
-export default function CaptureCard({ record }) {
+function CaptureCard({ record }) {
   const format = useFormat();
   const navigation = useNavigation();
   const openMenu = useCaptureMenu(record);
@@ -32,7 +34,11 @@ export default function CaptureCard({ record }) {
         onPress={() => navigation.navigate(screenOf(record), { captureId: capture.id })}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3"
       >
-        <Thumbnail path={capture.thumbnailPath} {...CAPTURE_LOOKS[kindNameOf(capture)]} />
+        {record.rooms.length > 0 ? (
+          <PlanThumbnail record={record} />
+        ) : (
+          <Thumbnail path={capture.thumbnailPath} {...CAPTURE_LOOKS[kindNameOf(capture)]} />
+        )}
         <View className="flex-1">
           <AppText variant="strong" numberOfLines={2}>
             {capture.name}
@@ -59,3 +65,6 @@ export default function CaptureCard({ record }) {
     </View>
   );
 }
+
+// The list stays mounted under the camera, where every saved point changes one of its records.
+export default memo(CaptureCard);

@@ -1,29 +1,19 @@
 import { View } from "react-native";
 import Svg, { Polygon, Polyline, Text } from "react-native-svg";
-import { boundsOf2 } from "../../geometry/polygon.js";
-import { add2, cross2, dot2, midpoint2, moveAlong2, scale2, subtract2, toPlan } from "../../geometry/vector2.js";
+import { midpoint2, moveAlong2, toPlan } from "../../geometry/vector2.js";
 import { mainWallOf } from "../../measuring/plans/plan.js";
-import { directionOfWall, inwardOf, outlineOf, planPointOnWall, wallOf } from "../../measuring/rooms/room.js";
+import { inwardOf, outlineOf, planPointOnWall, wallOf } from "../../measuring/rooms/room.js";
 import { colours, fonts, tintOf } from "../../utils/theme.js";
 import { ELEMENT_LOOKS } from "./elementLooks.js";
+import { fitRooms } from "./fitRooms.js";
 
 const MARGIN = 20;
 const NUMBER_GAP = 11;
 const NUMBER_SIZE = 12;
 
-/** Fits the room into a square, turned so that `mainWall` runs to the right. */
-function fitRoom(room, mainWall, size) {
-  const along = directionOfWall(mainWall);
-  const turn = (point) => [dot2(along, point), cross2(along, point)];
-  const { min, max } = boundsOf2(outlineOf(room).map(turn));
-  const scale = (size - 2 * MARGIN) / Math.max(...subtract2(max, min));
-  const place = (point) => add2(scale2(subtract2(turn(point), midpoint2(min, max)), scale), [size / 2, size / 2]);
-  return { scale, place, pointsOf: (points) => points.map(place).join(" ") };
-}
-
 /** A small plan of one room with its walls numbered. `highlight` is `{ rings, colour }`, with the rings in space. */
 export default function RoomKey({ rooms, room, size, highlight }) {
-  const { scale, place, pointsOf } = fitRoom(room, mainWallOf(rooms), size);
+  const { scale, place, pointsOf } = fitRooms([room], mainWallOf(rooms), size, MARGIN);
   const spanOf = (opening) =>
     [0, opening.widthM].map((alongM) => planPointOnWall(wallOf(room, opening), opening.offsetM + alongM));
 
