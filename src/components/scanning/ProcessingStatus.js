@@ -5,6 +5,7 @@ import AppText from "../AppText.js";
 import Banner from "../Banner.js";
 import Button from "../Button.js";
 import ProgressBar from "../ProgressBar.js";
+import { isWorthRetrying } from "./isWorthRetrying.js";
 
 /** A capture's progress with Cancel while it is processed, and the reason with Retry once that has failed. */
 export default function ProcessingStatus({ captureId }) {
@@ -29,7 +30,9 @@ export default function ProcessingStatus({ captureId }) {
   return (
     <View className="gap-3">
       <Banner text={t(failure.key, failure.values)} />
-      <Button label={t("common.retry")} icon="refresh" onPress={() => startProcessing(app, captureId)} />
+      {isWorthRetrying(capture) && (
+        <Button label={t("common.retry")} icon="refresh" onPress={() => startProcessing(app, captureId)} />
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ const NEARLY_FULL = 0.8;
  * The panel of a `run` from useScanRun. `onFinished` is called once the whole scan is saved. `progress` is
  * `{ label, fraction }`, where there is any to tell. `before` and `after` stand beside the Finish button.
  */
-export default function ScanPanel({ run, hint, progress, before, after, onFinished }) {
+export default function ScanPanel({ run, hint, progress, before, after, onFinished, children }) {
   const { t } = useFormat();
   const isTracking = useArStatus(canMeasure);
   const size = { label: t("scanning.nearLimit"), fraction: run.count / run.limit };
@@ -34,6 +34,7 @@ export default function ScanPanel({ run, hint, progress, before, after, onFinish
   return (
     <ToolPanel hint={run.stoppedBy ? t(`scanning.stoppedBy.${run.stoppedBy}`) : runningHint} actions={actions}>
       {shown && <ScanProgress {...shown} />}
+      {children}
     </ToolPanel>
   );
 }

@@ -6,7 +6,7 @@ import { createScanRun } from "../../state/scanning/scanRun.js";
 
 /**
  * Scans while the component is mounted, and saves what it has when it goes. Mount it inside a CameraStage.
- * Gives the run's `{ count, limit, stoppedBy, finish, abandon }`: see state/scanning/scanRun.js.
+ * Gives the run's `{ count, limit, stoppedBy, finish, abandon, peek }`: see state/scanning/scanRun.js.
  * The options are read once, when the scan starts.
  */
 export function useScanRun(captureId, options) {
@@ -19,5 +19,5 @@ export function useScanRun(captureId, options) {
     return () => inBackground(app, app.enqueueCameraStep(run.leave));
   }, [app, run]);
 
-  return { ...useStore(run.status), finish: run.finish, abandon: run.abandon };
+  return { ...useStore(run.status), finish: run.finish, abandon: run.abandon, peek: run.peek };
 }

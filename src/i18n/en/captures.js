@@ -11,7 +11,7 @@ export const captures = {
   workingTitle: "Your scan is saved",
   working: "It is being worked out on this device. You can go on to other screens meanwhile.",
   failedTitle: "Not finished",
-  failed: "What you scanned is saved. Retry works from that, with no new scan.",
+  failed: "All that you scanned is saved on this device.",
   cutOff: "The processing was cut off before it ended.",
   unfinished: "The scan was left before it was finished.",
   cancelled: "The processing was cancelled.",

@@ -11,7 +11,7 @@ export const captures = {
   workingTitle: "Skanningen är sparad",
   working: "Den bearbetas på den här enheten. Du kan gå till andra skärmar under tiden.",
   failedTitle: "Inte klar",
-  failed: "Det du skannade är sparat. Försök igen utgår från det, utan ny skanning.",
+  failed: "Allt du skannade är sparat på enheten.",
   cutOff: "Bearbetningen avbröts innan den var klar.",
   unfinished: "Skanningen lämnades innan den var klar.",
   cancelled: "Du avbröt bearbetningen.",
