@@ -7,6 +7,7 @@ import Card from "../Card.js";
 import Icon from "../Icon.js";
 import IconTile from "../IconTile.js";
 import Touchable from "../Touchable.js";
+import EstimateCautions from "./EstimateCautions.js";
 import EstimateResult from "./EstimateResult.js";
 import { MATERIAL_LOOKS } from "./materialLooks.js";
 
@@ -34,6 +35,7 @@ export default function EstimateCard({ estimate, onOpen }) {
       <View className="px-1">
         <EstimateResult estimate={estimate} />
       </View>
+      <EstimateCautions estimate={estimate} />
     </Card>
   );
 }

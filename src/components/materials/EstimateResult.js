@@ -1,10 +1,9 @@
 import { View } from "react-native";
-import { cautionsOf, purchaseText } from "../../exports/materials/estimateTexts.js";
+import { purchaseText } from "../../exports/materials/estimateTexts.js";
 import { MATERIALS } from "../../measuring/materials/materials.js";
 import { useFormat } from "../../state/hooks.js";
 import { amount } from "../../utils/units.js";
 import AppText from "../AppText.js";
-import Banner from "../Banner.js";
 import FactRow from "../FactRow.js";
 
 /** The quantity of a worked-out estimate, and what to buy. */
@@ -22,9 +21,6 @@ export default function EstimateResult({ estimate }) {
         <AppText variant="figure">{show(toBuy.quantity, toBuy.value)}</AppText>
         <AppText className="max-w-full">{purchaseText(estimate, format)}</AppText>
       </View>
-      {cautionsOf(estimate, format).map((caution) => (
-        <Banner key={caution} text={caution} />
-      ))}
     </View>
   );
 }
