@@ -1,5 +1,5 @@
-// Two parts of this many characters, at up to four bytes each, stay under the 255 bytes that a file's name may have.
-const LONGEST_PART = 28;
+// Two names this long, at up to four bytes a character, and a caveat stay under the 255 bytes of a file's name.
+const LONGEST_PART = 24;
 
 // What some file system forbids, what means something in a file's address, and the marks that reverse text.
 const UNSAFE_CHARACTERS = /[\u0000-\u001F\u007F/\\:*?"<>|#%\u202A-\u202E\u2066-\u2069]/g;

@@ -71,7 +71,7 @@ export default function PlanScreen({ navigation, route }) {
               aria-checked={showsCeilings}
               icon="layers-outline"
               label={t("plans.planes")}
-              isActive={showsCeilings}
+              isActive={showsCeilings && view === "plan"}
               disabled={view !== "plan"}
               onPress={() => setShowsCeilings(!showsCeilings)}
             />

@@ -9,6 +9,7 @@ import Chips from "../components/rooms/Chips.js";
 import ElementModal from "../components/rooms/ElementModal.js";
 import ElementRow from "../components/rooms/ElementRow.js";
 import { useRooms } from "../components/rooms/hooks.js";
+import MarkerRows from "../components/rooms/MarkerRows.js";
 import RoomKey from "../components/rooms/RoomKey.js";
 import { useRoomQuestions } from "../components/rooms/useRoomQuestions.js";
 import RoundButton from "../components/RoundButton.js";
@@ -76,6 +77,7 @@ export default function RoomEditorScreen({ navigation, route }) {
           onPress={() => showModal(ElementModal, { captureId, roomId: room.id, elementId: element.id })}
         />
       ))}
+      <MarkerRows captureId={captureId} rooms={rooms} room={room} />
       <Button
         icon="trash-outline"
         label={t("rooms.deleteRoom")}

@@ -194,6 +194,18 @@ test("two taps share a PDF with the names, a picture, the value and the disclaim
   for (const part of [/Project 1/, /data:image\/jpeg/, /1\.00\sm/, /not survey-grade/]) expect(text).toMatch(part);
 });
 
+test("a socket has its height on the report's picture, in feet and inches", async () => {
+  const device = await startMeasuring({ usesImperial: true, noise: { hitM: 0, meshM: 0 } });
+  await walk(device, "room");
+  await press("Marker");
+  await addPointsAt(device, [[1.5, 0.4572, 0]]);
+  await see(/^1\. Socket/);
+
+  for (const label of ["Report", "PDF report"]) await press(label);
+
+  expect(device.shared[0].text).toMatch(/Socket, h\s1&#39;\s6&quot;/);
+});
+
 test("a label reaches the CSV", async () => {
   const device = await measureOneMetre({ noise: { hitM: 0 } });
   for (const label of ["Done", "List", /^1\. Distance/, "Label"]) await press(label);

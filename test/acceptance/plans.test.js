@@ -6,8 +6,8 @@ import { appWithRooms } from "../support/savedRooms.js";
 import { findDrawing, tapDrawing } from "../support/tapDrawing.js";
 import { launchOn, press, see, type } from "../support/user.js";
 
-async function openPlanOf(roomsByName) {
-  const device = await launchOn(await appWithRooms(roomsByName));
+async function openPlanOf(roomsByName, markers) {
+  const device = await launchOn(await appWithRooms(roomsByName, markers));
   for (const label of ["Villa", "Floor plan 1"]) await press(label);
   await findDrawing();
   return device;
@@ -58,6 +58,14 @@ test("the plan is shared as a DXF with its elevations", async () => {
 
   expect(shared[0].name).toBe("Villa - Floor plan 1.dxf");
   expect(objectsOfDxf(shared[0].text).filter(({ layer }) => layer === "ELEV-WALLS")).toHaveLength(8);
+});
+
+test("a labelled socket is listed once, with its wall", async () => {
+  const { shared } = await openPlanOf(twoRooms(), [{ category: "socket", label: "Router", position: [0.6, 0.3, 0] }]);
+
+  for (const label of ["Export", "CSV tables"]) await press(label);
+
+  expect(shared[0].text.match(/.*Router.*/g)).toEqual(["1,Socket,Router,Hall · Wall 1,0.3,0.6,Left,"]);
 });
 
 test("two taps from the plan give paint, flooring and skirting for every room", async () => {

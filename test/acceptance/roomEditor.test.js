@@ -4,8 +4,8 @@ import { appWithRooms } from "../support/savedRooms.js";
 import { findDrawing } from "../support/tapDrawing.js";
 import { launchOn, press, see, type } from "../support/user.js";
 
-async function openEditor() {
-  await launchOn(await appWithRooms(twoRooms()));
+async function openEditor(markers) {
+  await launchOn(await appWithRooms(twoRooms(), markers));
   for (const label of ["Villa", "Floor plan 1"]) await press(label);
   await findDrawing();
   await press("Edit");
@@ -64,6 +64,14 @@ test("a missed window is added from typed sizes", async () => {
   await press("Save");
 
   expect(screen.getByText(/^1200\smm\* × 1100\smm\*$/)).toBeOnTheScreen();
+});
+
+test("a socket that was marked by mistake is deleted away from the room", async () => {
+  await openEditor([{ category: "socket", position: [0.6, 0.3, 0] }]);
+
+  for (const label of ["1. Socket", "Delete", "Delete"]) await press(label);
+
+  expect(screen.queryByText("1. Socket")).toBeNull();
 });
 
 test("a place that is not recognised leads back to the plan, with the reason", async () => {

@@ -1,4 +1,4 @@
-const LOOKS = {
+export const TOOL_LOOKS = {
   distance: { icon: "distance", tone: "blue" },
   area_surface: { icon: "area", tone: "violet" },
   height: { icon: "height", tone: "cyan" },
@@ -21,5 +21,5 @@ const LOOKS = {
 
 /** Tools as a ToolRow takes them. */
 export function toolChoices(names, { t }) {
-  return names.map((name) => ({ name, label: t(`measure.tools.${name}`), ...LOOKS[name] }));
+  return names.map((name) => ({ name, label: t(`measure.tools.${name}`), ...TOOL_LOOKS[name] }));
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { itemsOf, nextItemNumber, readingOfDraft } from "../../measuring/tools/items.js";
-import { hasEnoughPoints } from "../../measuring/tools/tools.js";
+import { hasEnoughPoints, MARKER_CATEGORIES } from "../../measuring/tools/tools.js";
 import { inBackground } from "../../state/failures.js";
 import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import { finishDraft, placePoint, undoPoint } from "../../state/measure/drafts.js";
@@ -22,23 +22,32 @@ export function useMeasuring(captureId, space) {
   const items = useMemo(() => itemsOf({ measurements, markers }), [measurements, markers]);
   const finish = () => finishDraft(app, captureId, space);
 
+  const [waitingPoints, setWaitingPoints] = useState(0);
+  // In a large mesh, finding the floor below a point takes a second or two.
+  const isFindingFloor = waitingPoints > 0 && !draft && (tool === "height" || MARKER_CATEGORIES.includes(tool));
+
+  async function place(point) {
+    setWaitingPoints((count) => count + 1);
+    try {
+      await placePoint(app, captureId, space, { tool, point });
+    } finally {
+      setWaitingPoints((count) => count - 1);
+    }
+    app.services.haptics.tap();
+  }
+
   return {
     tool,
     items,
     draft,
     draftNumber: nextItemNumber({ measurements, markers }),
-    hint: hintFor(tool, draft, format),
+    hint: isFindingFloor ? format.t("measure.findingFloor") : hintFor(tool, draft, format),
     canUndo: Boolean(draft) || items.length > 0,
     canFinish: Boolean(draft) && hasEnoughPoints(draft),
     finish,
     undo: () => undoPoint(app, captureId, space),
     // No button waits for this, so that a point which follows quickly is queued, and not taken for a double tap.
-    place(point) {
-      inBackground(
-        app,
-        placePoint(app, captureId, space, { tool, point }).then(() => app.services.haptics.tap()),
-      );
-    },
+    place: (point) => inBackground(app, place(point)),
     async chooseTool(name) {
       if (draft) await finish();
       setChosenTool(name);

@@ -47,7 +47,7 @@ export default function RoomDonePanel({ review: { captureId, rooms, room, count,
         <ToolButton icon="chevron-back" label={t("rooms.previous")} onPress={() => setIndex(count - 1)} />
         <ToolButton icon="pencil" label={t("common.name")} onPress={askForName} />
         <ToolButton icon="trash-outline" label={t("common.delete")} onPress={() => askToDelete(onScan)} />
-        <ToolButton icon="add-circle-outline" label={t("rooms.add")} onPress={() => onTool("add")} />
+        <ToolButton icon="socket" label={t("rooms.markFixtures")} onPress={() => onTool("add")} />
       </View>
     </ToolPanel>
   );

@@ -77,10 +77,12 @@ export function takeoffSection(markers, { t }) {
 }
 
 /** The tables of a capture's measurements and markers. */
-export function itemSections({ measurements, markers }, format) {
+export function itemSections({ measurements, markers, rooms = [] }, format) {
+  // A plan has a fuller table of its own for every marker but a pipe.
+  const unlisted = rooms.length > 0 ? markers.filter((marker) => marker.run) : markers;
   const sections = [
     measurementsSection(measurements, format),
-    markersSection(markers, format),
+    markersSection(unlisted, format),
     remarksSection(itemsOf({ measurements, markers }), format),
     takeoffSection(markers, format),
   ];
@@ -101,7 +103,7 @@ function scaleShape(scale, format) {
 export function shapesInSnapshot({ pointsById, scale }, items, format) {
   const shown = items.filter((item) => item.id in pointsById);
   return [
-    ...shown.map((item) => itemShape(item, format, pointsById[item.id])),
+    ...shown.map((item) => itemShape(item, format, pointsById[item.id], { withHeight: true })),
     ...(scale ? [scaleShape(scale, format)] : []),
   ];
 }

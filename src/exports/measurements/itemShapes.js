@@ -20,6 +20,13 @@ function shortened(text) {
   return characters.length > LONGEST_PILL_LABEL ? `${characters.slice(0, LONGEST_PILL_LABEL - 1).join("")}…` : text;
 }
 
+/** A picture has no list beside it, so there a marker's pill also gives its height. */
+function spotText(item, format, withHeight) {
+  const name = shortened(itemName(item, format));
+  if (!withHeight || !Number.isFinite(item.readings[0].value)) return name;
+  return `${name}, ${format.t("plans.height", { height: itemValue(item, format) })}`;
+}
+
 function sideLabels(measuredPoints, points, format) {
   return points.slice(1).map((end, index) => ({
     point: midpoint(points[index], end),
@@ -28,12 +35,12 @@ function sideLabels(measuredPoints, points, format) {
 }
 
 /** An item drawn at `points`, which tracking may have moved. Its figures are always the saved ones. */
-export function itemShape(item, format, points = item.points) {
+export function itemShape(item, format, points = item.points, { withHeight } = {}) {
   const { tool, number } = item;
   const { outline } = TOOLS[tool];
   const isChain = (tool === "distance" || tool === "pipe") && points.length > 2;
   const isSpot = item.table === "markers" && points.length === 1;
-  const text = isSpot ? shortened(itemName(item, format)) : itemValue(item, format);
+  const text = isSpot ? spotText(item, format, withHeight) : itemValue(item, format);
   const labels = isChain
     ? [{ point: points.at(-1), number, text: `Σ ${text}` }, ...sideLabels(item.points, points, format)]
     : [{ point: item.figure?.labelAt ?? meanPoint(points), number, text }];

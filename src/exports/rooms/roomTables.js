@@ -103,5 +103,5 @@ export function fixturesTable({ rooms }, format) {
   );
   const place = { heightM: "length", fromCornerM: "length", corner: null, fromWallM: "length" };
   const byNumber = sort(rows, (row) => row.number);
-  return tableOf({ number: null, kind: null, wall: null, ...place }, byNumber, format);
+  return tableOf({ number: null, kind: null, label: null, wall: null, ...place }, byNumber, format);
 }

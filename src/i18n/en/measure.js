@@ -88,6 +88,7 @@ export const measure = {
     clip: "Drag the ends to hide what is in the way",
     remove: "Tap the object to remove",
   },
+  findingFloor: "Finding the floor below…",
   nextHint: "Place point %{number}",
   soFar: "%{value} in all. Add more, or Done",
   areaInLine: "These points lie in a line, so they enclose no area. Undo, and place a corner off the line.",

@@ -31,6 +31,7 @@ export const plans = {
   columns: {
     number: "No.",
     kind: "Type",
+    label: "Label",
     room: "Room",
     wall: "Wall",
     ceiling: "Surface",

@@ -36,6 +36,7 @@ export const rooms = {
   faceHint: "%{name}: aim at a bare spot on the real surface",
   placeHere: "Place here",
   add: "Add",
+  markFixtures: "Mark sockets",
   addOpening: { door: "Add a door", window: "Add a window" },
   firstCornerHint: "Place a top corner of the opening",
   secondCornerHint: "Place the opposite corner",

@@ -38,6 +38,7 @@ export const plans = {
   columns: {
     number: "№",
     kind: "Тип",
+    label: "Подпись",
     room: "Комната",
     wall: "Стена",
     ceiling: "Поверхность",

@@ -36,6 +36,7 @@ export const rooms = {
   faceHint: "%{name}: наведите на открытый участок настоящей поверхности",
   placeHere: "Поставить",
   add: "Добавить",
+  markFixtures: "Розетки",
   addOpening: { door: "Добавить дверь", window: "Добавить окно" },
   firstCornerHint: "Отметьте верхний угол проёма",
   secondCornerHint: "Отметьте противоположный угол",

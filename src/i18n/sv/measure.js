@@ -88,6 +88,7 @@ export const measure = {
     clip: "Dra i ändarna för att dölja det som skymmer",
     remove: "Tryck på föremålet som ska bort",
   },
+  findingFloor: "Söker golvet under punkten…",
   nextHint: "Sätt punkt %{number}",
   soFar: "Totalt %{value}. Fortsätt, eller Klar",
   areaInLine: "Punkterna ligger på en linje och omsluter ingen yta. Ångra och sätt ett hörn vid sidan av linjen.",

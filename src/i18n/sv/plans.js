@@ -31,6 +31,7 @@ export const plans = {
   columns: {
     number: "Nr",
     kind: "Typ",
+    label: "Etikett",
     room: "Rum",
     wall: "Vägg",
     ceiling: "Yta",

@@ -36,6 +36,7 @@ export const rooms = {
   faceHint: "%{name}: sikta på en fri del av den riktiga ytan",
   placeHere: "Sätt här",
   add: "Lägg till",
+  markFixtures: "Märk ut uttag",
   addOpening: { door: "Lägg till dörr", window: "Lägg till fönster" },
   firstCornerHint: "Sätt ett av öppningens övre hörn",
   secondCornerHint: "Sätt det motsatta hörnet",
