@@ -30,12 +30,10 @@ export function sizesTable(rows, { t }) {
 
 /** Shapes for the camera or a model, from `{ name, ends }` of each size, in a colour each. */
 export function sizeShapes(row, sizes, format) {
-  return sizes.map(({ name, ends }, index) => ({
+  return sizes.map(({ name, ends, labelPoint = midpoint(...ends) }, index) => ({
     colour: colourOfNumber(index + 1),
     line: ends,
     dots: ends,
-    labels: [
-      { point: midpoint(...ends), text: `${format.t(`elements.short.${name}`)} ${sizeText(row, name, format)}` },
-    ],
+    labels: [{ point: labelPoint, text: `${format.t(`elements.short.${name}`)} ${sizeText(row, name, format)}` }],
   }));
 }
