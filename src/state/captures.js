@@ -29,14 +29,17 @@ export async function deleteCapture(app, captureId) {
   app.jobs.getState()[captureId]?.cancel();
 }
 
+const failedAs = (key) => ({ status: "failed", failure: { key } });
+
+/** The fields to change, if any. */
 function restingStatus(app, record) {
-  const { capture } = record;
-  // A rebuild that failed has been seen by now, and what the capture had before it still stands.
-  if (capture.status === "failed" && kindOf(capture).isComplete?.(record)) return { status: "ready", failure: null };
-  const isCutOff = capture.status === "processing" && !app.jobs.getState()[capture.id];
-  if (isCutOff) return { status: "failed", failure: { key: "captures.cutOff" } };
-  if (capture.status !== "capturing") return null;
-  return kindOf(capture).process ? { status: "failed", failure: { key: "captures.unfinished" } } : { status: "ready" };
+  const { id, status } = record.capture;
+  const kind = kindOf(record.capture);
+  if (status === "ready") return null;
+  if (status === "processing") return app.jobs.getState()[id] ? null : failedAs("captures.cutOff");
+  // Also after a rebuild that failed: its message has been seen by now, and the earlier results still stand.
+  if (!kind.process || kind.isComplete?.(app, record)) return { status: "ready", failure: null };
+  return status === "capturing" ? failedAs("captures.unfinished") : null;
 }
 
 /** Puts a capture to rest when its screens have closed, or when the app quit with them open. */

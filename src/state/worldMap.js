@@ -31,7 +31,7 @@ export async function saveWorldMap(app, captureId) {
     });
     return true;
   }
-  return store.withScratchFile((map) => store.withScratchFile((picture) => saveThrough(map, picture)));
+  return store.withScratchFiles(2, saveThrough);
 }
 
 /** Part of an edit, for a capture that starts over in a new frame. Its old map would lead back to the old one. */

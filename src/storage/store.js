@@ -1,4 +1,4 @@
-import { difference, group } from "d3-array";
+import { difference, group, range } from "d3-array";
 import { v4 as uuid } from "uuid";
 import { createQueue } from "../utils/queue.js";
 import { orRefuse } from "../utils/orRefuse.js";
@@ -102,14 +102,14 @@ export function createStore({ openDatabase, files, randomBytes }) {
     await discard([projectFolder(projectId)]);
   }
 
-  /** Lends `work({ path, uri })` a place for the sensor to write in. What no change has adopted by its end is deleted. */
-  async function withScratchFile(work) {
-    const path = `${SCRATCH_FOLDER}/${newId()}`;
+  /** Lends `work` some `{ path, uri }` for the sensor to write at. What no change has adopted by its end is deleted. */
+  async function withScratchFiles(count, work) {
+    const paths = range(count).map(() => `${SCRATCH_FOLDER}/${newId()}`);
     await orRefuse("storage.writeFailed", () => files.makeFolder(SCRATCH_FOLDER));
     try {
-      return await work({ path, uri: files.uriOf(path) });
+      return await work(...paths.map((path) => ({ path, uri: files.uriOf(path) })));
     } finally {
-      await discard([path]);
+      await discard(paths);
     }
   }
 
@@ -126,7 +126,7 @@ export function createStore({ openDatabase, files, randomBytes }) {
 
   return {
     newId,
-    withScratchFile,
+    withScratchFiles,
     open: () => orRefuse("storage.cannotOpen", open),
     isLowOnSpace: () => files.freeBytes() < LOW_STORAGE_BYTES,
 

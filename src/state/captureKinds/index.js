@@ -20,7 +20,7 @@ import { terrain } from "./terrain.js";
  *   process(app, record, control)    works the saved scan out, and gives the edit `(change, record)` that stores the
  *                                    result. `control` is `{ run(job), signal, onProgress }`
  *   hasResults(record)               whether it can be opened and exported although it is not ready
- *   isComplete(record)               whether it is ready without the model that it has failed to build from photos
+ *   isComplete(app, record)          whether it is ready without a new model being built from its photos
  *   hasUnfinishedScan(record)        whether it holds a scan that has not been worked out, for the next two
  *   resumeScreen                     the screen on which a failed capture can be scanned further
  *   discardUnfinished(app, captureId)

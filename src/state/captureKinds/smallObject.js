@@ -15,7 +15,7 @@ export const smallObject = {
   resumeScreen: "SmallObjectCapture",
   summary,
   process: buildObject,
-  isComplete: ({ objectModels }) => objectModels.length > 0,
+  isComplete: (app, { objectModels }) => objectModels.length > 0 || !app.ar.canReconstruct(),
   hasResults: ({ objectModels, photoFrames }) => objectModels.length > 0 || photoFrames.length > 0,
   quantities: { length: "joinery", area: "smallArea" },
   sections: (_app, record, format) => objectSections(record, format),

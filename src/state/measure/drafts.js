@@ -25,19 +25,27 @@ function addItem(change, record, { id, tool, points, heightM, isInferred = false
   change.update("captures", record.capture.id, { draft: null });
 }
 
-async function heightAboveFloor(space, point) {
+/** Finding the floor takes a moment, so the point is pinned first, and follows any jump in tracking meanwhile. */
+async function withHeightAboveFloor(space, draft) {
+  const [point] = draft.points;
+  await space.pin(draft);
   const floorLevel = await space.floorBelow(point);
-  return floorLevel === null ? null : Math.max(0, point[1] - floorLevel);
+  const [located] = await space.locate([draft]);
+  return { ...located, heightM: floorLevel === null ? null : Math.max(0, point[1] - floorLevel) };
 }
 
 async function startDraft(app, space, tool, point) {
   const draft = { id: app.store.newId(), tool, points: [point] };
-  if (MARKER_CATEGORIES.includes(tool)) return { ...draft, heightM: await heightAboveFloor(space, point) };
+  if (MARKER_CATEGORIES.includes(tool)) return withHeightAboveFloor(space, draft);
   if (tool !== "height") return draft;
 
-  const heightM = await heightAboveFloor(space, point);
-  if (heightM === null) throw new Refusal("measure.noFloor");
-  return { ...draft, points: [point, [point[0], point[1] - heightM, point[2]]] };
+  const { points, heightM } = await withHeightAboveFloor(space, draft);
+  if (heightM === null) {
+    await space.unpin(draft);
+    throw new Refusal("measure.noFloor");
+  }
+  const [[x, y, z]] = points;
+  return { ...draft, points: [...points, [x, y - heightM, z]] };
 }
 
 async function extendDraft(space, saved, point) {
@@ -61,23 +69,27 @@ function isDoubleTap(record, tool, point) {
   return takesOneTap && last?.tool === tool && distance(last.points[0], point) < samePointM;
 }
 
-/** Runs an edit that says whether it has finished an item, and then takes that item's picture for the report. */
+/**
+ * Runs an edit that may give `{ isFinished, dropped }`. Only once that is saved does a dropped draft or item lose its
+ * anchors, and a finished item get its picture for the report.
+ */
 async function editDraft(app, captureId, space, edit) {
-  const isFinished = await editCapture(app, captureId, edit);
+  const { isFinished, dropped } = (await editCapture(app, captureId, edit)) ?? {};
+  if (dropped) await space.unpin(dropped);
   if (isFinished) inBackground(app, takeSnapshot(app, captureId, space));
 }
 
 /** Adds a point to the draft, or starts one with `tool`. A draft that has all its points is finished. */
 export function placePoint(app, captureId, space, { tool, point }) {
   return editDraft(app, captureId, space, async (change, record) => {
-    if (isDoubleTap(record, tool, point)) return false;
+    if (isDoubleTap(record, tool, point)) return;
     const saved = record.capture.draft;
     const placed = saved ? await extendDraft(space, saved, point) : await startDraft(app, space, tool, point);
     const draft = await withPatchNoted(space, placed);
     if (hasAllPoints(draft)) addItem(change, record, draft);
     else change.update("captures", captureId, { draft });
     await space.pin(draft);
-    return hasAllPoints(draft);
+    return { isFinished: hasAllPoints(draft) };
   });
 }
 
@@ -85,14 +97,13 @@ export function placePoint(app, captureId, space, { tool, point }) {
 export function finishDraft(app, captureId, space) {
   return editDraft(app, captureId, space, async (change, record) => {
     const { draft } = record.capture;
-    if (!draft) return false;
+    if (!draft) return;
     if (hasEnoughPoints(draft)) {
       addItem(change, record, draft);
-      return true;
+      return { isFinished: true };
     }
     change.update("captures", captureId, { draft: null });
-    await space.unpin(draft);
-    return false;
+    return { dropped: draft };
   });
 }
 
@@ -106,7 +117,7 @@ export function keepDraftIfComplete(app, captureId) {
 
 /** Takes back the last point, from the draft or else from the newest item, which becomes the draft again. */
 export function undoPoint(app, captureId, space) {
-  return editCapture(app, captureId, async (change, record) => {
+  return editDraft(app, captureId, space, async (change, record) => {
     const newest = record.capture.draft ?? itemsOf(record).at(-1);
     if (!newest) return;
     if (newest.table) change.remove(newest.table, newest.id);
@@ -118,7 +129,7 @@ export function undoPoint(app, captureId, space) {
     const shortened = { id: app.store.newId(), tool, points: kept, heightM };
     const draft = kept.length > 0 ? await withPatchNoted(space, shortened) : null;
     change.update("captures", captureId, { draft });
-    await space.unpin(newest);
     if (draft) await space.pin(draft);
+    return { dropped: newest };
   });
 }

@@ -2,7 +2,7 @@ import { surfaceOf } from "../../geometry/surface.js";
 import { floorBelow } from "../../measuring/tools/floorBelow.js";
 import { restsOnPatch } from "../../measuring/tools/patches.js";
 import { runJob } from "../../utils/jobs.js";
-import { Refusal } from "../../utils/refusal.js";
+import { orRefuse } from "../../utils/orRefuse.js";
 
 /**
  * A scan as a space to measure in, like the camera's in cameraSpace.js. Its points never move, so none is pinned.
@@ -20,11 +20,7 @@ export function createModelSpace({ services }, scan, snapshot) {
       const picture = await snapshot();
       if (!picture) return null;
       const { bytes, ...view } = picture;
-      try {
-        await services.files.write(file.path, bytes);
-      } catch (cause) {
-        throw new Refusal("storage.writeFailed", {}, { cause });
-      }
+      await orRefuse("storage.writeFailed", () => services.files.write(file.path, bytes));
       return view;
     },
   };

@@ -6,7 +6,7 @@ function keepSnapshot(app, captureId, file, snapshot) {
   return editCapture(app, captureId, async (change, record) => {
     const useful = usefulSnapshots([...record.snapshots, snapshot], itemsOf(record));
     const outdone = record.snapshots.filter((earlier) => !useful.includes(earlier));
-    for (const { id } of outdone) change.remove("snapshots", id);
+    change.removeAll("snapshots", outdone);
     const path = await change.adoptFile("jpg", file.path);
     change.insert("snapshots", { ...snapshot, path });
     change.update("captures", captureId, { thumbnailPath: path });
@@ -15,7 +15,7 @@ function keepSnapshot(app, captureId, file, snapshot) {
 
 /** Keeps the present view for the report and as the capture's thumbnail, and drops the pictures that it outdoes. */
 export function takeSnapshot(app, captureId, space) {
-  return app.store.withScratchFile(async (file) => {
+  return app.store.withScratchFiles(1, async (file) => {
     const items = await space.locate(itemsOf(await readRecord(app, captureId)));
     const view = await space.takePicture(file);
     if (!view) return;

@@ -54,7 +54,7 @@ export async function takeFrame(app, captureId, poseOf = (camera) => camera) {
       change.insert("photoFrames", { id, path, smallPath, camera, intrinsics, imageWidth, imageHeight });
     });
   }
-  await store.withScratchFile((file) => store.withScratchFile((smallFile) => takeThrough(file, smallFile)));
+  await store.withScratchFiles(2, takeThrough);
   app.services.haptics.success();
 }
 

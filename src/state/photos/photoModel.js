@@ -77,7 +77,7 @@ export function withPhotoModel(kind) {
   const isForPhotos = (record) => record.photoFrames.length > 0 && !sourceOf(record).awaitsProcessing(record);
   return {
     ...kind,
-    isComplete: (record) => kind.hasResults(record) && !sourceOf(record).awaitsProcessing(record),
+    isComplete: (_app, record) => kind.hasResults(record) && !sourceOf(record).awaitsProcessing(record),
     process: (app, record, control) => (isForPhotos(record) ? build : kind.process)(app, record, control),
     files: (record) => ({ ...kind.files(record), ...(hasPhotoModel(record) && PHOTO_FILES) }),
   };

@@ -23,10 +23,12 @@ export async function prepareScanEdit(scan, fields) {
   };
 }
 
+export const readScanFile = async (app, path) => runJob(readPly(await app.store.readFile(path)));
+
 export async function loadScan(app, record, role = RAW_SCAN) {
   const asset = assetOf(record, role);
   if (!asset) throw new Refusal("scanning.nothingScanned");
-  return runJob(readPly(await app.store.readFile(asset.path)));
+  return readScanFile(app, asset.path);
 }
 
 /** The transform from a capture's latest scan to the session as it lies now. Null without the scan's anchor. */

@@ -45,7 +45,7 @@ function reconstruct(app, frames, { signal, onProgress, run }) {
     const poses = await ar.reconstruct(images.uri, output.uri, control);
     return { poses, ...(await readOutput(app, output, run)) };
   }
-  return store.withScratchFile((images) => store.withScratchFile((output) => buildIn(images, output)));
+  return store.withScratchFiles(2, buildIn);
 }
 
 /** A small object's `process`. On a device that cannot build, the photos are the whole result. */

@@ -7,16 +7,14 @@ import { cylinderMeasurement, flatnessMeasurement, volumeMeasurement } from "../
 import { nextItemNumber } from "../../measuring/tools/items.js";
 import { vertexCountOf } from "../../geometry/mesh.js";
 import { runJob } from "../../utils/jobs.js";
-import { Refusal } from "../../utils/refusal.js";
 import { editCapture, readRecord } from "../records.js";
-import { readScanFile } from "./models.js";
+import { readScanFile } from "../scanning/scanFiles.js";
 
 /** Part of an edit. A `map` is `{ values, scanPath }`: a value for each vertex of the scan in that file. */
 export async function addAnalysis(change, record, measurement, map) {
   const row = { ...measurement, number: nextItemNumber(record) };
   if (map) {
-    const { buffer, byteOffset, byteLength } = map.values;
-    row.valuesPath = await change.writeFile("floats", new Uint8Array(buffer, byteOffset, byteLength));
+    row.valuesPath = await change.writeFloats(map.values);
     row.scanPath = map.scanPath;
   }
   change.insert("measurements", row);
@@ -49,11 +47,9 @@ export async function addFlatness(app, captureId, { scan, path }, tap, run) {
 /** A measurement's map as `{ scan, values, scale }`, in the coordinates of the open `model`. */
 export async function loadMap(app, model, { id, scanPath, valuesPath, details }) {
   const stored = scanPath === model.path ? model.scan : await readScanFile(app, scanPath);
-  const bytes = await app.store.readFile(valuesPath);
-  if (bytes.length !== Float32Array.BYTES_PER_ELEMENT * vertexCountOf(stored)) throw new Refusal("storage.scanDamaged");
   return {
     scan: details.scanTransform ? await runJob(transformScan(details.scanTransform, stored)) : stored,
-    values: new Float32Array(new Uint8Array(bytes).buffer),
+    values: await app.store.readFloats(valuesPath, vertexCountOf(stored)),
     scale: { ...details.scale, itemId: id },
   };
 }

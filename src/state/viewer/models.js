@@ -1,15 +1,12 @@
 // A model is a scan that is ready for the viewer: `{ scan, path, pickIndex, box, heightScale }`.
 import { exportMesh } from "../../ar/exportMesh.js";
-import { readPly } from "../../exports/models/readPly.js";
 import { pickIndexOf } from "../../geometry/pickIndex.js";
 import { squareBoxOf } from "../../geometry/squareBox.js";
 import { runJob } from "../../utils/jobs.js";
-import { assetOf, loadScan, RAW_SCAN } from "../scanning/scanFiles.js";
+import { assetOf, loadScan, RAW_SCAN, readScanFile } from "../scanning/scanFiles.js";
 
 /** The file of a capture's scan as it is now, without the objects that have been removed. */
 export const currentScanPath = (record) => (record.removals.at(-1) ?? assetOf(record, RAW_SCAN))?.path;
-
-export const readScanFile = async (app, path) => runJob(readPly(await app.store.readFile(path)));
 
 export async function loadCurrentScan(app, record) {
   const removal = record.removals.at(-1);

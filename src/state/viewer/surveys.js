@@ -9,6 +9,7 @@ import { itemsOf } from "../../measuring/tools/items.js";
 import { runJob } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
 import { amount } from "../../utils/units.js";
+import { failureSection } from "../exporting/failureSection.js";
 import { editCapture } from "../records.js";
 import { assetOf, RAW_SCAN } from "../scanning/scanFiles.js";
 import { currentScanPath, loadCurrentScan, modelFiles } from "./models.js";
@@ -54,7 +55,14 @@ function summary(record, format) {
 }
 
 async function sections(app, record, format) {
-  return runJob(surveySections(await currentSurvey(app, record, format.unitSystem), record, format));
+  const sectionsOf = (survey) => runJob(surveySections(survey, record, format));
+  try {
+    return await sectionsOf(await currentSurvey(app, record, format.unitSystem));
+  } catch (error) {
+    // Without the scan, a survey that was made in other units still holds.
+    const saved = record.surveys.find(({ removalId }) => removalId === removalIdOf(record));
+    return saved ? sectionsOf(saved) : [failureSection(error, format)];
+  }
 }
 
 async function writePlan(app, record, format, run) {
