@@ -6,6 +6,8 @@ import { emptySurface } from "./surface.js";
 
 // Wide enough for noise, and narrow enough to keep a tread apart from its riser.
 const SAME_SIDE_COSINE = 0.7;
+// A facet has about ten samples or more, so most buckets stay empty.
+const SAMPLES_PER_BUCKET = 3;
 const SAMPLES_PER_CHUNK = 5000;
 
 export const NO_FACET = -1;
@@ -82,7 +84,7 @@ function turnSumsIntoMeans({ positions, normals, weights, smoothness }, start, e
  */
 export function* facetsOf(surface, cellM) {
   const most = surface.count;
-  const bucketCount = 2 ** Math.ceil(Math.log2(most + 1));
+  const bucketCount = 2 ** Math.ceil(Math.log2(1 + most / SAMPLES_PER_BUCKET));
   const facets = {
     ...emptySurface(most),
     count: 0,
@@ -93,6 +95,7 @@ export function* facetsOf(surface, cellM) {
     nextInBucket: new Int32Array(most),
     smoothness: new Float32Array(most),
   };
+  yield;
   yield* inChunks(most, SAMPLES_PER_CHUNK, (start, end) => addSamples(surface, facets, cellM, start, end));
   yield* inChunks(facets.count, SAMPLES_PER_CHUNK, (start, end) => turnSumsIntoMeans(facets, start, end));
   return facets;

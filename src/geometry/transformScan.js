@@ -2,7 +2,7 @@ import { inChunks } from "../utils/jobs.js";
 import { compose, positionOf, transformPositions, translation } from "./transform.js";
 import { scale } from "./vector3.js";
 
-const POINTS_PER_CHUNK = 15_000;
+const POINTS_PER_CHUNK = 8000;
 
 function* transformAll(transform, source) {
   const target = new Float32Array(source.length);

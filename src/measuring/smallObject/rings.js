@@ -1,10 +1,10 @@
 // The rings of photos round a small object. They rest on the cameras' poses alone, so they need no LiDAR and no hit.
 // A camera's tilt gives its ring, and its heading its sector. Sectors count from the first photo, which lies in the
 // middle of sector 0, so a jump in tracking changes nothing.
-import { median, pairs, range } from "d3-array";
-import { angleBetweenDeg } from "../../geometry/angles.js";
+import { pairs } from "d3-array";
+import { angleBetweenDeg, elevationDegOf } from "../../geometry/angles.js";
 import { forwardOf, positionOf } from "../../geometry/transform.js";
-import { dot, midpoint, moveAlong, subtract, UP } from "../../geometry/vector3.js";
+import { dot, medianPoint, midpoint, moveAlong, subtract } from "../../geometry/vector3.js";
 
 // Forty photos in all, which leaves ten for close-ups.
 const RINGS = [
@@ -34,8 +34,7 @@ function crossingOf(first, second) {
 /** The point that most of the photos are aimed at, or null until they tell. */
 function centreOf(cameras) {
   const crossings = pairs(cameras, crossingOf).filter(Boolean);
-  if (crossings.length < FEWEST_CROSSINGS) return null;
-  return range(3).map((axis) => median(crossings, (point) => point[axis]));
+  return crossings.length >= FEWEST_CROSSINGS ? medianPoint(crossings) : null;
 }
 
 function isAimedAt(centre, camera) {
@@ -47,7 +46,7 @@ function headingOf(camera) {
   return Math.atan2(z, x);
 }
 
-const tiltDegOf = (camera) => angleBetweenDeg(forwardOf(camera), UP) - 90;
+const tiltDegOf = (camera) => -elevationDegOf(forwardOf(camera));
 
 /** A camera's `ring`, its `sector`, and how far it is `offMiddle` in sectors. Null if it is tilted for no ring. */
 function slotOf(camera, firstHeading) {

@@ -1,6 +1,7 @@
-import { extent, least, range } from "d3-array";
+import { extent, range } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { cornersOfBox } from "../../geometry/box.js";
+import { tightestHeadingDeg } from "../../geometry/headings.js";
 import { boundsOfScan, vertexCountOf } from "../../geometry/mesh.js";
 import { turnAndShift } from "../../geometry/transform.js";
 import { transformScan } from "../../geometry/transformScan.js";
@@ -36,21 +37,20 @@ function footprintAt(outline, headingDeg) {
   const [cos, sin] = [Math.cos(toRadians(headingDeg)), Math.sin(toRadians(headingDeg))];
   const [left, right] = extent(outline, (point) => cos * point[0] - sin * point[2]);
   const [back, front] = extent(outline, (point) => sin * point[0] + cos * point[2]);
-  return { headingDeg, widthM: right - left, depthM: front - back };
+  return { widthM: right - left, depthM: front - back };
+}
+
+function* coverAt(outline, headingDeg) {
+  const { widthM, depthM } = footprintAt(outline, headingDeg);
+  yield;
+  return widthM * depthM;
 }
 
 function* tightestHeading(mesh) {
   const outline = yield* outlineOf(mesh);
-  let best = { headingDeg: 0 };
-  for (const turnsDeg of SEARCHES_DEG) {
-    const footprints = [];
-    for (const turnDeg of turnsDeg) {
-      footprints.push(footprintAt(outline, best.headingDeg + turnDeg));
-      yield;
-    }
-    best = least(footprints, ({ widthM, depthM }) => widthM * depthM);
-  }
-  return toRadians(best.headingDeg + (best.widthM < best.depthM ? 90 : 0));
+  const headingDeg = yield* tightestHeadingDeg(SEARCHES_DEG, (triedDeg) => coverAt(outline, triedDeg));
+  const { widthM, depthM } = footprintAt(outline, headingDeg);
+  return toRadians(headingDeg + (widthM < depthM ? 90 : 0));
 }
 
 /**
