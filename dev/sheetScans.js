@@ -2,7 +2,7 @@
 import { range } from "d3-array";
 import { joinMeshes } from "../src/geometry/mesh.js";
 import { axesOfPlane } from "../src/geometry/plane.js";
-import { surfaceOf } from "../src/geometry/surface.js";
+import { surfaceOf } from "../src/geometry/samples/surface.js";
 import { add, length, moveAlong, normalize, pointAt, subtract } from "../src/geometry/vector3.js";
 import { finishJob } from "../src/utils/jobs.js";
 import { seededRandom } from "./seededRandom.js";

@@ -1,5 +1,5 @@
+import { transformScan } from "../../src/geometry/scans/transformScan.js";
 import { compose, translation } from "../../src/geometry/transform.js";
-import { transformScan } from "../../src/geometry/transformScan.js";
 import { finishJob } from "../../src/utils/jobs.js";
 import { seededRandom } from "../seededRandom.js";
 import { arbitraryFrame } from "../sensor/photogrammetry.js";

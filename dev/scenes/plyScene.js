@@ -1,7 +1,7 @@
 import { greatest, least, quantile, range } from "d3-array";
 import { readPly } from "../../src/exports/models/readPly.js";
 import { isMesh, vertexCountOf } from "../../src/geometry/mesh.js";
-import { surfaceOf } from "../../src/geometry/surface.js";
+import { surfaceOf } from "../../src/geometry/samples/surface.js";
 import { transformPoint } from "../../src/geometry/transform.js";
 import { distance2, meanPoint2, toPlan } from "../../src/geometry/vector2.js";
 import { add, pointAt } from "../../src/geometry/vector3.js";

@@ -5,7 +5,7 @@ import { nameOfPart, nameOfPicture } from "../../src/exports/models/parts.js";
 import { writeObjZip } from "../../src/exports/models/writeObj.js";
 import { writeUsdz } from "../../src/exports/models/writeUsdz.js";
 import { boundsOfScan, vertexCountOf } from "../../src/geometry/mesh.js";
-import { transformScan } from "../../src/geometry/transformScan.js";
+import { transformScan } from "../../src/geometry/scans/transformScan.js";
 import { finishJob } from "../../src/utils/jobs.js";
 import { toyHouseFrontPng } from "./pictures.js";
 

@@ -1,5 +1,5 @@
+import { transformScan } from "../geometry/scans/transformScan.js";
 import { compose, invertRigid } from "../geometry/transform.js";
-import { transformScan } from "../geometry/transformScan.js";
 import { createDensePoints } from "../measuring/densePoints/createDensePoints.js";
 import { runJob } from "../utils/jobs.js";
 

@@ -1,6 +1,6 @@
 import { angleBetweenDeg } from "../geometry/angles.js";
+import { transformScan } from "../geometry/scans/transformScan.js";
 import { compose, forwardOf, invertRigid, positionOf, transformPoint } from "../geometry/transform.js";
-import { transformScan } from "../geometry/transformScan.js";
 import { distance } from "../geometry/vector3.js";
 import { runJob } from "../utils/jobs.js";
 import { createQueue } from "../utils/queue.js";

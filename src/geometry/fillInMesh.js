@@ -1,6 +1,6 @@
 import { inChunks } from "../utils/jobs.js";
-import { keepFaces } from "./keepFaces.js";
 import { faceCountOf, joinMeshes, vertexCountOf } from "./mesh.js";
+import { keepFaces } from "./scans/keepFaces.js";
 
 // About two of the sensor's edges, so that scanned surface leaves no cell empty.
 const CELL_M = 0.1;

@@ -2,7 +2,7 @@ import { range } from "d3-array";
 import { SCENES } from "../../dev/scenes/index.js";
 import { createSimulator } from "../../dev/sensor/createSimulator.js";
 import { joinMeshes } from "../../src/geometry/mesh.js";
-import { surfaceOf } from "../../src/geometry/surface.js";
+import { surfaceOf } from "../../src/geometry/samples/surface.js";
 import { transformPositions } from "../../src/geometry/transform.js";
 import { pointAt } from "../../src/geometry/vector3.js";
 import { finishJob } from "../../src/utils/jobs.js";

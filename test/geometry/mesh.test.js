@@ -1,5 +1,5 @@
-import { keepFaces } from "../../src/geometry/keepFaces.js";
 import { boundsOfScan, FACE_CLASS, joinMeshes } from "../../src/geometry/mesh.js";
+import { keepFaces } from "../../src/geometry/scans/keepFaces.js";
 import { finishJob } from "../../src/utils/jobs.js";
 
 const triangleAt = (x, classes = null) => ({

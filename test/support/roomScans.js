@@ -2,7 +2,7 @@
 import { emptyRoom } from "../../dev/scenes/roomShapes.js";
 import { meshOfShape } from "../../dev/scenes/sampling.js";
 import { rectangle } from "../../dev/scenes/shapes.js";
-import { surfaceOf } from "../../src/geometry/surface.js";
+import { surfaceOf } from "../../src/geometry/samples/surface.js";
 import { pointAt } from "../../src/geometry/vector3.js";
 import { measureRoom } from "../../src/measuring/rooms/finding/measureRoom.js";
 import { finishJob } from "../../src/utils/jobs.js";

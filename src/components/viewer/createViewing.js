@@ -1,4 +1,4 @@
-import { pick } from "../../geometry/pick.js";
+import { pick } from "../../geometry/scans/pick.js";
 import { Refusal } from "../../utils/refusal.js";
 import {
   cameraOf,

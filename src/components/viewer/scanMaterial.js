@@ -1,6 +1,6 @@
 import { ShaderMaterial } from "three";
 import { isMesh } from "../../geometry/mesh.js";
-import { POINT_SPACING_M } from "../../geometry/surface.js";
+import { POINT_SPACING_M } from "../../geometry/samples/surface.js";
 import { RAMP_STOPS, RAMPS, sharesOfColour } from "../../utils/ramps.js";
 
 const NEUTRAL_COLOUR = "#8E949E";

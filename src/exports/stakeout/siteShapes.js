@@ -1,6 +1,6 @@
 // What a stake-out draws over the camera and on its picture, in the site frame. See measurements/itemShapes.js.
 import { range, sum } from "d3-array";
-import { heightAt, isSeenAt } from "../../geometry/heightGrid.js";
+import { heightAt, isSeenAt } from "../../geometry/heightGrid/heightGrid.js";
 import { add2, distance2, fromPlan, rotate2, toPlan } from "../../geometry/vector2.js";
 import { midpoint } from "../../geometry/vector3.js";
 import { guidedTargetOf, isMarked } from "../../measuring/stakeout/layouts.js";

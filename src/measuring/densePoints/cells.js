@@ -1,6 +1,6 @@
 // Space cut into cubic cells, each of which sums the samples that fell in it. Cells are found through bricks of
 // 8 × 8 × 8, since a Map with an entry for every cell would stall the screen each time that it grew.
-import { POINT_SPACING_M } from "../../geometry/surface.js";
+import { POINT_SPACING_M } from "../../geometry/samples/surface.js";
 
 /** Cells are numbered from 1, so that a new brick is empty. */
 export const NO_CELL = 0;

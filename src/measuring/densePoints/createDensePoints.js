@@ -1,4 +1,4 @@
-import { surfaceOfDepth } from "../../geometry/depthFrame.js";
+import { surfaceOfDepth } from "../../geometry/samples/depthFrame.js";
 import { inChunks, stage } from "../../utils/jobs.js";
 import { addToCells, createCells } from "./cells.js";
 import { pointsOfCells } from "./pointsOfCells.js";

@@ -1,6 +1,6 @@
 // Noise spreads a surface over a stack of cells. The heaviest cell of each stack speaks for it with the stack's mean,
 // so that the points lie in one layer and a point stands for about one cell's worth of surface.
-import { POINT_SPACING_M } from "../../geometry/surface.js";
+import { POINT_SPACING_M } from "../../geometry/samples/surface.js";
 import { inChunks } from "../../utils/jobs.js";
 import { cellAt, NO_CELL, NORMAL, POSITION, SUMS_PER_CELL } from "./cells.js";
 

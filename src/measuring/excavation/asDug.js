@@ -1,9 +1,9 @@
-import { eachCell, emptyGrid, heightAt } from "../../geometry/heightGrid.js";
-import { meshOfGrid, ringsAbove } from "../../geometry/heightGridShapes.js";
+import { eachCell, emptyGrid, heightAt } from "../../geometry/heightGrid/heightGrid.js";
+import { meshOfGrid, ringsAbove } from "../../geometry/heightGrid/shapes.js";
 import { growRing } from "../../geometry/offset.js";
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { transformPoint } from "../../geometry/transform.js";
-import { transformScan } from "../../geometry/transformScan.js";
 import { fromPlan } from "../../geometry/vector2.js";
 import { dugHeightM, groundAround, insideTopM, levelReachM, placeDig } from "./dig.js";
 

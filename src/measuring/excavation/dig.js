@@ -1,6 +1,14 @@
 // Sets a design into the ground: how low its bottom lies, and how far out its sides run.
 import { greatest, max } from "d3-array";
-import { eachCell, emptyGrid, frameAround, heightAt, isSeenAt, xOfColumn, zOfRow } from "../../geometry/heightGrid.js";
+import {
+  eachCell,
+  emptyGrid,
+  frameAround,
+  heightAt,
+  isSeenAt,
+  xOfColumn,
+  zOfRow,
+} from "../../geometry/heightGrid/heightGrid.js";
 import { growRing, mitredDistanceFrom } from "../../geometry/offset.js";
 import { boundsOf2, edgesOf, pointsAlongRing } from "../../geometry/polygon.js";
 import { turnAndShift } from "../../geometry/transform.js";

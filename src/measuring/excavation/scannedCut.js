@@ -1,4 +1,4 @@
-import { cellAreaOf, eachCell } from "../../geometry/heightGrid.js";
+import { cellAreaOf, eachCell } from "../../geometry/heightGrid/heightGrid.js";
 import { groundAround, insideTopM, levelReachM, placeDig, shareInside } from "./dig.js";
 
 const MOST_CELLS = 14_000;

@@ -1,5 +1,5 @@
 import { greatest, pairs, range, sort } from "d3-array";
-import { heightAt, isSeenAt } from "../../geometry/heightGrid.js";
+import { heightAt, isSeenAt } from "../../geometry/heightGrid/heightGrid.js";
 import { mitredDistanceFrom } from "../../geometry/offset.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { direction2, distance2 } from "../../geometry/vector2.js";

@@ -1,9 +1,9 @@
 // Furniture lies under its own tops. A curtain or a rough wall that touches it has no top, and so can be left out.
 import { keyOfCell, planStepsWithin } from "../../geometry/cellKeys.js";
-import { facetsOf } from "../../geometry/facets.js";
-import { floodFrom } from "../../geometry/flood.js";
-import { partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples.js";
-import { facing, samplesThatAre } from "../../geometry/slabs.js";
+import { facetsOf } from "../../geometry/samples/facets.js";
+import { floodFrom } from "../../geometry/samples/flood.js";
+import { partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples/samples.js";
+import { facing, samplesThatAre } from "../../geometry/samples/slabs.js";
 import { pointAt, UP } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 

@@ -1,8 +1,8 @@
 // The piece is what hangs together with the picked point once the floor, the ceiling and the walls are taken away.
-import { firstBreakIn } from "../../geometry/boundary.js";
-import { joinSamples } from "../../geometry/samples.js";
-import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
-import { extentAlong, spreadAlong } from "../../geometry/spread.js";
+import { firstBreakIn } from "../../geometry/samples/boundary.js";
+import { joinSamples } from "../../geometry/samples/samples.js";
+import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/samples/slabs.js";
+import { extentAlong, spreadAlong } from "../../geometry/samples/spread.js";
 import { dot, scale, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { floodUnderTops } from "./floodUnderTops.js";

@@ -1,9 +1,9 @@
+import { findPlanes } from "../../geometry/fits/planeFinder.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
-import { findPlanes } from "../../geometry/planeFinder.js";
-import { partOfSurface, samplesNear } from "../../geometry/samples.js";
-import { between, samplesThatAre } from "../../geometry/slabs.js";
-import { medianOf, spreadAlong } from "../../geometry/spread.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { partOfSurface, samplesNear } from "../../geometry/samples/samples.js";
+import { between, samplesThatAre } from "../../geometry/samples/slabs.js";
+import { medianOf, spreadAlong } from "../../geometry/samples/spread.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { cross, moveAlong, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";

@@ -2,8 +2,8 @@
 import { least } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { axesOfPlane, heightAbovePlane } from "../../geometry/plane.js";
-import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/slabs.js";
-import { extentAlong } from "../../geometry/spread.js";
+import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/samples/slabs.js";
+import { extentAlong } from "../../geometry/samples/spread.js";
 import { dot, UP } from "../../geometry/vector3.js";
 import { mapJobs } from "../../utils/jobs.js";
 

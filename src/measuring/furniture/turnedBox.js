@@ -1,10 +1,10 @@
 // The upright box that fits a piece, turned so that it covers the least floor.
 import { range } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
-import { boundaryOf } from "../../geometry/boundary.js";
 import { tightestHeadingDeg } from "../../geometry/headings.js";
-import { facing, samplesThatAreNot } from "../../geometry/slabs.js";
-import { extentAlong } from "../../geometry/spread.js";
+import { boundaryOf } from "../../geometry/samples/boundary.js";
+import { facing, samplesThatAreNot } from "../../geometry/samples/slabs.js";
+import { extentAlong } from "../../geometry/samples/spread.js";
 import { cross, scale, UP } from "../../geometry/vector3.js";
 import { thinOut } from "../../utils/lists.js";
 

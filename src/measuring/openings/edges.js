@@ -1,8 +1,8 @@
 // Places the four edges of a gap.
 import { max, min } from "d3-array";
-import { freeEndOf } from "../../geometry/boundary.js";
-import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
-import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/spread.js";
+import { freeEndOf } from "../../geometry/samples/boundary.js";
+import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
+import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/samples/spread.js";
 import { scale, UP } from "../../geometry/vector3.js";
 import { COVER_STEP_M, LIP_COSINE, REVEAL_REACH_M } from "./gaps.js";
 

@@ -1,8 +1,8 @@
 // A gap is a pair of reveals that face each other just behind a wall's face, with no wall between them. A patch that
 // the sensor missed has no reveals, and so is no gap.
 import { cross as pairsOf } from "d3-array";
-import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
-import { areaBetween, coverOf, peaksOf, quantileOf, spreadAlong } from "../../geometry/spread.js";
+import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
+import { areaBetween, coverOf, peaksOf, quantileOf, spreadAlong } from "../../geometry/samples/spread.js";
 import { scale, UP } from "../../geometry/vector3.js";
 
 /** Noise and a rounded edge spread a reveal this far to each side. */

@@ -1,8 +1,8 @@
 import { max } from "d3-array";
-import { samplesNear } from "../../geometry/samples.js";
-import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
-import { peaksOf, spreadAlong } from "../../geometry/spread.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { samplesNear } from "../../geometry/samples/samples.js";
+import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
+import { peaksOf, spreadAlong } from "../../geometry/samples/spread.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { moveAlong, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";

@@ -1,9 +1,9 @@
 // Reveal depth runs from the wall's face to the frame, or to the wall's far face in an open doorway.
 import { max, min } from "d3-array";
-import { firstBreakIn, freeEndOf } from "../../geometry/boundary.js";
-import { joinSamples } from "../../geometry/samples.js";
-import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
-import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/spread.js";
+import { firstBreakIn, freeEndOf } from "../../geometry/samples/boundary.js";
+import { joinSamples } from "../../geometry/samples/samples.js";
+import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
+import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/samples/spread.js";
 import { scale, UP } from "../../geometry/vector3.js";
 import { COVER_STEP_M, LIP_COSINE, REVEAL_REACH_M } from "./gaps.js";
 

@@ -1,9 +1,9 @@
 // A wall is `{ out, right, faceM }`: level axes for someone who faces it, and where its face lies along `out`.
 // It holds the samples `near` it, and those of its `face`.
 import { angleBetweenDeg, toRadians } from "../../geometry/angles.js";
+import { findPlanes } from "../../geometry/fits/planeFinder.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
-import { findPlanes } from "../../geometry/planeFinder.js";
-import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
+import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
 import { cross, dot, normalize, UP } from "../../geometry/vector3.js";
 
 /** How far behind its face the samples near a wall reach. */

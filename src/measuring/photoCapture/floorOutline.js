@@ -1,6 +1,6 @@
 import { least } from "d3-array";
-import { cellsAround, pointOfCell } from "../../geometry/heightGrid.js";
-import { ringsAbove } from "../../geometry/heightGridShapes.js";
+import { cellsAround, pointOfCell } from "../../geometry/heightGrid/heightGrid.js";
+import { ringsAbove } from "../../geometry/heightGrid/shapes.js";
 import { areaOf } from "../../geometry/polygon.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { distance2, fromPlan, toPlan } from "../../geometry/vector2.js";

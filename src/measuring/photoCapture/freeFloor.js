@@ -1,8 +1,15 @@
 // Free floor is a height grid whose `seen` cells are scanned, have headroom, and can be walked to from where the user
 // stood. A seat or a table top has headroom too, but it is more than a step up.
 import { quantile } from "d3-array";
-import { cellAt, cellsAround, emptyGrid, frameAround, keepCells, planBoundsOf } from "../../geometry/heightGrid.js";
-import { findRegions } from "../../geometry/heightGridRegions.js";
+import {
+  cellAt,
+  cellsAround,
+  emptyGrid,
+  frameAround,
+  keepCells,
+  planBoundsOf,
+} from "../../geometry/heightGrid/heightGrid.js";
+import { findRegions } from "../../geometry/heightGrid/regions.js";
 import { inChunks } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";
 

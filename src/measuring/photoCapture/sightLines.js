@@ -1,6 +1,6 @@
 // A rough copy of the scan in blocks, for asking quickly whether one place can be seen from another.
 // Each cell in plan keeps a column of blocks as the bits of one number.
-import { cellCountOf } from "../../geometry/heightGrid.js";
+import { cellCountOf } from "../../geometry/heightGrid/heightGrid.js";
 import { distance } from "../../geometry/vector3.js";
 import { eachSampleOver } from "./freeFloor.js";
 

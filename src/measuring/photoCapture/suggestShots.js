@@ -2,7 +2,7 @@
 // of the scan that it is there to cover.
 import { cross as pairsOf, greatest, range, sum } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
-import { cellsAround, pointOfCell, seenCellsOf } from "../../geometry/heightGrid.js";
+import { cellsAround, pointOfCell, seenCellsOf } from "../../geometry/heightGrid/heightGrid.js";
 import { fromAxes } from "../../geometry/transform.js";
 import { cross, distance, moveAlong, normalize, scale, UP } from "../../geometry/vector3.js";
 import { inChunks, mapJobs, stage } from "../../utils/jobs.js";

@@ -1,7 +1,7 @@
 import { extent } from "d3-array";
-import { facetsOf } from "../../geometry/facets.js";
-import { fineSurfaceOf } from "../../geometry/fineSurface.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
+import { facetsOf } from "../../geometry/samples/facets.js";
+import { fineSurfaceOf } from "../../geometry/samples/fineSurface.js";
 import { moveAlong, pointAt } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { spreadIndices } from "../../utils/lists.js";

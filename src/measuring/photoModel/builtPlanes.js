@@ -1,10 +1,10 @@
 // Tells what is built from what is furniture, by shape and place alone: the sensor's labels are often wrong or missing.
 import { extent, median, min } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
+import { findPlanes } from "../../geometry/fits/planeFinder.js";
+import { fitPlaneToSamples } from "../../geometry/fits/planeFit.js";
 import { axesOfPlane, heightAbovePlane } from "../../geometry/plane.js";
-import { findPlanes } from "../../geometry/planeFinder.js";
-import { fitPlaneToSamples } from "../../geometry/planeFit.js";
-import { joinSamples } from "../../geometry/samples.js";
+import { joinSamples } from "../../geometry/samples/samples.js";
 import { add, distance, dot, moveAlong, normalize, pointAt, scale, UP } from "../../geometry/vector3.js";
 import { mapInSteps, mapJobs, stage } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";

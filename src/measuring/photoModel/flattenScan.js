@@ -1,6 +1,6 @@
-import { surfaceOf } from "../../geometry/surface.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
+import { weldMesh } from "../../geometry/scans/weld.js";
 import { dot } from "../../geometry/vector3.js";
-import { weldMesh } from "../../geometry/weld.js";
 import { inChunks, stage } from "../../utils/jobs.js";
 import { findBuiltPlanes } from "./builtPlanes.js";
 import { claimVertices, NO_PLANE } from "./claimVertices.js";

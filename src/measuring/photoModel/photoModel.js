@@ -1,7 +1,7 @@
 // A photo model is a mesh whose `classes` hold, for each face, the index of its photo or `NO_PHOTO`.
 // So it is stored like any scan, and no pixel is ever touched.
 import { groupIndices, membersOf } from "../../geometry/groups.js";
-import { keepFaces } from "../../geometry/keepFaces.js";
+import { keepFaces } from "../../geometry/scans/keepFaces.js";
 import { transformPositions } from "../../geometry/transform.js";
 import { inChunks, stage } from "../../utils/jobs.js";
 import { choosePhotos, NO_PHOTO } from "./choosePhotos.js";

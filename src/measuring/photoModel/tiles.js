@@ -1,7 +1,7 @@
 // A tile is a handful of neighbouring faces that face the same way. Photos are culled and graded tile by tile.
-import { facetsOf } from "../../geometry/facets.js";
 import { groupIndices } from "../../geometry/groups.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { facetsOf } from "../../geometry/samples/facets.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { inChunks, stage } from "../../utils/jobs.js";
 
 const TILE_M = 0.2;

@@ -1,7 +1,7 @@
 // A running room scan seen from above. Each cell has the lowest level surface in it, the highest one overhead, and the
 // foot and top of whatever is upright.
 import { keyOfCell } from "../../geometry/cellKeys.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { inChunks } from "../../utils/jobs.js";
 
 export const COVERAGE_CELL_M = 0.2;

@@ -1,6 +1,6 @@
 import { keyOfCell } from "../../geometry/cellKeys.js";
-import { keepFaces } from "../../geometry/keepFaces.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
+import { keepFaces } from "../../geometry/scans/keepFaces.js";
 import { inChunks } from "../../utils/jobs.js";
 import { roomNearest } from "./whichRoom.js";
 

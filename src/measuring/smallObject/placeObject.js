@@ -1,5 +1,6 @@
 import { boxContains, cornersOfBox, outOfBox } from "../../geometry/box.js";
 import { layFlat } from "../../geometry/plane.js";
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import {
   compose,
   IDENTITY,
@@ -10,7 +11,6 @@ import {
   transformPoint,
   turnAndShift,
 } from "../../geometry/transform.js";
-import { transformScan } from "../../geometry/transformScan.js";
 import { distance, meanPoint, midpoint, normalize, UP } from "../../geometry/vector3.js";
 import { isInPicture, projectionOf } from "../photoModel/photo.js";
 import { outerSizesOf, tightBoxOf } from "./tightBox.js";

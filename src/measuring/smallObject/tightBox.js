@@ -3,8 +3,8 @@ import { toRadians } from "../../geometry/angles.js";
 import { cornersOfBox } from "../../geometry/box.js";
 import { tightestHeadingDeg } from "../../geometry/headings.js";
 import { boundsOfScan, vertexCountOf } from "../../geometry/mesh.js";
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import { turnAndShift } from "../../geometry/transform.js";
-import { transformScan } from "../../geometry/transformScan.js";
 import { pointAt, subtract } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 

@@ -1,7 +1,7 @@
 // Photos tell neither size nor gravity. Tracking knows both, so the cameras' positions in the model are laid on the
 // tracked ones.
 import { least, mean, median } from "d3-array";
-import { fitSimilarity, mainSpreadsOf } from "../../geometry/similarity.js";
+import { fitSimilarity, mainSpreadsOf } from "../../geometry/fits/similarity.js";
 import { transformPoint } from "../../geometry/transform.js";
 import { distance } from "../../geometry/vector3.js";
 

@@ -1,6 +1,6 @@
 // The depth picture rounds every edge, so seams and corners are taken from where fitted planes meet.
-import { NORMAL_REACH_M, pixelOf, surfaceOfDepth } from "../../geometry/depthFrame.js";
-import { findPlanes } from "../../geometry/planeFinder.js";
+import { findPlanes } from "../../geometry/fits/planeFinder.js";
+import { NORMAL_REACH_M, pixelOf, surfaceOfDepth } from "../../geometry/samples/depthFrame.js";
 import { clamp } from "../../utils/limits.js";
 import { targetsWherePlanesMeet } from "./planeMeetings.js";
 import { NO_SNAP_TARGETS } from "./snapTo.js";

@@ -1,8 +1,8 @@
 // Any two planes cross somewhere. They meet only along the stretch that the samples of both reach.
 import { toRadians } from "../../geometry/angles.js";
-import { NORMAL_REACH_M } from "../../geometry/depthFrame.js";
+import { fitPlaneToSamples } from "../../geometry/fits/planeFit.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
-import { fitPlaneToSamples } from "../../geometry/planeFit.js";
+import { NORMAL_REACH_M } from "../../geometry/samples/depthFrame.js";
 import { cross, dot, length, moveAlong, normalize } from "../../geometry/vector3.js";
 import { mapJobs } from "../../utils/jobs.js";
 import { pairsAmong } from "../../utils/lists.js";

@@ -2,8 +2,8 @@
 import { descending } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { keyOfCell } from "../../geometry/cellKeys.js";
-import { findPlanes } from "../../geometry/planeFinder.js";
-import { joinSamples } from "../../geometry/samples.js";
+import { findPlanes } from "../../geometry/fits/planeFinder.js";
+import { joinSamples } from "../../geometry/samples/samples.js";
 import { inChunks, stage } from "../../utils/jobs.js";
 
 const CELL_M = 0.08;

@@ -1,7 +1,7 @@
 import { min, pairs } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
-import { allSamplesOf } from "../../geometry/samples.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { allSamplesOf } from "../../geometry/samples/samples.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { moveAlong } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";

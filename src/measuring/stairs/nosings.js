@@ -1,8 +1,8 @@
 // Fits the front edge of each step of a climb.
 import { extent, greatest, median, range } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
-import { boundaryOf } from "../../geometry/boundary.js";
-import { between, samplesThatAre } from "../../geometry/slabs.js";
+import { boundaryOf } from "../../geometry/samples/boundary.js";
+import { between, samplesThatAre } from "../../geometry/samples/slabs.js";
 import { dot, medianPoint, moveAlong, normalize, scale, UP } from "../../geometry/vector3.js";
 import { pairsAmong, splitIntoRuns } from "../../utils/lists.js";
 import { rightOf } from "./stepAxes.js";

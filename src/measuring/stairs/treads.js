@@ -1,8 +1,8 @@
 // Measures each tread behind its nosing: its height, its depth and its two sides.
 import { median, sort } from "d3-array";
-import { boundaryOf, firstBreakIn, freeEndOf } from "../../geometry/boundary.js";
-import { between, facing, samplesThatAre } from "../../geometry/slabs.js";
-import { medianOf, spreadAlong } from "../../geometry/spread.js";
+import { boundaryOf, firstBreakIn, freeEndOf } from "../../geometry/samples/boundary.js";
+import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
+import { medianOf, spreadAlong } from "../../geometry/samples/spread.js";
 import { scale, UP } from "../../geometry/vector3.js";
 import { clamp } from "../../utils/limits.js";
 import { spanOf, straightRunsOf } from "./nosings.js";

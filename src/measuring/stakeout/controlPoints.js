@@ -1,7 +1,7 @@
 // A sighting is one check of a control point: `{ controlPoint, seenAt, walkedM }`, with where it was seen this time,
 // and how far the user had walked by then.
 import { least } from "d3-array";
-import { fitLevelTransform } from "../../geometry/levelFit.js";
+import { fitLevelTransform } from "../../geometry/fits/levelFit.js";
 import { compose, transformPoint, translation } from "../../geometry/transform.js";
 import { distanceInPlan } from "../../geometry/vector2.js";
 import { subtract } from "../../geometry/vector3.js";

@@ -1,7 +1,7 @@
 // Finds the site again from its two lines, pinned anew in another frame: either way round, and anywhere along them.
 // Two crossing lines fit themselves in two ways, half a turn apart. A fit only turns and shifts, so it cannot mirror.
 import { mean, sum } from "d3-array";
-import { fitLevelTransform } from "../../geometry/levelFit.js";
+import { fitLevelTransform } from "../../geometry/fits/levelFit.js";
 import { invertRigid, transformPoint } from "../../geometry/transform.js";
 import { dot2, fromPlan, moveAlong2, subtract2, toPlan } from "../../geometry/vector2.js";
 import { clamp } from "../../utils/limits.js";

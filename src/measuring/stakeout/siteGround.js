@@ -1,8 +1,8 @@
 import { median } from "d3-array";
-import { frameAround, heightAt, isSeenAt, planBoundsOf } from "../../geometry/heightGrid.js";
-import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
-import { keepFaces } from "../../geometry/keepFaces.js";
+import { frameAround, heightAt, isSeenAt, planBoundsOf } from "../../geometry/heightGrid/heightGrid.js";
+import { heightGridOfScan } from "../../geometry/heightGrid/ofScan.js";
 import { boundsOfScan, faceCountOf, joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
+import { keepFaces } from "../../geometry/scans/keepFaces.js";
 import { pointAt } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 import { spreadIndices } from "../../utils/lists.js";

@@ -1,8 +1,8 @@
 // Tapped common points are a centimetre or two off, and one centimetre over 100 m² is a cubic metre.
 // So the fit is finished on the ground that did not change.
 import { median } from "d3-array";
-import { cellAreaOf, heightAt, pointOfCell, seenCellsOf } from "../../geometry/heightGrid.js";
-import { solveWeighted, spreadOf, trustIn } from "../../geometry/robustFit.js";
+import { solveWeighted, spreadOf, trustIn } from "../../geometry/fits/robustFit.js";
+import { cellAreaOf, heightAt, pointOfCell, seenCellsOf } from "../../geometry/heightGrid/heightGrid.js";
 import { compose, transformPoint, translation, turnAndShift } from "../../geometry/transform.js";
 import { distanceInPlan } from "../../geometry/vector2.js";
 import { meanPoint, scale, subtract } from "../../geometry/vector3.js";

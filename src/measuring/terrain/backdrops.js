@@ -4,7 +4,7 @@ import { sort } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { isNearBox } from "../../geometry/box.js";
 import { heightAbovePlane, projectOntoPlane } from "../../geometry/plane.js";
-import { boundsOfSamples, samplesNear, samplesWhere } from "../../geometry/samples.js";
+import { boundsOfSamples, samplesNear, samplesWhere } from "../../geometry/samples/samples.js";
 import { dot, meanPoint } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";

@@ -1,5 +1,5 @@
 import { max, maxIndex } from "d3-array";
-import { fitLevelTransform } from "../../geometry/levelFit.js";
+import { fitLevelTransform } from "../../geometry/fits/levelFit.js";
 import { distanceInPlan } from "../../geometry/vector2.js";
 import { isAtLeast, isAtMost } from "../../utils/limits.js";
 import { Refusal } from "../../utils/refusal.js";

@@ -1,6 +1,6 @@
 import { extent, pairs, range, sort } from "d3-array";
-import { cellCountOf, halveGrid, heightAt, smoothGrid } from "../../geometry/heightGrid.js";
-import { ringsAbove } from "../../geometry/heightGridShapes.js";
+import { cellCountOf, halveGrid, heightAt, smoothGrid } from "../../geometry/heightGrid/heightGrid.js";
+import { ringsAbove } from "../../geometry/heightGrid/shapes.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { distanceInPlan, fromPlan } from "../../geometry/vector2.js";
 import { distance, midpoint, normalize, pathLength, subtract } from "../../geometry/vector3.js";

@@ -1,7 +1,15 @@
-import { cellAreaOf, eachCell, emptyGrid, heightAt, smoothGrid, xOfColumn, zOfRow } from "../../geometry/heightGrid.js";
-import { markCells, widenMarks } from "../../geometry/heightGridMarks.js";
-import { findRegions } from "../../geometry/heightGridRegions.js";
-import { valuesAtVertices } from "../../geometry/heightGridShapes.js";
+import {
+  cellAreaOf,
+  eachCell,
+  emptyGrid,
+  heightAt,
+  smoothGrid,
+  xOfColumn,
+  zOfRow,
+} from "../../geometry/heightGrid/heightGrid.js";
+import { markCells, widenMarks } from "../../geometry/heightGrid/marks.js";
+import { findRegions } from "../../geometry/heightGrid/regions.js";
+import { valuesAtVertices } from "../../geometry/heightGrid/shapes.js";
 import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
 import { alignGround } from "./alignGround.js";

@@ -1,6 +1,7 @@
 // The scan is turned so that the tapped surface lies flat. A wall or a ceiling is then a height grid like any ground.
 import { mode } from "d3-array";
 import { angleBetweenDeg, toRadians } from "../../geometry/angles.js";
+import { spreadOf } from "../../geometry/fits/robustFit.js";
 import {
   cellAreaOf,
   cellsAround,
@@ -14,17 +15,16 @@ import {
   smoothGrid,
   xOfColumn,
   zOfRow,
-} from "../../geometry/heightGrid.js";
-import { markCells, widenMarks } from "../../geometry/heightGridMarks.js";
-import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
-import { findRegions } from "../../geometry/heightGridRegions.js";
-import { valuesAtVertices } from "../../geometry/heightGridShapes.js";
+} from "../../geometry/heightGrid/heightGrid.js";
+import { markCells, widenMarks } from "../../geometry/heightGrid/marks.js";
+import { heightGridOfScan } from "../../geometry/heightGrid/ofScan.js";
+import { findRegions } from "../../geometry/heightGrid/regions.js";
+import { valuesAtVertices } from "../../geometry/heightGrid/shapes.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
 import { fitPlaneToPoints, layFlat, projectOntoPlane } from "../../geometry/plane.js";
-import { spreadOf } from "../../geometry/robustFit.js";
-import { indicesWhere } from "../../geometry/samples.js";
+import { indicesWhere } from "../../geometry/samples/samples.js";
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import { invertRigid, transformDirection, transformPoint } from "../../geometry/transform.js";
-import { transformScan } from "../../geometry/transformScan.js";
 import { toPlan } from "../../geometry/vector2.js";
 import { pointAt, scale, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";

@@ -1,6 +1,7 @@
 // Tells the ground from what stands on it. Piles, pits, banks and terraces are ground. A wall, a car or a person is
 // cut off from the ground by steep sides, and is tall for its width.
 import { max, quantile, sum } from "d3-array";
+import { fillHoles } from "../../geometry/heightGrid/fill.js";
 import {
   cellAreaOf,
   eachCell,
@@ -11,10 +12,9 @@ import {
   planBoundsOf,
   xOfColumn,
   zOfRow,
-} from "../../geometry/heightGrid.js";
-import { fillHoles } from "../../geometry/heightGridFill.js";
-import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
-import { findHoles, findRegions } from "../../geometry/heightGridRegions.js";
+} from "../../geometry/heightGrid/heightGrid.js";
+import { heightGridOfScan } from "../../geometry/heightGrid/ofScan.js";
+import { findHoles, findRegions } from "../../geometry/heightGrid/regions.js";
 import { boundsOfScan, vertexCountOf } from "../../geometry/mesh.js";
 import { stage } from "../../utils/jobs.js";
 import { spreadIndices } from "../../utils/lists.js";

@@ -3,18 +3,25 @@
 import { cross, extent, transpose, zip } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { isNearBox } from "../../geometry/box.js";
-import { cellAt, eachCell, frameAround, planBoundsOf, pointOfCell, smoothGrid } from "../../geometry/heightGrid.js";
-import { fillHoles } from "../../geometry/heightGridFill.js";
-import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
-import { cellsBetween, cellsUnder, markCells, widenMarks } from "../../geometry/heightGridMarks.js";
-import { regionsOfMarks } from "../../geometry/heightGridRegions.js";
-import { meshOfGrid } from "../../geometry/heightGridShapes.js";
-import { keepFaces } from "../../geometry/keepFaces.js";
+import { fillHoles } from "../../geometry/heightGrid/fill.js";
+import {
+  cellAt,
+  eachCell,
+  frameAround,
+  planBoundsOf,
+  pointOfCell,
+  smoothGrid,
+} from "../../geometry/heightGrid/heightGrid.js";
+import { cellsBetween, cellsUnder, markCells, widenMarks } from "../../geometry/heightGrid/marks.js";
+import { heightGridOfScan } from "../../geometry/heightGrid/ofScan.js";
+import { regionsOfMarks } from "../../geometry/heightGrid/regions.js";
+import { meshOfGrid } from "../../geometry/heightGrid/shapes.js";
 import { boundsOfScan, faceCountOf, vertexCountOf } from "../../geometry/mesh.js";
 import { heightAbovePlane, layFlat, projectOntoPlane } from "../../geometry/plane.js";
-import { indicesWhere, itemsAt, samplesWhere } from "../../geometry/samples.js";
+import { indicesWhere, itemsAt, samplesWhere } from "../../geometry/samples/samples.js";
+import { keepFaces } from "../../geometry/scans/keepFaces.js";
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import { invertRigid, transformPoint } from "../../geometry/transform.js";
-import { transformScan } from "../../geometry/transformScan.js";
 import { pointAt, UP } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 import { formCorner } from "./backdrops.js";

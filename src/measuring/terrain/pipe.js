@@ -2,10 +2,10 @@
 // tap, and the round one that explains most of the surface wins.
 import { greatest } from "d3-array";
 import { elevationDegOf } from "../../geometry/angles.js";
-import { guessCylinder, placesOn, refineCylinder } from "../../geometry/cylinderFit.js";
+import { guessCylinder, placesOn, refineCylinder } from "../../geometry/fits/cylinderFit.js";
 import { isMesh } from "../../geometry/mesh.js";
-import { samplesNear, samplesWhere } from "../../geometry/samples.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { samplesNear, samplesWhere } from "../../geometry/samples/samples.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { dot, moveAlong, pointAt, subtract } from "../../geometry/vector3.js";
 import { inChunks, mapJobs, stage } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";

@@ -1,17 +1,17 @@
 // Turns the ragged samples of a plane into a clean outline: a rectangle where they fill one, else a few straight sides.
 import { greatest, pairs } from "d3-array";
 import { meanAngleOf } from "../../geometry/headings.js";
-import { frameAround, planBoundsOf } from "../../geometry/heightGrid.js";
-import { cellsUnder } from "../../geometry/heightGridMarks.js";
-import { ringsAbove } from "../../geometry/heightGridShapes.js";
+import { frameAround, planBoundsOf } from "../../geometry/heightGrid/heightGrid.js";
+import { cellsUnder } from "../../geometry/heightGrid/marks.js";
+import { ringsAbove } from "../../geometry/heightGrid/shapes.js";
 import { crossingOfLines } from "../../geometry/lines.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
 import { layFlat } from "../../geometry/plane.js";
 import { areaOf, crossesItself, edgesOf } from "../../geometry/polygon.js";
-import { partOfSurface, samplesWhere } from "../../geometry/samples.js";
+import { partOfSurface, samplesWhere } from "../../geometry/samples/samples.js";
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { invertRigid, transformPoint, turnAndShift } from "../../geometry/transform.js";
-import { transformScan } from "../../geometry/transformScan.js";
 import { direction2, distance2, fromPlan, meanPoint2, rotate2 } from "../../geometry/vector2.js";
 
 const GRID_SIZE = { finestCellM: 0.08, mostCells: 20_000 };

@@ -1,8 +1,8 @@
 import { greatest } from "d3-array";
+import { findPlanes } from "../../geometry/fits/planeFinder.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
-import { findPlanes } from "../../geometry/planeFinder.js";
-import { partOfSurface, samplesNear } from "../../geometry/samples.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { partOfSurface, samplesNear } from "../../geometry/samples/samples.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { stage } from "../../utils/jobs.js";
 
 export const ON_PLANE_M = 0.04;

@@ -1,11 +1,17 @@
 import { bisectLeft, mean, sum } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { isNearBox } from "../../geometry/box.js";
-import { floodFrom } from "../../geometry/flood.js";
-import { keepFaces } from "../../geometry/keepFaces.js";
 import { faceCountOf, isMesh, joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
 import { heightAbovePlane } from "../../geometry/plane.js";
-import { boundsOfSamples, indicesWhere, partOfSurface, samplesNear, samplesWhere } from "../../geometry/samples.js";
+import { floodFrom } from "../../geometry/samples/flood.js";
+import {
+  boundsOfSamples,
+  indicesWhere,
+  partOfSurface,
+  samplesNear,
+  samplesWhere,
+} from "../../geometry/samples/samples.js";
+import { keepFaces } from "../../geometry/scans/keepFaces.js";
 import { pointAt } from "../../geometry/vector3.js";
 import { inChunks, mapJobs, stage } from "../../utils/jobs.js";
 import { thinOut } from "../../utils/lists.js";

@@ -1,7 +1,7 @@
 // Tells a pipe from a post, a ball or a heap that a cylinder has been forced onto.
 import { flatGroup, mean, quantile, sum, variance } from "d3-array";
 import { turnBetweenDeg } from "../../geometry/angles.js";
-import { placesOn } from "../../geometry/cylinderFit.js";
+import { placesOn } from "../../geometry/fits/cylinderFit.js";
 import { meanPoint2 } from "../../geometry/vector2.js";
 
 const LEAST_ARC_DEG = 120;

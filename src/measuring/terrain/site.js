@@ -1,13 +1,13 @@
 // A flat lawn is a plane too. What marks a terrace, a step or a ramp as built is an edge with a drop beyond it.
 import { max, median, quantile, sort } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
-import { heightAt, keepCells } from "../../geometry/heightGrid.js";
-import { cellsInside } from "../../geometry/heightGridMarks.js";
+import { findPlanes } from "../../geometry/fits/planeFinder.js";
+import { heightAt, keepCells } from "../../geometry/heightGrid/heightGrid.js";
+import { cellsInside } from "../../geometry/heightGrid/marks.js";
 import { growRing } from "../../geometry/offset.js";
-import { findPlanes } from "../../geometry/planeFinder.js";
 import { ringContains } from "../../geometry/polygon.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { uniteShapes } from "../../geometry/shapes.js";
-import { surfaceOf } from "../../geometry/surface.js";
 import { fromPlan, toPlan } from "../../geometry/vector2.js";
 import { UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";

@@ -1,4 +1,4 @@
-import { pointOfCell } from "../../geometry/heightGrid.js";
+import { pointOfCell } from "../../geometry/heightGrid/heightGrid.js";
 import { inChunks } from "../../utils/jobs.js";
 
 export const STRAIGHTEDGE_M = 2;

@@ -1,9 +1,16 @@
 import { max, mean } from "d3-array";
 import { toDegrees } from "../../geometry/angles.js";
-import { cellAreaOf, eachCell, emptyGrid, frameAround, xOfColumn, zOfRow } from "../../geometry/heightGrid.js";
-import { fillHoles } from "../../geometry/heightGridFill.js";
-import { heightGridOfScan } from "../../geometry/heightGridOfScan.js";
-import { cellsInside } from "../../geometry/heightGridMarks.js";
+import { fillHoles } from "../../geometry/heightGrid/fill.js";
+import {
+  cellAreaOf,
+  eachCell,
+  emptyGrid,
+  frameAround,
+  xOfColumn,
+  zOfRow,
+} from "../../geometry/heightGrid/heightGrid.js";
+import { cellsInside } from "../../geometry/heightGrid/marks.js";
+import { heightGridOfScan } from "../../geometry/heightGrid/ofScan.js";
 import { isMesh } from "../../geometry/mesh.js";
 import { areaOf, boundsOf2, crossesItself } from "../../geometry/polygon.js";
 import { toPlan } from "../../geometry/vector2.js";

@@ -1,9 +1,9 @@
 // A base is `{ centre, heightM, riseX, riseZ }`: its height at `centre` in plan, and its rise per metre along x and z.
 import { median } from "d3-array";
-import { heightAt } from "../../geometry/heightGrid.js";
+import { robustStep, spreadOf } from "../../geometry/fits/robustFit.js";
+import { heightAt } from "../../geometry/heightGrid/heightGrid.js";
 import { growRing } from "../../geometry/offset.js";
 import { pointsAlongRing } from "../../geometry/polygon.js";
-import { robustStep, spreadOf } from "../../geometry/robustFit.js";
 import { meanPoint2, toPlan } from "../../geometry/vector2.js";
 
 // A strip of ground averages out its bumps. It is made of rings at these distances outside the outline.

@@ -1,6 +1,6 @@
 // An excavation keeps its ground as a height grid: half a megabyte at most, so it can be read at every keystroke.
 // The file holds a 32-bit height for each cell, and then a byte for each that says whether it was seen.
-import { cellCountOf } from "../../geometry/heightGrid.js";
+import { cellCountOf } from "../../geometry/heightGrid/heightGrid.js";
 import { levelGround } from "../../measuring/excavation/dig.js";
 import { Refusal } from "../../utils/refusal.js";
 

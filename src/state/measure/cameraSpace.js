@@ -1,5 +1,5 @@
 import { canMeasure } from "../../ar/session.js";
-import { surfaceOf } from "../../geometry/surface.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { positionOf, translation } from "../../geometry/transform.js";
 import { floorBelow } from "../../measuring/tools/floorBelow.js";
 import { runJob } from "../../utils/jobs.js";

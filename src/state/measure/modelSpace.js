@@ -1,4 +1,4 @@
-import { surfaceOf } from "../../geometry/surface.js";
+import { surfaceOf } from "../../geometry/samples/surface.js";
 import { floorBelow } from "../../measuring/tools/floorBelow.js";
 import { restsOnPatch } from "../../measuring/tools/patches.js";
 import { runJob } from "../../utils/jobs.js";

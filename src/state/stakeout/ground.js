@@ -1,7 +1,7 @@
 import { repeatWhileTracking } from "../../ar/whileTracking.js";
 import { joinMeshes, vertexCountOf } from "../../geometry/mesh.js";
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import { invertRigid } from "../../geometry/transform.js";
-import { transformScan } from "../../geometry/transformScan.js";
 import { extendGround, roughGroundOf } from "../../measuring/stakeout/siteGround.js";
 import { runJob } from "../../utils/jobs.js";
 import { inBackground } from "../failures.js";

@@ -1,7 +1,7 @@
 // Where tracking does not recognise the place, the site is found by pinning its two lines again. That is done in a
 // provisional session, and nothing stored changes until the user has seen the result and accepted it.
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import { compose, invertRigid, translation } from "../../geometry/transform.js";
-import { transformScan } from "../../geometry/transformScan.js";
 import { matchLines, moveLines } from "../../measuring/stakeout/matchLines.js";
 import { arePinned, withPin } from "../../measuring/stakeout/referenceLines.js";
 import { riseOverGround } from "../../measuring/stakeout/siteGround.js";

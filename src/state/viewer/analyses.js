@@ -1,11 +1,11 @@
 // The tools that work on a whole scan. `run(job)` runs a job with the screen's progress bar and Cancel.
-import { transformScan } from "../../geometry/transformScan.js";
+import { vertexCountOf } from "../../geometry/mesh.js";
+import { transformScan } from "../../geometry/scans/transformScan.js";
 import { measureFlatness } from "../../measuring/terrain/flatness.js";
 import { measurePipe } from "../../measuring/terrain/pipe.js";
 import { measureVolume } from "../../measuring/terrain/volume.js";
 import { cylinderMeasurement, flatnessMeasurement, volumeMeasurement } from "../../measuring/tools/analyses.js";
 import { nextItemNumber } from "../../measuring/tools/items.js";
-import { vertexCountOf } from "../../geometry/mesh.js";
 import { runJob } from "../../utils/jobs.js";
 import { editCapture, readRecord } from "../records.js";
 import { readScanFile } from "../scanning/scanFiles.js";

@@ -1,7 +1,7 @@
 // A model is a scan that is ready for the viewer: `{ scan, path, pickIndex, box, heightScale }`.
 import { exportMesh } from "../../ar/exportMesh.js";
-import { pickIndexOf } from "../../geometry/pickIndex.js";
-import { squareBoxOf } from "../../geometry/squareBox.js";
+import { pickIndexOf } from "../../geometry/scans/pickIndex.js";
+import { squareBoxOf } from "../../geometry/scans/squareBox.js";
 import { runJob } from "../../utils/jobs.js";
 import { assetOf, loadScan, RAW_SCAN, readScanFile } from "../scanning/scanFiles.js";
 

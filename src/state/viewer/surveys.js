@@ -4,7 +4,7 @@ import { itemValue } from "../../exports/measurements/itemShapes.js";
 import { surveyAmounts } from "../../exports/surveys/surveyAmounts.js";
 import { surveyDrawing } from "../../exports/surveys/surveyDrawing.js";
 import { surveySections } from "../../exports/surveys/surveySections.js";
-import { surveyScan } from "../../measuring/survey.js";
+import { surveyScan } from "../../measuring/terrain/survey.js";
 import { itemsOf } from "../../measuring/tools/items.js";
 import { runJob } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";

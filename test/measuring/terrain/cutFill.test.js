@@ -1,7 +1,7 @@
 import { extent } from "d3-array";
 import { boxScan, cone, groundScan, joined, rectangle } from "../../../dev/sheetScans.js";
+import { transformScan } from "../../../src/geometry/scans/transformScan.js";
 import { transformPoint, turnAndShift } from "../../../src/geometry/transform.js";
-import { transformScan } from "../../../src/geometry/transformScan.js";
 import { add } from "../../../src/geometry/vector3.js";
 import { fitCommonPoints } from "../../../src/measuring/terrain/commonPoints.js";
 import { measureCutFill } from "../../../src/measuring/terrain/cutFill.js";

@@ -1,5 +1,5 @@
 import { boxScan, cone, groundScan, joined, panelScan } from "../../../dev/sheetScans.js";
-import { heightAt, isSeenAt } from "../../../src/geometry/heightGrid.js";
+import { heightAt, isSeenAt } from "../../../src/geometry/heightGrid/heightGrid.js";
 import { groundOf } from "../../../src/measuring/terrain/ground.js";
 import { finishJob } from "../../../src/utils/jobs.js";
 

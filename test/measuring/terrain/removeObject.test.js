@@ -1,10 +1,10 @@
 import { max, range } from "d3-array";
 import { asPoints, boxScan, groundScan, joined, panelScan, rectangle } from "../../../dev/sheetScans.js";
-import { frameAround } from "../../../src/geometry/heightGrid.js";
-import { heightGridOfScan } from "../../../src/geometry/heightGridOfScan.js";
+import { frameAround } from "../../../src/geometry/heightGrid/heightGrid.js";
+import { heightGridOfScan } from "../../../src/geometry/heightGrid/ofScan.js";
 import { vertexCountOf } from "../../../src/geometry/mesh.js";
 import { layFlat } from "../../../src/geometry/plane.js";
-import { transformScan } from "../../../src/geometry/transformScan.js";
+import { transformScan } from "../../../src/geometry/scans/transformScan.js";
 import { fromPlan } from "../../../src/geometry/vector2.js";
 import { pointAt, UP } from "../../../src/geometry/vector3.js";
 import { selectObject, withoutObject } from "../../../src/measuring/terrain/removeObject.js";

@@ -1,7 +1,7 @@
 import { max } from "d3-array";
 import { boxScan, cone, groundScan, joined, panelScan } from "../../../dev/sheetScans.js";
+import { transformScan } from "../../../src/geometry/scans/transformScan.js";
 import { transformPoint, turnAndShift } from "../../../src/geometry/transform.js";
-import { transformScan } from "../../../src/geometry/transformScan.js";
 import { distance2, toPlan } from "../../../src/geometry/vector2.js";
 import { measureSite } from "../../../src/measuring/terrain/site.js";
 import { finishJob } from "../../../src/utils/jobs.js";

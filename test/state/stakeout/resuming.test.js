@@ -1,6 +1,6 @@
 import { CONTROL_PLACES, TRUE_CORNERS } from "../../../dev/drift/simulateDrift.js";
 import { YARD } from "../../../dev/scenes/yard.js";
-import { heightAt, isSeenAt } from "../../../src/geometry/heightGrid.js";
+import { heightAt, isSeenAt } from "../../../src/geometry/heightGrid/heightGrid.js";
 import { fromPlan } from "../../../src/geometry/vector2.js";
 import { groundOf } from "../../../src/measuring/terrain/ground.js";
 import { checkControlPoint, correctSite } from "../../../src/state/stakeout/checks.js";

@@ -1,8 +1,8 @@
 import { minIndex } from "d3-array";
 import { cone, groundScan } from "../../../dev/sheetScans.js";
 import { surveyAmounts } from "../../../src/exports/surveys/surveyAmounts.js";
+import { transformScan } from "../../../src/geometry/scans/transformScan.js";
 import { transformPoint, turnAndShift } from "../../../src/geometry/transform.js";
-import { transformScan } from "../../../src/geometry/transformScan.js";
 import { distance, pointAt } from "../../../src/geometry/vector3.js";
 import { changeCapture, deleteCapture } from "../../../src/state/captures.js";
 import { shareCapture } from "../../../src/state/exporting/sharing.js";

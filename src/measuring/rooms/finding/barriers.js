@@ -1,6 +1,6 @@
 // The cells in plan that part one room from the next: walls, and the doorways between them.
 import { cross, median } from "d3-array";
-import { cellCountOf } from "../../../geometry/heightGrid.js";
+import { cellCountOf } from "../../../geometry/heightGrid/heightGrid.js";
 import { mapInSteps } from "../../../utils/jobs.js";
 import { lineOfWall, wallLengthM } from "../room.js";
 import { PAST_WALL_M, ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";

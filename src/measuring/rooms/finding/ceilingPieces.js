@@ -3,7 +3,7 @@ import { greatestIndex, leastIndex, min, sum } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
 import { distanceAlongLine, inFrontOfLine } from "../../../geometry/lines.js";
 import { levelOfPlaneAt } from "../../../geometry/plane.js";
-import { samplesWhere } from "../../../geometry/samples.js";
+import { samplesWhere } from "../../../geometry/samples/samples.js";
 import { overlapOfShapes } from "../../../geometry/shapes.js";
 import { cross2, midpoint2, moveAlong2, perpendicular2 } from "../../../geometry/vector2.js";
 import { directionOfWall, lineOfWall, wallLengthM } from "../room.js";

@@ -1,9 +1,9 @@
 // The planes of a room's ceilings, and the spots in plan where each was seen.
 import { greatest } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
-import { cellAt, frameAround } from "../../../geometry/heightGrid.js";
+import { fitPlaneToSamples } from "../../../geometry/fits/planeFit.js";
+import { cellAt, frameAround } from "../../../geometry/heightGrid/heightGrid.js";
 import { heightAbovePlane, levelOfPlaneAt } from "../../../geometry/plane.js";
-import { fitPlaneToSamples } from "../../../geometry/planeFit.js";
 import { boundsOf2, ringContains } from "../../../geometry/polygon.js";
 import { dot2, length2, scale2, toPlan } from "../../../geometry/vector2.js";
 import { dot } from "../../../geometry/vector3.js";

@@ -1,6 +1,6 @@
 // The cells in plan that surely belong to the room: those that can be reached from the standpoint, over scanned floor
 // or under scanned ceiling, without passing a wall or a doorway.
-import { cellAt, cellCountOf, xOfColumn, zOfRow } from "../../../geometry/heightGrid.js";
+import { cellAt, cellCountOf, xOfColumn, zOfRow } from "../../../geometry/heightGrid/heightGrid.js";
 import { directionsAround, moveAlong2 } from "../../../geometry/vector2.js";
 import { mapInSteps } from "../../../utils/jobs.js";
 import { thinOut } from "../../../utils/lists.js";

@@ -1,8 +1,8 @@
 import { max, sum } from "d3-array";
-import { fineSurfaceOf } from "../../../geometry/fineSurface.js";
+import { findPlanes } from "../../../geometry/fits/planeFinder.js";
 import { boundsOfScan } from "../../../geometry/mesh.js";
-import { findPlanes } from "../../../geometry/planeFinder.js";
 import { crossesItself, edgesOf, signedAreaOf } from "../../../geometry/polygon.js";
+import { fineSurfaceOf } from "../../../geometry/samples/fineSurface.js";
 import { distance2, toPlan } from "../../../geometry/vector2.js";
 import { stage } from "../../../utils/jobs.js";
 import { Refusal } from "../../../utils/refusal.js";

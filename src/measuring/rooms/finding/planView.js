@@ -4,7 +4,7 @@
 //   underfootM   the lowest surface that faces up, or Infinity
 //   firstSample  the start of a chain of all its samples, which `nextSample` carries on
 import { range } from "d3-array";
-import { cellAt, cellCountOf, frameAround, planBoundsOf } from "../../../geometry/heightGrid.js";
+import { cellAt, cellCountOf, frameAround, planBoundsOf } from "../../../geometry/heightGrid/heightGrid.js";
 import { boundsOf2 } from "../../../geometry/polygon.js";
 import { direction2, distance2 } from "../../../geometry/vector2.js";
 import { inChunks } from "../../../utils/jobs.js";

@@ -1,8 +1,8 @@
 // A box is a rectangle on a wall: `{ leftM, rightM, bottomM, topM }`.
 import { extent, max, range, sum } from "d3-array";
 import { groupIndices, membersOf } from "../../../geometry/groups.js";
-import { markCells } from "../../../geometry/heightGridMarks.js";
-import { regionsOfMarks } from "../../../geometry/heightGridRegions.js";
+import { markCells } from "../../../geometry/heightGrid/marks.js";
+import { regionsOfMarks } from "../../../geometry/heightGrid/regions.js";
 import { mapInSteps } from "../../../utils/jobs.js";
 import { isSolid, WALL_CELL_M } from "./wallMap.js";
 

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { flat } from "../../../../dev/scenes/flat.js";
 import { box } from "../../../../dev/scenes/shapes.js";
+import { transformScan } from "../../../../src/geometry/scans/transformScan.js";
 import { transformPoint, turnAndShift } from "../../../../src/geometry/transform.js";
-import { transformScan } from "../../../../src/geometry/transformScan.js";
 import { fromPlan } from "../../../../src/geometry/vector2.js";
 import { sizesOfCeiling, soffitEdgesOf } from "../../../../src/measuring/rooms/ceilings.js";
 import { measureRoomWithin } from "../../../../src/measuring/rooms/finding/measureRoom.js";
