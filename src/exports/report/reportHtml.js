@@ -8,9 +8,16 @@ import { REPORT_STYLE } from "./reportStyle.js";
 const NO_NETWORK_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 const MOST_ROWS_KEPT_TOGETHER = 16;
 const LONGEST_UNBROKEN_NAME = 22;
+// Left whole, such a word widens its table. A printer then shrinks every page to fit, and the drawings lose their scale.
+const OVERLONG_WORD = /\S{17}/;
 
 const element = (tag, text, className) =>
   `<${tag}${className ? ` class="${className}"` : ""}>${escapeMarkup(text)}</${tag}>`;
+
+function classOfText(text, columnIndex) {
+  if (OVERLONG_WORD.test(text)) return "overlong";
+  return columnIndex === 0 && text.length <= LONGEST_UNBROKEN_NAME ? "short" : null;
+}
 
 /** A column that is empty in every row is left out. */
 function tableHtml(table, format) {
@@ -18,10 +25,7 @@ function tableHtml(table, format) {
   const usedIndices = range(table.columns.length).filter((index) =>
     table.rows.some((row) => (row[index] ?? "") !== ""),
   );
-  function cellHtml(tag, text, index) {
-    const isShortName = index === 0 && text.length <= LONGEST_UNBROKEN_NAME;
-    return element(tag, text, isNumeric[index] ? "number" : isShortName && "short");
-  }
+  const cellHtml = (tag, text, index) => element(tag, text, isNumeric[index] ? "number" : classOfText(text, index));
   const rowHtml = (tag, cells) => `<tr>${usedIndices.map((index) => cellHtml(tag, cells[index], index)).join("")}</tr>`;
   const headings = table.columns.map((column) => column.heading);
   const body = rowsAsText(table, format).map((cells) => rowHtml("td", cells));

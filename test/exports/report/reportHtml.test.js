@@ -30,6 +30,10 @@ test.each([
   expect(reportOf("Villa", language)).toContain(words);
 });
 
+test("a word too long for its column may be broken, so that the table stays on the paper", () => {
+  expect(reportOf("W".repeat(80))).toContain('<td class="overlong">');
+});
+
 test("a report has its date", () => {
   expect(reportOf("Villa")).toContain("7 Mar 2027");
 });
