@@ -17,9 +17,9 @@ export default function EstimateResult({ estimate }) {
   return (
     <View className="gap-2">
       <FactRow name={sum} value={show(measuredAs, quantity)} />
-      <View accessible className="flex-row flex-wrap items-baseline gap-x-2 border-t border-line pt-2">
+      <View accessible className="flex-row items-center gap-3 border-t border-line pt-2">
         <AppText variant="figure">{show(toBuy.quantity, toBuy.value)}</AppText>
-        <AppText className="max-w-full">{purchaseText(estimate, format)}</AppText>
+        <AppText className="flex-1 leading-5">{purchaseText(estimate, format)}</AppText>
       </View>
     </View>
   );

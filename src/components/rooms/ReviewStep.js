@@ -42,12 +42,14 @@ export default function ReviewStep({ captureId, room, goTo }) {
         label={t("plans.planes")}
         isActive={showsCeilings}
         onPress={() => setShowsCeilings(!showsCeilings)}
+        className="grow-0"
       />
       <ToolButton
         icon="arrow-undo"
         label={t("common.undo")}
         disabled={review.changeCount === 0}
         onPress={review.undo}
+        className="grow-0"
       />
     </Glass>
   );
