@@ -1,10 +1,14 @@
-import { inChunks, stage } from "../../utils/jobs.js";
+import { range } from "d3-array";
+import { inChunks, mapJobs, stage } from "../../utils/jobs.js";
+import { thinOut } from "../../utils/lists.js";
 import { groupIndices, membersOf } from "../groups.js";
 import { facetsOf, NO_FACET } from "../samples/facets.js";
 import { dot } from "../vector3.js";
 import { fitPlaneToSamples } from "./planeFit.js";
 import { growRegions, NO_REGION } from "./planeRegions.js";
 
+// This many average 5 mm of noise down to a twentieth of a millimetre.
+const SAMPLES_FOR_FIT = 10_000;
 const SAMPLES_PER_CHUNK = 10_000;
 
 /** For each sample, the region of its facet if it lies within the tolerance of that region's plane. */
@@ -26,15 +30,16 @@ function* regionsOfSamples({ count, positions }, { ofSample }, { planes, regionO
   return labels;
 }
 
+function* planeOf(surface, members) {
+  const fitted = members.length > SAMPLES_FOR_FIT ? thinOut(members, SAMPLES_FOR_FIT) : members;
+  const plane = yield* fitPlaneToSamples(surface, fitted);
+  return plane && { ...plane, areaM2: (plane.areaM2 * members.length) / fitted.length, members };
+}
+
 function* fitEach(surface, labels, regionCount) {
-  const groups = yield* stage(0, 0.3, groupIndices(labels, regionCount));
-  const planes = [];
-  for (let region = 0; region < regionCount; region++) {
-    const members = membersOf(groups, region);
-    const plane = yield* stage(0.3, 0.3, fitPlaneToSamples(surface, members));
-    if (plane) planes.push({ ...plane, members });
-  }
-  return planes;
+  const groups = yield* stage(0, 0, groupIndices(labels, regionCount));
+  const planes = yield* mapJobs(range(regionCount), (region) => planeOf(surface, membersOf(groups, region)));
+  return planes.filter(Boolean);
 }
 
 /**

@@ -1,8 +1,7 @@
 // Ways to choose samples of a surface. A choice is a Uint32Array of sample indices, and never holds a broken sample.
 import { sum } from "d3-array";
-import { inChunks } from "../../utils/jobs.js";
+import { inChunks, stage } from "../../utils/jobs.js";
 import { boundsOfScan } from "../mesh.js";
-import { emptySurface } from "./surface.js";
 
 const SAMPLES_PER_CHUNK = 8000;
 
@@ -16,11 +15,11 @@ export function* indicesWhere(count, isChosen) {
   return chosen.subarray(0, chosenCount);
 }
 
-/** Turns indices into `samples` back into the samples themselves. */
-export function* itemsAt(samples, indices) {
-  const items = new Uint32Array(indices.length);
+/** The values of a typed array at these indices, in one of the same kind. */
+export function* itemsAt(values, indices) {
+  const items = new values.constructor(indices.length);
   yield* inChunks(indices.length, SAMPLES_PER_CHUNK, (start, end) => {
-    for (let index = start; index < end; index++) items[index] = samples[indices[index]];
+    for (let index = start; index < end; index++) items[index] = values[indices[index]];
   });
   return items;
 }
@@ -68,23 +67,31 @@ export function joinSamples(...choices) {
   return samples;
 }
 
-/** A surface of the chosen samples alone. Its sample i is `samples[i]` of the whole. */
-export function* partOfSurface({ positions, normals, weights }, samples) {
-  const count = samples.length;
-  const part = emptySurface(count);
-  yield* inChunks(count, SAMPLES_PER_CHUNK, (start, end) => {
+/** The positions or normals of the chosen samples, as a flat array of their own. */
+export function* triplesAt(triples, samples) {
+  const chosen = new Float32Array(3 * samples.length);
+  yield* inChunks(samples.length, SAMPLES_PER_CHUNK, (start, end) => {
     for (let index = start; index < end; index++) {
-      const sample = samples[index];
-      part.weights[index] = weights[sample];
-      for (let from = 3 * sample, to = 3 * index; to < 3 * index + 3; from++, to++) {
-        part.positions[to] = positions[from];
-        part.normals[to] = normals[from];
-      }
+      const at = 3 * samples[index];
+      chosen[3 * index] = triples[at];
+      chosen[3 * index + 1] = triples[at + 1];
+      chosen[3 * index + 2] = triples[at + 2];
     }
   });
-  return part;
+  return chosen;
 }
 
-export function* boundsOfSamples(surface, samples) {
-  return yield* boundsOfScan(yield* partOfSurface(surface, samples));
+/** A surface of the chosen samples alone. Its sample i is `samples[i]` of the whole. */
+export function* partOfSurface({ positions, normals, weights }, samples) {
+  return {
+    count: samples.length,
+    positions: yield* stage(0, 0.4, triplesAt(positions, samples)),
+    normals: yield* stage(0.4, 0.8, triplesAt(normals, samples)),
+    weights: yield* stage(0.8, 1, itemsAt(weights, samples)),
+    classes: null,
+  };
+}
+
+export function* boundsOfSamples({ positions }, samples) {
+  return yield* boundsOfScan({ positions: yield* triplesAt(positions, samples) });
 }

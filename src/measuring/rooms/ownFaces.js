@@ -5,7 +5,7 @@ import { inChunks } from "../../utils/jobs.js";
 import { roomNearest } from "./whichRoom.js";
 
 const CELL_M = 0.2;
-const FACES_PER_CHUNK = 300;
+const FACES_PER_CHUNK = 200;
 
 /**
  * A room's scan also holds what had been seen of the other `rooms`. This keeps the faces that have the room in front

@@ -8,13 +8,14 @@ import { crossingOfLines } from "../../geometry/lines.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
 import { layFlat } from "../../geometry/plane.js";
 import { areaOf, crossesItself, edgesOf } from "../../geometry/polygon.js";
-import { partOfSurface, samplesWhere } from "../../geometry/samples/samples.js";
+import { samplesWhere, triplesAt } from "../../geometry/samples/samples.js";
 import { transformScan } from "../../geometry/scans/transformScan.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { invertRigid, transformPoint, turnAndShift } from "../../geometry/transform.js";
 import { direction2, distance2, fromPlan, meanPoint2, rotate2 } from "../../geometry/vector2.js";
 
-const GRID_SIZE = { finestCellM: 0.08, mostCells: 20_000 };
+// A ragged plane is traced in one go, so the grid must be small enough for a slice.
+const GRID_SIZE = { finestCellM: 0.08, mostCells: 14_000 };
 
 // Enough to put several in every cell.
 const MOST_SAMPLES = 5 * GRID_SIZE.mostCells;
@@ -79,10 +80,12 @@ function* traceAround(flat) {
 export function* outlineOfPlane(surface, plane, { isUpright }) {
   const stride = Math.ceil(plane.members.length / MOST_SAMPLES);
   const samples = yield* samplesWhere(surface, (sample) => sample % stride === 0, plane.members);
-  const { positions } = yield* partOfSurface(surface, samples);
+  const positions = yield* triplesAt(surface.positions, samples);
   const flat = yield* transformScan(layFlat(plane), { positions });
   const { ring, cellM } = yield* traceAround(flat);
+  yield;
   const sides = sidesOf(ring, cellM);
+  yield;
 
   const spacingM = Math.sqrt(plane.areaM2 / plane.members.length);
   const rectangle = yield* rectangleAround(flat, isUpright ? 0 : headingOf(sides), spacingM);
