@@ -1,8 +1,7 @@
 import { createEvents } from "../utils/events.js";
-import { runJob } from "../utils/jobs.js";
 import { buildPhotoModel } from "./buildPhotoModel.js";
 import { exportMesh } from "./exportMesh.js";
-import { createMeshGatherer } from "./meshGatherer.js";
+import { readMesh } from "./readMesh.js";
 import { createReconstruction } from "./reconstruction.js";
 import { startMeshScan } from "./scanning.js";
 import { createSession } from "./session.js";
@@ -16,12 +15,6 @@ export function createDepthAr(sensor) {
   const events = createEvents();
   const session = { ...events, ...createSession(sensor, events) };
 
-  async function readWholeMesh() {
-    const gatherer = createMeshGatherer(sensor);
-    await gatherer.gather();
-    return runJob(gatherer.readScan());
-  }
-
   return {
     ...session,
     ...createSnapping(sensor, session),
@@ -32,7 +25,7 @@ export function createDepthAr(sensor) {
     capturePhoto: (uri, smallUri) => sensor.capturePhoto(uri, smallUri),
     saveWorldMap: (uri) => sensor.saveWorldMap(uri),
     startMeshScan: (mode, options) => startMeshScan(sensor, session, mode, options),
-    readWholeMesh,
+    readMesh: (options) => readMesh(sensor, options),
     buildPhotoModel: (frames, options) => buildPhotoModel(session, frames, options),
     exportMesh,
   };

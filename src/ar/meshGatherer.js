@@ -1,24 +1,10 @@
 import { sum } from "d3-array";
 import { faceCountOf, joinMeshes } from "../geometry/mesh.js";
-import { transformPositions } from "../geometry/transform.js";
 import { distance, pointAt } from "../geometry/vector3.js";
-import { inChunks, runJob } from "../utils/jobs.js";
+import { runJob } from "../utils/jobs.js";
+import { meshInWorld } from "./readMesh.js";
 
 const MOST_TRIANGLES = 2_000_000;
-const VERTICES_PER_CHUNK = 10_000;
-
-function* meshInWorld({ transform, vertices, faces, classes }) {
-  const local = new Float32Array(vertices.buffer, vertices.byteOffset, vertices.length / 4);
-  const positions = new Float32Array(local.length);
-  yield* inChunks(local.length / 3, VERTICES_PER_CHUNK, (start, end) =>
-    transformPositions(transform, local, positions, start, end),
-  );
-  return {
-    positions,
-    faces: new Uint32Array(faces.buffer, faces.byteOffset, faces.length / 4),
-    classes: classes.length > 0 ? classes : null,
-  };
-}
 
 // Tracking can move a block without changing its revision.
 const versionOf = ({ revision, transform }) => `${revision} ${transform}`;

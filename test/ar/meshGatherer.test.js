@@ -1,4 +1,5 @@
 import { createMeshGatherer } from "../../src/ar/meshGatherer.js";
+import { readMesh } from "../../src/ar/readMesh.js";
 import { translation } from "../../src/geometry/transform.js";
 import { finishJob } from "../../src/utils/jobs.js";
 
@@ -77,4 +78,12 @@ test("a block out of reach counts from when the phone comes near, and then stays
   await gather({ position: [15, 0, 0] });
 
   expect(firstCorners()).toEqual([2, 20]);
+});
+
+test("the mesh near a point is read without the blocks of other rooms", async () => {
+  const { sensor } = await gathered({ near: blockAt(2), far: blockAt(9) });
+
+  const { positions } = await readMesh(sensor, { near: [0, 1, 0], withinM: 2 });
+
+  expect([...positions]).toEqual([2, 0, 0, 2, 0, 1, 3, 0, 0]);
 });

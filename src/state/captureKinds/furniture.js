@@ -1,4 +1,5 @@
 import { BOX_SIZES, boxSection, boxShapes } from "../../exports/elements/furniture.js";
+import { boxFacing } from "../../measuring/furniture/front.js";
 import { measureFurniture } from "../../measuring/furniture/measureFurniture.js";
 import { assetOf, loadScan, prepareScanEdit, RAW_SCAN } from "../scanning/scanFiles.js";
 import { modelFiles } from "../viewer/models.js";
@@ -18,7 +19,9 @@ export async function preparePieceEdit({ box, points }) {
 
 async function process(app, record, { run }) {
   const scan = await loadScan(app, record);
-  return preparePieceEdit(await run(measureFurniture(scan, assetOf(record, RAW_SCAN).centre)));
+  const { centre, standpoints } = assetOf(record, RAW_SCAN);
+  const { box, points } = await run(measureFurniture(scan, centre));
+  return preparePieceEdit({ box: boxFacing(box, standpoints[0]), points });
 }
 
 export const furniture = {

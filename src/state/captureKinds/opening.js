@@ -21,7 +21,7 @@ async function process(app, record, { run }) {
 }
 
 async function sections(_app, record, format, { withPictures }) {
-  const sketch = withPictures ? [await sketchSection(drawingOf(record, format), format, "half")] : [];
+  const sketch = withPictures ? [await sketchSection(drawingOf(record, format), record.openings, format, "half")] : [];
   return [openingSection(record.openings[0], format), ...sketch];
 }
 

@@ -28,7 +28,9 @@ async function process(app, record, { run }) {
 }
 
 async function sections(_app, record, format, { withPictures }) {
-  const sketch = withPictures ? [await sketchSection(drawingOf(record, format), format, "whole")] : [];
+  const sketch = withPictures
+    ? [await sketchSection(drawingOf(record, format), record.stairSteps, format, "whole")]
+    : [];
   return [flightSection(record, format), stepsSection(record.stairSteps, format), ...sketch];
 }
 

@@ -4,6 +4,9 @@ import { positionOf, translation } from "../../geometry/transform.js";
 import { floorBelow } from "../../measuring/tools/floorBelow.js";
 import { runJob } from "../../utils/jobs.js";
 
+// A little more than floorBelow searches. The mesh of a whole house would take seconds to read.
+const FLOOR_SEARCH_M = 2.5;
+
 const anchorId = (item, index) => `${item.id}:${index}`;
 
 /** An item or draft with its points where their anchors now lie. Its saved values stay as they are. */
@@ -28,7 +31,7 @@ export function createCameraSpace({ ar }) {
     },
 
     async floorBelow(point) {
-      const surface = await runJob(surfaceOf(await ar.readWholeMesh()));
+      const surface = await runJob(surfaceOf(await ar.readMesh({ near: point, withinM: FLOOR_SEARCH_M })));
       return runJob(floorBelow(point, surface));
     },
 

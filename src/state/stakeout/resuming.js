@@ -54,7 +54,7 @@ function siteFrameBy(app, fit) {
 async function riseOfGroundToday(app, captureId, fit) {
   const stored = await readStoredGround(app, await readRecord(app, captureId));
   if (!stored) return 0;
-  const scan = await app.ar.readWholeMesh();
+  const scan = await app.ar.readMesh();
   return riseOverGround(await runJob(transformScan(invertRigid(siteFrameBy(app, fit)), scan)), stored.ground);
 }
 
