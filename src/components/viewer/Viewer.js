@@ -36,6 +36,7 @@ function gesturesOf(viewing, onPick) {
  *   layers             what is drawn: see layerObjects.js
  *   scale              what their colours stand for, which goes along with a snapshot
  *   bounds, heading    the box (see geometry/box.js) to show at first, and from which side, in radians from +z towards +x
+ *   pitch              from how far above the level to show it at first, in radians
  *   covered            how much of it lies under controls: `{ top, right, bottom }`
  *   shapes             drawn over the model, as over the camera
  *   captions           small texts on the model: see Captions.js

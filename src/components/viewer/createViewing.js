@@ -40,8 +40,17 @@ export function createViewing(gl, { onView, onFailure }) {
   let angles = {};
   let movedOrbit = null;
 
-  const anglesNow = () => ({ heading: props.heading ?? 0, pitch: SLANTING, ...angles });
+  const anglesNow = () => ({ heading: props.heading ?? 0, pitch: props.pitch ?? SLANTING, ...angles });
   const orbit = () => movedOrbit ?? orbitAround(props.bounds, frame, anglesNow());
+
+  // No button or error boundary catches what a frame or a new context throws, and a release would end on it.
+  const reportingFailure = (work) => (argument) => {
+    try {
+      work(argument);
+    } catch (error) {
+      onFailure(error);
+    }
+  };
 
   function draw() {
     cancelAnimationFrame(frameRequest);
@@ -53,7 +62,7 @@ export function createViewing(gl, { onView, onFailure }) {
   }
 
   function drawSoon() {
-    if (painter) frameRequest ??= requestAnimationFrame(draw);
+    if (painter) frameRequest ??= requestAnimationFrame(reportingFailure(draw));
   }
 
   function showLayers() {
@@ -117,7 +126,7 @@ export function createViewing(gl, { onView, onFailure }) {
 
   return {
     update,
-    attach,
+    attach: reportingFailure(attach),
     detach,
     drawSoon,
     pickAt,
