@@ -7,6 +7,9 @@ import { inChunks } from "../utils/jobs.js";
 /** ARKit's labels. They are often wrong, and a mesh may have none. */
 export const FACE_CLASS = { none: 0, wall: 1, floor: 2, ceiling: 3, table: 4, seat: 5, window: 6, door: 7 };
 
+/** No walk leads this far from where it began. A vertex any further off, or one that is not a number, is broken. */
+export const FARTHEST_VERTEX_M = 5000;
+
 const VERTICES_PER_CHUNK = 20_000;
 const NUMBERS_PER_CHUNK = 60_000;
 
@@ -20,15 +23,15 @@ function growBounds({ min, max }, positions, start, end) {
     let most = max[axis];
     for (let at = 3 * start + axis; at < 3 * end; at += 3) {
       const value = positions[at];
-      if (value < least) least = value;
-      if (value > most) most = value;
+      if (value < least && value > -FARTHEST_VERTEX_M) least = value;
+      if (value > most && value < FARTHEST_VERTEX_M) most = value;
     }
     min[axis] = least;
     max[axis] = most;
   }
 }
 
-/** The box `{ min, max }` around a scan. NaN vertices are passed over. */
+/** The box `{ min, max }` around a scan. Broken coordinates are passed over. */
 export function* boundsOfScan(scan) {
   const bounds = { min: [Infinity, Infinity, Infinity], max: [-Infinity, -Infinity, -Infinity] };
   yield* inChunks(vertexCountOf(scan), VERTICES_PER_CHUNK, (start, end) =>

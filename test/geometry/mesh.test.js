@@ -15,8 +15,8 @@ test("a face that is kept from joined meshes is as it was, with its class", () =
   expect(finishJob(keepFaces(both, [1]))).toEqual(wall);
 });
 
-test("a vertex that is not a number is left out of the bounds", () => {
-  const positions = Float32Array.of(NaN, NaN, NaN, 1, 2, 3, 4, 0, 5);
+test.each([NaN, Infinity, -1e9])("a vertex at %d is left out of the bounds", (broken) => {
+  const positions = Float32Array.of(broken, broken, broken, 1, 2, 3, 4, 0, 5);
 
   expect(finishJob(boundsOfScan({ positions }))).toEqual({ min: [1, 0, 3], max: [4, 2, 5] });
 });

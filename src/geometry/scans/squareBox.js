@@ -2,8 +2,8 @@ import { extent } from "d3-array";
 import { spreadIndices } from "../../utils/lists.js";
 import { intoBox } from "../box.js";
 import { meanAngleOf } from "../headings.js";
-import { faceCountOf, isMesh, vertexCountOf } from "../mesh.js";
-import { cross, pointAt, subtract } from "../vector3.js";
+import { faceCountOf, FARTHEST_VERTEX_M, isMesh, vertexCountOf } from "../mesh.js";
+import { cross, length, pointAt, subtract } from "../vector3.js";
 
 const MOST_SAMPLES = 1500;
 const QUARTER_TURN = Math.PI / 2;
@@ -35,7 +35,10 @@ export function* squareBoxOf(scan, bounds) {
   yield;
   const heading = headingOf(normals);
   yield;
-  const points = samplesOf(vertexCountOf(scan)).map((vertex) => intoBox({ heading }, pointAt(scan.positions, vertex)));
+  const points = samplesOf(vertexCountOf(scan))
+    .map((vertex) => pointAt(scan.positions, vertex))
+    .filter((point) => length(point) < FARTHEST_VERTEX_M)
+    .map((point) => intoBox({ heading }, point));
   const [minX, maxX] = extent(points, (point) => point[0]);
   const [minZ, maxZ] = extent(points, (point) => point[2]);
   const marginM = MARGIN_SHARE * Math.max(maxX - minX, maxZ - minZ);

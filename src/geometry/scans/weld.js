@@ -1,11 +1,9 @@
 import { inChunks, stage } from "../../utils/jobs.js";
-import { faceCountOf, vertexCountOf } from "../mesh.js";
+import { faceCountOf, FARTHEST_VERTEX_M, vertexCountOf } from "../mesh.js";
 
 // Each block brings its copy of a border vertex through a transform of its own, so the copies differ a little.
 const SAME_WITHIN_M = 0.0005;
 const CELL_M = 0.012;
-// A vertex any further from the origin, or one that is not a number, is broken.
-const FARTHEST_M = 100_000;
 const VERTICES_PER_CHUNK = 3000;
 const FACES_PER_CHUNK = 15_000;
 const NONE = -1;
@@ -57,7 +55,7 @@ function* weldVertices(mesh) {
       const x = positions[3 * vertex];
       const y = positions[3 * vertex + 1];
       const z = positions[3 * vertex + 2];
-      keptAs[vertex] = x * x + y * y + z * z < FARTHEST_M * FARTHEST_M ? vertexAt(kept, x, y, z) : NONE;
+      keptAs[vertex] = x * x + y * y + z * z < FARTHEST_VERTEX_M * FARTHEST_VERTEX_M ? vertexAt(kept, x, y, z) : NONE;
     }
   });
   return { positions: kept.positions.subarray(0, 3 * kept.count), keptAs };

@@ -88,7 +88,7 @@ function* pickToCover(views, targets, { most, leastGainShare }) {
   const picked = [];
   while (picked.length < most) {
     const best = greatest(options, (option) => option.score);
-    if (best.score === 0) break;
+    if (!best || best.score === 0) break;
     const gain = gainOf(best.view, worthSoFar);
     const score = gain < leastGain ? 0 : gain * (best.view.favour ?? 1);
     if (score === best.score) {

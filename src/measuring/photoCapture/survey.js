@@ -17,6 +17,8 @@ const MOST_TARGETS = 1200;
 // A line of sight ends this far in front of its target, clear of the target's own block.
 const STAND_OFF_M = 0.18;
 
+const noFreeFloor = () => new Refusal("photos.noFreeFloor");
+
 function* boundsWithinReach(scan, standpoints) {
   const { min, max } = yield* boundsOfScan(scan);
   const walked = [0, 1, 2].map((axis) => extent(standpoints, (point) => point[axis]));
@@ -39,9 +41,10 @@ function* targetsOn(surface) {
 export function* surveyForPhotos(scan, standpoints) {
   const surface = yield* stage(0, 0.3, fineSurfaceOf(scan));
   const bounds = yield* stage(0.3, 0.35, boundsWithinReach(scan, standpoints));
+  if (bounds.min.some((least, axis) => least > bounds.max[axis])) throw noFreeFloor();
   const floor = yield* stage(0.35, 0.6, findFreeFloor(surface, bounds, standpoints));
   const outlines = yield* outlinesOfFloor(floor);
-  if (outlines.length === 0) throw new Refusal("photos.noFreeFloor");
+  if (outlines.length === 0) throw noFreeFloor();
   const obstacles = yield* stage(0.6, 0.7, obstaclesOf(surface, bounds, floor));
   return { floor, outlines, obstacles, targets: yield* stage(0.7, 1, targetsOn(surface)) };
 }

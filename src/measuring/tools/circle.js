@@ -1,3 +1,4 @@
+import { extent } from "d3-array";
 import { angleBetweenDeg } from "../../geometry/angles.js";
 import { coordinatesOfPlane } from "../../geometry/plane.js";
 import { directionsAround, scale2 } from "../../geometry/vector2.js";
@@ -7,6 +8,8 @@ import { closedOutline } from "./area.js";
 
 // A triangle with a wider corner than this spans under 30° of its circle, and a millimetre swings the diameter.
 const WIDEST_CORNER_DEG = 165;
+// With a sharper corner, two of the points are as good as one.
+const SHARPEST_CORNER_DEG = 3;
 const OUTLINE_SEGMENTS = 36;
 
 function circleThrough([a, b, c]) {
@@ -18,17 +21,16 @@ function circleThrough([a, b, c]) {
   return { centre, normal: normalize(normal), radiusM: distance(centre, a) };
 }
 
-function widestCornerDeg(points) {
-  const cornerAt = (point, index) =>
-    angleBetweenDeg(subtract(points[(index + 1) % 3], point), subtract(points[(index + 2) % 3], point));
-  return Math.max(...points.map(cornerAt));
+function cornersDegOf(points) {
+  return points.map((point, index) =>
+    angleBetweenDeg(subtract(points[(index + 1) % 3], point), subtract(points[(index + 2) % 3], point)),
+  );
 }
 
 export function measureCircle(points) {
+  const [sharpestDeg, widestDeg] = extent(cornersDegOf(points));
+  if (sharpestDeg < SHARPEST_CORNER_DEG || widestDeg > WIDEST_CORNER_DEG) throw new Refusal("measure.circleInLine");
   const { radiusM } = circleThrough(points);
-  if (!Number.isFinite(radiusM) || widestCornerDeg(points) > WIDEST_CORNER_DEG) {
-    throw new Refusal("measure.circleInLine");
-  }
   return { value: 2 * radiusM, extras: { circumference: 2 * Math.PI * radiusM, area_circle: Math.PI * radiusM ** 2 } };
 }
 

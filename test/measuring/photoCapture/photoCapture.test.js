@@ -67,6 +67,10 @@ describe("free floor", () => {
     expect(isOnFreeFloor(site.survey.floor, point)).toBe(true);
   });
 
+  test("a scan that lies far from the walk is refused, with the reason", () => {
+    expect(() => finishJob(surveyForPhotos(groundScan({ sizeM: 1 }), [[20, 1.4, 0]]))).toThrow("photos.noFreeFloor");
+  });
+
   test("a scan of a wall alone is refused, with the reason", () => {
     const wall = panelScan([0, 0, 0], [2, 0, 0], [0, 2, 0]);
 
@@ -81,6 +85,12 @@ describe("suggested shots", () => {
 
   test("they cover the walls and ceiling of a room", () => {
     expect(coveredShare(room, ([x, y, z]) => y > 1 && (x < 3.3 || z < 2.1))).toBeGreaterThan(0.95);
+  });
+
+  test("there are none where nothing can be seen from the floor", () => {
+    const targets = room.survey.targets.filter(({ point, normal }) => point[1] < 1 && normal[1] < -0.99);
+
+    expect(finishJob(suggestShots({ ...room.survey, targets }, []))).toEqual([]);
   });
 
   test("they cover a facade", () => {

@@ -91,6 +91,13 @@ test("three points on a tilted rim give its diameter", () => {
   expect(TOOLS.circle.measure(rim).value).toBeCloseTo(3);
 });
 
+test("two points 2 cm apart and a third a metre off are refused as a circle", () => {
+  // prettier-ignore
+  const points = onFloor([[0, 0], [0.014, 0.014], [1, 0]]);
+
+  expect(() => TOOLS.circle.measure(points)).toThrow("measure.circleInLine");
+});
+
 test.each([0, 0.005])("three points within %d m of a line are refused as a circle", (bowM) => {
   expect(() =>
     TOOLS.circle.measure(
