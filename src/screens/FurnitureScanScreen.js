@@ -29,7 +29,7 @@ export default function FurnitureScanScreen({ navigation, route }) {
       {...picking}
     >
       {picked ? (
-        <WalkRoundPanel captureId={captureId} picked={picked} />
+        <WalkRoundPanel captureId={captureId} picked={picked} onPickAgain={() => setPicked(null)} />
       ) : (
         <ToolPanel hint={t("furniture.pickHint")} actions={pickButton} />
       )}

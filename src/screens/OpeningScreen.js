@@ -43,7 +43,7 @@ export default function OpeningScreen({ route }) {
   );
   return (
     <Page title={capture.name} tools={tools} footer={<ExportButton captureId={captureId} className="flex-1" />}>
-      <Card className="gap-1">
+      <Card className="gap-0.5 pb-2">
         <Segments
           label={t("elements.kind")}
           options={["door", "window"].map((value) => ({ value, label: t(`elements.kinds.${value}`) }))}
@@ -60,7 +60,7 @@ export default function OpeningScreen({ route }) {
           />
         ))}
       </Card>
-      <DrawingView drawing={drawing} className="min-h-80 grow rounded-card" />
+      <DrawingView drawing={drawing} className="min-h-60 grow rounded-card" />
       <AppText variant="note">{t("elements.openingNote")}</AppText>
     </Page>
   );

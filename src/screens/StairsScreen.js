@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 import Button from "../components/Button.js";
+import Card from "../components/Card.js";
 import DrawingView from "../components/drawings/DrawingView.js";
+import StairFigures from "../components/elements/StairFigures.js";
 import TapedSizesModal from "../components/elements/TapedSizesModal.js";
 import ExportButton from "../components/exporting/ExportButton.js";
 import { useModal } from "../components/modals/useModal.js";
@@ -53,7 +55,10 @@ export default function StairsScreen({ navigation, route }) {
   );
   return (
     <Page title={record.capture.name} tools={tools} footer={footer}>
-      <DrawingView drawing={drawing} className="h-64 rounded-card" />
+      <Card className="gap-0 p-1.5">
+        <StairFigures steps={steps} />
+        <DrawingView drawing={drawing} className="aspect-[3/2]" />
+      </Card>
       <SectionCard
         section={stepsSection(steps, format, { asNotes: true })}
         onEditRow={askForTaped}

@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import StairFigures from "../components/elements/StairFigures.js";
 import ModelViewer from "../components/models/ModelViewer.js";
 import { stepShapes } from "../exports/elements/stairs.js";
 import { layOutSteps } from "../measuring/stairs/stepModel.js";
@@ -7,27 +8,25 @@ import { useFormat, useRecord } from "../state/hooks.js";
 import { colours } from "../utils/theme.js";
 
 /** The steps' sizes are captions and not pills, since those give way to each other as the model turns. */
-function viewOfSteps(steps, format) {
+function lookOfSteps(steps, format) {
   const shapes = stepShapes(layOutSteps(steps), format);
-  const look = {
+  const nosings = shapes.map(({ colour, line }) => ({ colour, lines: [line] }));
+  return {
     labelKey: "elements.model",
     icon: "stairs",
-    layersOf: ({ scan }) => [{ scan, colour: colours.line }],
+    layersOf: ({ scan }) => [{ scan, colour: colours.line }, ...nosings],
     captions: shapes.map(({ labels: [{ point, number, text }] }) => ({ point, lines: [`${number} ${text}`] })),
   };
-  const [upX, , upZ] = steps[0].direction;
-  return {
-    looks: [look],
-    shapes: shapes.map(({ colour, line }) => ({ colour, line })),
-    heading: Math.atan2(-upX, -upZ),
-  };
 }
+
+/** As seen by someone who is about to climb. */
+const headingFromFoot = ([{ direction }]) => Math.atan2(-direction[0], -direction[2]);
 
 export default function StepModelScreen({ route }) {
   const { captureId } = route.params;
   const format = useFormat();
   const { stairSteps } = useRecord(captureId);
-  const view = useMemo(() => viewOfSteps(stairSteps, format), [stairSteps, format]);
+  const looks = useMemo(() => [lookOfSteps(stairSteps, format)], [stairSteps, format]);
   return (
     <ModelViewer
       captureId={captureId}
@@ -35,7 +34,10 @@ export default function StepModelScreen({ route }) {
       scanKey={captureId}
       toolsOffReason={format.t("elements.modelNote")}
       tipsKey="elements.tips.stairs"
-      {...view}
-    />
+      looks={looks}
+      heading={headingFromFoot(stairSteps)}
+    >
+      <StairFigures steps={stairSteps} />
+    </ModelViewer>
   );
 }

@@ -7,7 +7,7 @@ import { boundsOfScan } from "../../src/geometry/mesh.js";
 import { finishJob, pause } from "../../src/utils/jobs.js";
 import { modelSettles, tapModel } from "../support/models.js";
 import { until } from "../support/until.js";
-import { aimAt, openApp, press, restart, see, startCapture, type } from "../support/user.js";
+import { aimAt, holdStill, openApp, press, restart, see, startCapture, type } from "../support/user.js";
 
 /** The metres of the first millimetre value in a text. */
 const metresIn = (text) => Number(text.match(/(\d+)\smm/)[1]) / 1000;
@@ -28,13 +28,25 @@ async function walkSlowly({ services, simulator }, name) {
   }
 }
 
-async function scanElement(kindName, walkName, options) {
+function holdStillUntil(device, text) {
+  return until(
+    () => screen.queryByText(text),
+    () => holdStill(device),
+  );
+}
+
+async function walkRoundElement(kindName, walkName, options) {
   const device = await openApp(options);
   const [start] = device.simulator.state().scene.walks[walkName];
   device.simulator.standAt(start.at);
   device.simulator.lookAt(start.towards);
   await startCapture(device, "Element", kindName);
   await walkSlowly(device, walkName);
+  return device;
+}
+
+async function scanElement(...how) {
+  const device = await walkRoundElement(...how);
   await press("Finish scan");
   await press("Keep, with this picture");
   return device;
@@ -69,6 +81,14 @@ test("a scanned window shows its width, height, sill and reveal", async () => {
   expect(shown).toEqual([widthM, heightM, sillM, revealM].map((sizeM) => expect.closeTo(sizeM, 2)));
 });
 
+test("while a window is scanned, the panel says when all of its sizes have been found", async () => {
+  const device = await walkRoundElement("Door or window", "window");
+
+  await holdStillUntil(device, /^All found/);
+
+  expect(metresIn(screen.getByLabelText(/^Width/).props["aria-label"])).toBeCloseTo(ROOM.window.widthM, 1);
+});
+
 test("after a restart, the CSV has a taped width with the scanned one beside it", async () => {
   const device = await scanWindow();
   await press(/^Width/);
@@ -79,6 +99,17 @@ test("after a restart, the CSV has a taped width with the scanned one beside it"
   for (const label of ["Project 1", "Opening 1"]) await press(label);
 
   expect((await exported(device, "CSV tables")).text).toMatch(/Width,1185,Taped\. Scanned as 1\d{3}\smm/);
+});
+
+test("a scan that has not reached the floor under a window asks for it", async () => {
+  const device = await openApp();
+  device.simulator.standAt([1.9, 1.5, 1.3]);
+  device.simulator.lookAt([4, 1.6, 1.3]);
+  await startCapture(device, "Element", "Door or window");
+
+  await holdStillUntil(device, "Scan down to the floor");
+
+  expect(screen.getByLabelText("From floor –")).toBeOnTheScreen();
 });
 
 test("a bare wall gives a message and no numbers, and can be scanned again", async () => {
@@ -133,6 +164,16 @@ test("a walk round the sofa gives its W × D × H", async () => {
     return Math.abs(millimetres - 1000 * ROOM.sofa[`${name.toLowerCase()}M`]);
   });
   expect(Math.max(...errorsMm)).toBeLessThan(20);
+});
+
+test("a piece that was picked by mistake can be picked again", async () => {
+  const device = await openApp();
+  await startCapture(device, "3D Scan", "Furniture");
+  await press("This piece");
+
+  await press("Pick again");
+
+  expect(screen.getByText("Tap the piece, or aim at it")).toBeOnTheScreen();
 });
 
 test("the sofa's PLY holds nothing of the wall behind it", async () => {

@@ -9,6 +9,7 @@ import Button from "../Button.js";
 import Glass from "../Glass.js";
 import ConfirmModal from "../modals/ConfirmModal.js";
 import { useModal } from "../modals/useModal.js";
+import { isWorthRetrying } from "../scanning/isWorthRetrying.js";
 import ProcessingStatus from "../scanning/ProcessingStatus.js";
 import MainButton from "../stage/MainButton.js";
 import SideButton from "../stage/SideButton.js";
@@ -30,7 +31,12 @@ export default function FitPanel({ record }) {
       <Glass className="p-3">
         <ProcessingStatus captureId={captureId} />
         {status === "failed" && (
-          <Button label={t("elements.scanAgain")} tone="tinted" onPress={startOver} className="mt-3" />
+          <Button
+            label={t("elements.scanAgain")}
+            tone={isWorthRetrying(record.capture) ? "tinted" : "primary"}
+            onPress={startOver}
+            className="mt-3"
+          />
         )}
       </Glass>
     );
@@ -57,7 +63,7 @@ export default function FitPanel({ record }) {
   return (
     <ToolPanel hint={t("elements.checkHint")} actions={actions}>
       <View className="flex-row items-center gap-2 pl-2">
-        <AppText variant="heading" className="flex-1">
+        <AppText variant="strong" className="flex-1">
           {kindOf(record.capture).summary(record, format)}
         </AppText>
         <UnitToggle />

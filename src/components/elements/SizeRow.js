@@ -7,7 +7,7 @@ import Touchable from "../Touchable.js";
 /** A size that can be tapped to type another. */
 export default function SizeRow({ name, value, remark, onPress }) {
   return (
-    <Touchable label={`${name}, ${value}`} accessibilityHint={remark} onPress={onPress} className="justify-center">
+    <Touchable label={`${name}, ${value}`} accessibilityHint={remark} onPress={onPress} className="justify-center py-1">
       <View className="flex-row items-center gap-2">
         <AppText className="flex-1">{name}</AppText>
         <AppText variant="heading">{value}</AppText>

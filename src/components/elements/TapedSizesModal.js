@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { nameOfSize } from "../../exports/elements/sizes.js";
 import { isTaped } from "../../measuring/tapedSizes.js";
 import { useFormat } from "../../state/hooks.js";
@@ -15,6 +16,7 @@ export default function TapedSizesModal({ title, row, rules, onSave, onClose }) 
   const { t } = format;
   const form = useNumberForm(rules, row);
   const names = Object.keys(rules);
+  const isOneSize = names.length === 1;
   const tapedNames = names.filter((name) => isTaped(row, name));
 
   const save = (sizes) => onSave(sizes).then(onClose);
@@ -27,16 +29,19 @@ export default function TapedSizesModal({ title, row, rules, onSave, onClose }) 
       <AppText variant="heading" role="heading">
         {title}
       </AppText>
-      {names.map((name) => (
-        <NumberField
-          key={name}
-          label={nameOfSize(row, name, format)}
-          hint={hintOf(name)}
-          isLarge
-          autoFocus={names.length === 1}
-          {...form.field(name)}
-        />
-      ))}
+      <View className="flex-row flex-wrap gap-3">
+        {names.map((name) => (
+          <NumberField
+            key={name}
+            label={nameOfSize(row, name, format)}
+            hint={hintOf(name)}
+            isLarge={isOneSize}
+            autoFocus={isOneSize}
+            className="grow basis-2/5"
+            {...form.field(name)}
+          />
+        ))}
+      </View>
       <FormButtons isValid={form.isValid} onCancel={onClose} onSave={() => save(form.values)} />
       {tapedNames.length > 0 && <Button label={t("elements.useScanned")} tone="tinted" onPress={restore} />}
     </GlassModal>

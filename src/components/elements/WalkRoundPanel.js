@@ -11,6 +11,7 @@ import { useFrameSample } from "../camera/hooks.js";
 import WalkRings, { inTurnSteps } from "../camera/WalkRings.js";
 import ScanPanel from "../scanning/ScanPanel.js";
 import { useScanRun } from "../scanning/useScanRun.js";
+import SideButton from "../stage/SideButton.js";
 
 function useWalk(picked) {
   const { ar } = useApp();
@@ -24,7 +25,7 @@ function useWalk(picked) {
 }
 
 /** Gathers the points round a `picked` piece of furniture, and shows from which sides it has been seen. */
-export default function WalkRoundPanel({ captureId, picked }) {
+export default function WalkRoundPanel({ captureId, picked, onPickAgain }) {
   const app = useApp();
   const { t } = useFormat();
   const navigation = useNavigation();
@@ -44,6 +45,13 @@ export default function WalkRoundPanel({ captureId, picked }) {
         run={run}
         hint={t(fraction === 1 ? "furniture.allSidesSeen" : "furniture.walkHint")}
         progress={{ label: t("furniture.sidesSeen"), fraction }}
+        before={
+          <SideButton
+            icon="arrow-undo"
+            label={t("furniture.pickAgain")}
+            onPress={() => run.abandon().then(onPickAgain)}
+          />
+        }
         onFinished={process}
       />
     </>

@@ -19,8 +19,26 @@ export const elements = {
   threshold: "Threshold height",
   short: { widthM: "W", heightM: "H", depthM: "D", sillM: "Sill", revealM: "Reveal" },
   scanHints: {
-    opening: "Scan both reveals, the head, and down to the floor",
-    stairs: "Start at the floor, and climb slowly, aiming down",
+    opening: {
+      widthM: "Take in the whole opening, and the wall around it",
+      heightM: "Scan both the head and the bottom",
+      sillM: "Scan down to the floor",
+      revealM: "Step aside, and scan into the reveal",
+    },
+    stairs: {
+      stepCount: "Start at the floor, and climb slowly, aiming down",
+      totalRiseM: "Scan the floor below and the landing above",
+      widthM: "Scan both ends of every tread",
+    },
+  },
+  allFound: "All found. Finish once the sizes hold still",
+  found: {
+    widthM: "Width",
+    heightM: "Height",
+    sillM: "From floor",
+    revealM: "Reveal",
+    stepCount: "Steps",
+    totalRiseM: "Total rise",
   },
   checkHint: "Check that the lines lie on the edges",
   keep: "Keep, with this picture",

@@ -1,6 +1,7 @@
 export const furniture = {
   pickHint: "Tap the piece, or aim at it",
   thisPiece: "This piece",
+  pickAgain: "Pick again",
   walkHint: "Walk round it, with some floor in view",
   allSidesSeen: "All sides have been seen",
   sidesSeen: "Sides seen",

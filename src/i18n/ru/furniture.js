@@ -1,6 +1,7 @@
 export const furniture = {
   pickHint: "Коснитесь предмета или наведите на него",
   thisPiece: "Этот предмет",
+  pickAgain: "Другой",
   walkHint: "Обойдите его, захватывая пол",
   allSidesSeen: "Все стороны сняты",
   sidesSeen: "Снято сторон",

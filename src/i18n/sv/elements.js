@@ -19,8 +19,26 @@ export const elements = {
   threshold: "Tröskelhöjd",
   short: { widthM: "B", heightM: "H", depthM: "D", sillM: "Bröstning", revealM: "Smyg" },
   scanHints: {
-    opening: "Skanna båda smygarna, överkanten och ned till golvet",
-    stairs: "Börja vid golvet och gå sakta uppåt, sikta nedåt",
+    opening: {
+      widthM: "Få med hela öppningen och väggen runt om",
+      heightM: "Skanna både överkanten och underkanten",
+      sillM: "Skanna ned till golvet",
+      revealM: "Ta ett steg åt sidan och skanna in i smygen",
+    },
+    stairs: {
+      stepCount: "Börja vid golvet och gå sakta uppåt, sikta nedåt",
+      totalRiseM: "Skanna golvet nedanför och planet ovanför",
+      widthM: "Skanna båda ändarna av varje steg",
+    },
+  },
+  allFound: "Allt är med. Avsluta när måtten står stilla",
+  found: {
+    widthM: "Bredd",
+    heightM: "Höjd",
+    sillM: "Över golv",
+    revealM: "Smyg",
+    stepCount: "Steg",
+    totalRiseM: "Total höjd",
   },
   checkHint: "Kontrollera att linjerna ligger på kanterna",
   keep: "Behåll, med den här bilden",

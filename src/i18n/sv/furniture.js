@@ -1,6 +1,7 @@
 export const furniture = {
   pickHint: "Tryck på möbeln eller sikta på den",
   thisPiece: "Den här möbeln",
+  pickAgain: "Välj om",
   walkHint: "Gå runt den, med lite golv i bild",
   allSidesSeen: "Alla sidor är med",
   sidesSeen: "Sidor som är med",
