@@ -1,12 +1,7 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
-import Banner from "../components/Banner.js";
 import Button from "../components/Button.js";
-import FormScrollView from "../components/forms/FormScrollView.js";
-import ConfirmModal from "../components/modals/ConfirmModal.js";
-import { useModal } from "../components/modals/useModal.js";
-import Page from "../components/Page.js";
+import FormPage from "../components/forms/FormPage.js";
+import { useLeaveQuestion } from "../components/forms/useLeaveQuestion.js";
 import DivisionFields from "../components/stakeout/DivisionFields.js";
 import { useIsForDigging, useSite } from "../components/stakeout/hooks.js";
 import LayoutPreview from "../components/stakeout/LayoutPreview.js";
@@ -14,6 +9,7 @@ import OutlineFields from "../components/stakeout/OutlineFields.js";
 import PointFields from "../components/stakeout/PointFields.js";
 import RectangleFields from "../components/stakeout/RectangleFields.js";
 import { useLayoutForm } from "../components/stakeout/useLayoutForm.js";
+import TipsButton from "../components/TipsButton.js";
 import UnitToggle from "../components/UnitToggle.js";
 import { flipAcross, quadrantAt } from "../measuring/stakeout/quadrant.js";
 import { sketchOf } from "../measuring/stakeout/templates.js";
@@ -41,7 +37,6 @@ export default function StakeoutLayoutScreen({ navigation, route }) {
   const { captureId, template } = route.params;
   const app = useApp();
   const { t } = useFormat();
-  const showModal = useModal();
   const { referenceLines: lines, stakeTargets } = useSite(captureId);
   const isForDigging = useIsForDigging(captureId);
   const [firstNumber] = useState(() => nextNumberIn(stakeTargets));
@@ -50,55 +45,47 @@ export default function StakeoutLayoutScreen({ navigation, route }) {
   const form = useLayoutForm(template);
   const { problem, ...sketch } = sketchOf(template, form, quadrant);
   const Fields = FIELDS[template];
-
-  usePreventRemove(form.hasText, ({ data: { action } }) => {
-    const leave = () => navigation.dispatch(action);
-    const isCreated = action.type === "RESET";
-    if (isCreated) leave();
-    else showModal(ConfirmModal, { ...t("stakeout.form.discard"), onConfirm: leave });
-  });
+  const allowLeaving = useLeaveQuestion(form.hasText);
 
   async function create() {
     const layoutId = await createLayout(app, captureId, { template, inputs: form.inputs, quadrant });
     const toStakeOut = [{ name: "Stakeout" }, { name: "StakeoutGuide", params: { layoutId } }];
+    allowLeaving();
     replaceCaptureScreens(navigation, captureId, isForDigging ? [{ name: "Excavation" }] : toStakeOut);
   }
 
   const footer = (
-    <Button
-      label={t("common.create")}
-      disabled={!form.isValid || Boolean(problem)}
-      onPress={create}
-      className="flex-1"
+    <>
+      <UnitToggle />
+      <Button
+        label={t("common.create")}
+        disabled={!form.isValid || Boolean(problem)}
+        onPress={create}
+        className="flex-1"
+      />
+    </>
+  );
+
+  const preview = (
+    <LayoutPreview
+      lines={lines}
+      sketch={sketch}
+      firstNumber={firstNumber}
+      standpoint={standpoint}
+      onFlip={(lineName) => setQuadrant(flipAcross(quadrant, lineName))}
     />
   );
 
-  // The preview stays put while the fields scroll, so that it shows above the keyboard.
   return (
-    <Page
+    <FormPage
       title={t(`stakeout.templates.${template}.short`)}
-      tools={<UnitToggle />}
+      tools={<TipsButton tipsKey="stakeout.form.tips" />}
+      outcome={preview}
+      outcomeClassName="h-[38%]"
+      problem={problem && t(problem.key, problem.values)}
       footer={footer}
-      scrolls={false}
-      hasFields
     >
-      <View className="h-[38%] w-full max-w-page self-center px-4 pb-2 pt-1">
-        <LayoutPreview
-          lines={lines}
-          sketch={sketch}
-          firstNumber={firstNumber}
-          standpoint={standpoint}
-          onFlip={(lineName) => setQuadrant(flipAcross(quadrant, lineName))}
-        />
-      </View>
-      <FormScrollView contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1">
-        <Fields form={form} firstNumber={firstNumber} />
-      </FormScrollView>
-      {problem && (
-        <View role="alert" className="w-full max-w-page self-center px-4 pt-2">
-          <Banner tone="red" text={t(problem.key, problem.values)} />
-        </View>
-      )}
-    </Page>
+      <Fields form={form} firstNumber={firstNumber} />
+    </FormPage>
   );
 }

@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 import { textsOfSvg } from "../support/drawings.js";
 import { openYard, pinKerbs } from "../support/stakeout.js";
 import { tapDrawing } from "../support/tapDrawing.js";
@@ -28,6 +29,16 @@ async function digSlab({ walksOverGround, ...options } = {}) {
   await pinKerbs(device);
   if (walksOverGround) await walk(device, "ground");
   await createSlab("6 m");
+  await typeSizes();
+  return device;
+}
+
+async function digStakedSlab() {
+  const device = await openYard();
+  await startCapture(device, "Stake-out", "Skip");
+  await pinKerbs(device);
+  await createSlab("6 m");
+  for (const label of ["Back", "Excavation"]) await press(label);
   await typeSizes();
   return device;
 }
@@ -151,14 +162,27 @@ test("a report from the 3D view has the plan, the section and a picture", async 
 });
 
 test("a stake-out's slab leads on to an excavation", async () => {
-  const device = await openYard();
-  await startCapture(device, "Stake-out");
-  await press("Skip");
-  await pinKerbs(device);
-  await createSlab("6 m");
-
-  for (const label of ["Back", "Excavation"]) await press(label);
-  await typeSizes();
+  await digStakedSlab();
 
   expect(await see("30.33 m³")).toBeOnTheScreen();
+});
+
+test("ground that is scanned for a stake-out's excavation counts, also when the camera is left by Back", async () => {
+  const device = await digStakedSlab();
+
+  await press("Scan more ground");
+  await holdStill(device);
+  await walk(device, "ground");
+  await press("Back");
+
+  expect(await see("Against the scanned ground")).toBeOnTheScreen();
+});
+
+test("above the keyboard, the figures stay and the footer gives way to the fields", async () => {
+  await digSlab();
+
+  await act(async () => DeviceEventEmitter.emit("keyboardWillShow", { endCoordinates: { screenY: 400 } }));
+
+  expect(screen.getByLabelText("Truckloads 4")).toBeOnTheScreen();
+  expect(screen.queryByText("Export")).toBeNull();
 });

@@ -1,20 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 import { hasFigures } from "../../measuring/excavation/figures.js";
 import { LOOSE_VOLUME } from "../../state/captureKinds/excavation.js";
 import { useFormat } from "../../state/hooks.js";
 import AppText from "../AppText.js";
 import Card from "../Card.js";
 import ExportButton from "../exporting/ExportButton.js";
-import FormScrollView from "../forms/FormScrollView.js";
+import FormPage from "../forms/FormPage.js";
+import { useKeyboardIsUp } from "../forms/useKeyboardIsUp.js";
 import MaterialsButton from "../materials/MaterialsButton.js";
-import Page from "../Page.js";
 import ToolButton from "../stage/ToolButton.js";
 import TipsButton from "../TipsButton.js";
 import UnitToggle from "../UnitToggle.js";
 import BottomCard from "./BottomCard.js";
 import DesignFields from "./DesignFields.js";
 import FailedAttempt from "./FailedAttempt.js";
+import FiguresLine from "./FiguresLine.js";
 import GroundCard from "./GroundCard.js";
 import MainFigures from "./MainFigures.js";
 import { useExcavationForm } from "./useExcavationForm.js";
@@ -23,6 +23,8 @@ export default function ExcavationPage({ title, excavation }) {
   const { t } = useFormat();
   const navigation = useNavigation();
   const form = useExcavationForm(excavation);
+  const isTyping = useKeyboardIsUp();
+  const Figures = isTyping ? FiguresLine : MainFigures;
   const { captureId } = excavation;
   // The saved figures are not shown beside fields that say something else.
   const showsFigures = form.isValid && !form.failure && hasFigures(excavation);
@@ -46,31 +48,25 @@ export default function ExcavationPage({ title, excavation }) {
     </>
   );
 
-  // The main figures stay put while the fields scroll, so that they show above the keyboard.
+  const outcome = (
+    <Card className="gap-1.5 py-3">
+      {form.failure ? <FailedAttempt attempt={form} /> : <Figures excavation={showsFigures ? excavation : null} />}
+    </Card>
+  );
+
   return (
-    <Page title={title} tools={tools} footer={footer} scrolls={false} hasFields>
-      <View className="w-full max-w-page self-center px-4 pb-2 pt-1">
-        <Card className="gap-1.5 py-3">
-          {form.failure ? (
-            <FailedAttempt attempt={form} />
-          ) : (
-            <MainFigures excavation={showsFigures ? excavation : null} />
-          )}
-        </Card>
-      </View>
-      <FormScrollView contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1">
-        <DesignFields form={form} />
-        {showsFigures && (
-          <>
-            <GroundCard excavation={excavation} />
-            <BottomCard excavation={excavation} />
-            <MaterialsButton captureId={captureId} sourceKey={LOOSE_VOLUME} />
-          </>
-        )}
-        <AppText variant="note" className="px-1">
-          {t("excavation.safety")}
-        </AppText>
-      </FormScrollView>
-    </Page>
+    <FormPage title={title} tools={tools} outcome={outcome} footer={!isTyping && footer}>
+      <DesignFields form={form} />
+      {showsFigures && (
+        <>
+          <GroundCard excavation={excavation} />
+          <BottomCard excavation={excavation} />
+          <MaterialsButton captureId={captureId} sourceKey={LOOSE_VOLUME} />
+        </>
+      )}
+      <AppText variant="note" className="px-1">
+        {t("excavation.safety")}
+      </AppText>
+    </FormPage>
   );
 }

@@ -7,6 +7,10 @@ const UNTOUCHED_GROUND_COLOUR = "#A9A395";
 // Seen from towards a corner, a dig shows two of its sides.
 const SIDELONG_RADIANS = 0.35;
 
+// From this far above the level, in radians, the near side of a steep dig hides little of its bottom.
+const PITCH = { open: 0.7, steep: 1.1 };
+const FLATTEST_STEEP_SLOPE_HV = 0.5;
+
 const closed = (ring) => [...ring, ring[0]];
 
 /** The heading from which the layout's first side runs to the right, as it does in the plan. */
@@ -23,7 +27,7 @@ function boxAround(points, heading) {
 
 /** A Viewer's props for the dig coloured by its depth, with its edges and the layout on its bottom. */
 export function asDugScene(excavation, { mesh, cutDepthsM, topEdge, bottomEdge, bottomHeightM }) {
-  const { layout, firstCornerNumber, basis } = excavation;
+  const { layout, firstCornerNumber, basis, slopeHV } = excavation;
   const edges = [...topEdge, ...bottomEdge];
   const bounds = boxAround(edges.flat(), planHeadingOf(layout));
   const deepestFillM = bottomHeightM - bounds.min[1];
@@ -39,5 +43,6 @@ export function asDugScene(excavation, { mesh, cutDepthsM, topEdge, bottomEdge, 
     captions: corners.map((point, index) => ({ point, lines: [String(firstCornerNumber + index)] })),
     bounds,
     heading: bounds.heading + SIDELONG_RADIANS,
+    pitch: slopeHV > FLATTEST_STEEP_SLOPE_HV ? PITCH.open : PITCH.steep,
   };
 }

@@ -2,8 +2,7 @@ import { controlPointName } from "../../exports/stakeout/names.js";
 import { useApp, useFormat, useRecord } from "../../state/hooks.js";
 import { deleteControlPoint } from "../../state/stakeout/setup.js";
 import { colours } from "../../utils/theme.js";
-import ConfirmModal from "../modals/ConfirmModal.js";
-import { useModal } from "../modals/useModal.js";
+import { useQuestions } from "../modals/useQuestions.js";
 import Legend from "../stage/Legend.js";
 
 /** The control points with their last deviations. One whose mark has been disturbed is deleted from here. */
@@ -11,7 +10,7 @@ export default function ControlLegend({ captureId }) {
   const app = useApp();
   const format = useFormat();
   const { t } = format;
-  const showModal = useModal();
+  const { askToDelete } = useQuestions();
 
   const entries = useRecord(captureId).controlPoints.map((point) => ({
     number: point.number,
@@ -19,11 +18,7 @@ export default function ControlLegend({ captureId }) {
     name: controlPointName(point, format),
     value:
       point.lastDeviationM === null ? t("stakeout.accuracy.notChecked") : format.show("joinery", point.lastDeviationM),
-    onPress: () =>
-      showModal(ConfirmModal, {
-        title: t("common.deleteNamed", { name: controlPointName(point, format) }),
-        onConfirm: () => deleteControlPoint(app, captureId, point.id),
-      }),
+    onPress: () => askToDelete(controlPointName(point, format), () => deleteControlPoint(app, captureId, point.id)),
   }));
-  return <Legend title={t("stakeout.control.title")} entries={entries} />;
+  return <Legend title={t("stakeout.control.title")} entries={entries} foldedCount={0} />;
 }

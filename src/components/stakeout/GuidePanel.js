@@ -4,75 +4,18 @@ import { progressOf } from "../../exports/stakeout/names.js";
 import { warningsFor } from "../../measuring/stakeout/accuracy.js";
 import { guidedTargetOf } from "../../measuring/stakeout/layouts.js";
 import { useApp, useArStatus, useFormat, useRecord } from "../../state/hooks.js";
-import { takeSitePicture } from "../../state/stakeout/sitePicture.js";
-import { guideTo, markTarget, proposeMark, skipTarget } from "../../state/stakeout/targets.js";
-import { amount } from "../../utils/units.js";
+import { guideTo } from "../../state/stakeout/targets.js";
 import AppText from "../AppText.js";
-import ConfirmModal from "../modals/ConfirmModal.js";
 import MenuModal from "../modals/MenuModal.js";
 import { useModal } from "../modals/useModal.js";
-import MainButton from "../stage/MainButton.js";
-import SideButton from "../stage/SideButton.js";
 import ToolButton from "../stage/ToolButton.js";
 import ToolPanel from "../stage/ToolPanel.js";
 import AddControlButton from "./AddControlButton.js";
 import CheckButton from "./CheckButton.js";
+import FinishingActions from "./FinishingActions.js";
+import MarkingActions from "./MarkingActions.js";
 import { targetChoice } from "./targetChoice.js";
 import { useLayoutSteps } from "./useLayoutSteps.js";
-
-function MarkingActions({ captureId, aim, target, isOnTarget }) {
-  const app = useApp();
-  const { t } = useFormat();
-  const showModal = useModal();
-  const isTracking = useArStatus(canMeasure);
-
-  function mark() {
-    const proposed = proposeMark(app, captureId, target, aim.point());
-    if (!proposed) return;
-    if (!proposed.isFarOff) return markTarget(app, captureId, proposed);
-    showModal(ConfirmModal, {
-      title: t("stakeout.guide.farOffTitle", { error: amount("length", proposed.errorM), number: target.number }),
-      text: t("stakeout.guide.farOff"),
-      confirmLabel: t("stakeout.guide.markAnyway"),
-      onConfirm: () => markTarget(app, captureId, proposed),
-    });
-  }
-
-  return (
-    <>
-      <SideButton
-        icon="play-skip-forward"
-        label={t("stakeout.guide.skip")}
-        onPress={() => skipTarget(app, captureId, target)}
-      />
-      <MainButton
-        icon="flag"
-        label={t("stakeout.guide.mark")}
-        tone={isOnTarget ? "success" : "primary"}
-        disabled={!isTracking}
-        onPress={mark}
-      />
-    </>
-  );
-}
-
-function FinishingActions({ captureId, onCompare }) {
-  const app = useApp();
-  const { t } = useFormat();
-  const isTracking = useArStatus(canMeasure);
-  const hasPicture = useRecord(captureId).snapshots.length > 0;
-  return (
-    <>
-      <SideButton
-        icon={hasPicture ? "camera" : "camera-outline"}
-        label={t(hasPicture ? "stakeout.guide.retake" : "stakeout.guide.picture")}
-        disabled={!isTracking}
-        onPress={() => takeSitePicture(app, captureId).then(() => app.services.haptics.tap())}
-      />
-      <MainButton icon="list" label={t("stakeout.comparison.open")} onPress={onCompare} />
-    </>
-  );
-}
 
 /** A warning takes the place of the progress, since a taller panel would hide the arrow on a small phone. */
 function hintFor(record, layout, format) {

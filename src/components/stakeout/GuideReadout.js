@@ -30,30 +30,32 @@ export default function GuideReadout({ guidance, target }) {
 
   const caption = isOnTarget ? "stakeout.guide.onTarget" : `stakeout.guide.toTarget.${format.unitSystem}`;
   return (
-    <View
-      accessible
-      testID="guide-readout"
-      onLayout={onLayout}
-      className="-mr-2 max-w-panel items-center self-stretch rounded-panel pt-2"
-      style={[shadows.floating, { backgroundColor: isOnTarget ? colours.green.deep : colours.ink.DEFAULT }]}
-    >
-      <AppText variant="strong" className="text-white">
-        {format.t(caption, { number: target.number })}
-      </AppText>
-      <AppText
-        variant="figure"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        allowFontScaling={false}
-        className="text-white"
-        style={{
-          fontSize: Math.min(LARGEST_FONT, Math.floor(width / (MEAN_CHARACTER_EM * text.length))),
-          lineHeight: 1.2 * LARGEST_FONT,
-          fontVariant: ["tabular-nums"],
-        }}
+    <View className="-mr-2 items-center self-stretch">
+      <View
+        accessible
+        testID="guide-readout"
+        onLayout={onLayout}
+        className="w-full max-w-panel items-center rounded-panel pb-1 pt-2"
+        style={[shadows.floating, { backgroundColor: isOnTarget ? colours.green.deep : colours.ink.DEFAULT }]}
       >
-        {text}
-      </AppText>
+        <AppText variant="strong" className="text-white">
+          {format.t(caption, { number: target.number })}
+        </AppText>
+        <AppText
+          variant="figure"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          allowFontScaling={false}
+          className="text-white"
+          style={{
+            fontSize: Math.min(LARGEST_FONT, Math.floor(width / (MEAN_CHARACTER_EM * text.length))),
+            lineHeight: 1.2 * LARGEST_FONT,
+            fontVariant: ["tabular-nums"],
+          }}
+        >
+          {text}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -7,8 +7,7 @@ import AppText from "../AppText.js";
 import Button from "../Button.js";
 import Card from "../Card.js";
 import IconTile from "../IconTile.js";
-import ConfirmModal from "../modals/ConfirmModal.js";
-import { useModal } from "../modals/useModal.js";
+import { useQuestions } from "../modals/useQuestions.js";
 import RoundButton from "../RoundButton.js";
 import { TEMPLATE_LOOKS } from "./templateLooks.js";
 import { useLayoutSteps } from "./useLayoutSteps.js";
@@ -17,17 +16,12 @@ export default function LayoutCard({ captureId, layout }) {
   const app = useApp();
   const format = useFormat();
   const { t } = format;
-  const showModal = useModal();
+  const { askToDelete } = useQuestions();
   const steps = useLayoutSteps(captureId, layout.id);
   const name = layoutName(layout, format);
   const nextTarget = guidedTargetOf(layout) ?? layout.targets.find((target) => !isMarked(target));
 
-  const askToDelete = () =>
-    showModal(ConfirmModal, {
-      title: t("common.deleteNamed", { name }),
-      text: t("stakeout.deleteWarning"),
-      onConfirm: () => deleteLayout(app, captureId, layout.id),
-    });
+  const remove = () => askToDelete(name, () => deleteLayout(app, captureId, layout.id), t("stakeout.deleteWarning"));
 
   return (
     <Card className="p-3">
@@ -37,7 +31,7 @@ export default function LayoutCard({ captureId, layout }) {
           <AppText variant="strong">{name}</AppText>
           <AppText variant="note">{progressOf(layout.targets, format)}</AppText>
         </View>
-        <RoundButton icon="trash-outline" label={t("stakeout.deleteLayout", { name })} onPress={askToDelete} />
+        <RoundButton icon="trash-outline" label={t("stakeout.deleteLayout", { name })} onPress={remove} />
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button label={t("stakeout.comparison.open")} tone="tinted" onPress={steps.compare} className="grow" />

@@ -91,7 +91,6 @@ export const stakeout = {
     closesAt: "Closes at %{value}",
     addSide: "Add side",
     removeSide: "Remove side",
-    discard: { title: "Leave without creating?", text: "What you have typed is not kept.", confirmLabel: "Leave" },
     tips: [
       {
         title: "Where the layout goes",

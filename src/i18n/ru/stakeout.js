@@ -100,7 +100,6 @@ export const stakeout = {
     closesAt: "Замкнёт: %{value}",
     addSide: "Добавить сторону",
     removeSide: "Убрать сторону",
-    discard: { title: "Выйти, не создав схему?", text: "Введённые размеры не сохранятся.", confirmLabel: "Выйти" },
     tips: [
       {
         title: "Где окажется схема",

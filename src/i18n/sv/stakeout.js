@@ -92,7 +92,6 @@ export const stakeout = {
     closesAt: "Sluts vid %{value}",
     addSide: "Lägg till sida",
     removeSide: "Ta bort sida",
-    discard: { title: "Lämna utan att skapa?", text: "Det du har skrivit sparas inte.", confirmLabel: "Lämna" },
     tips: [
       {
         title: "Var figuren hamnar",
