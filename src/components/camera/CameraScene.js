@@ -8,7 +8,7 @@ import PickSurface from "./PickSurface.js";
 import Reticle from "./Reticle.js";
 
 /** The camera's picture and, once the session is live, all that is drawn and picked on it. */
-export default function CameraScene({ isLive, showMesh = false, shapes, aim, aimFrom, onPick, overlay }) {
+export default function CameraScene({ isLive, showMesh = false, shapes, aim, aimFrom, onPick, onLoupe, overlay }) {
   const { ar, services } = useApp();
   const { CameraView } = services.sensor;
   const [size, onLayout] = useViewSize();
@@ -25,7 +25,7 @@ export default function CameraScene({ isLive, showMesh = false, shapes, aim, aim
           <View pointerEvents="none" className="absolute inset-0">
             {overlay}
           </View>
-          {onPick && <PickSurface aim={aim} size={size} onPick={onPick} />}
+          {onPick && <PickSurface aim={aim} size={size} onPick={onPick} onLoupe={onLoupe} />}
         </>
       )}
     </View>

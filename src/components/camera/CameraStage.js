@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import Stage from "../stage/Stage.js";
 import CameraScene from "./CameraScene.js";
 import { useCameraPhase, useHeldCamera } from "./hooks.js";
@@ -24,6 +24,8 @@ export default function CameraStage({
   useHeldCamera(captureId, session);
   const phase = useCameraPhase(captureId);
   const isLive = phase === "live";
+  // The loupe is part of the scene, so the legend would lie over it.
+  const [hasLoupe, setHasLoupe] = useState(false);
 
   const reportLost = useEffectEvent(() => onLost());
   useEffect(() => {
@@ -32,9 +34,9 @@ export default function CameraStage({
 
   return (
     <Stage
-      scene={<CameraScene isLive={isLive} {...scene} />}
+      scene={<CameraScene isLive={isLive} onLoupe={setHasLoupe} {...scene} />}
       badge={<TrackingBadge>{badge}</TrackingBadge>}
-      legend={isLive && legend}
+      legend={isLive && !hasLoupe && legend}
       corner={isLive && corner}
       tipsKey={tipsKey}
     >

@@ -9,6 +9,8 @@ const RADIUS = 66;
 const ZOOM = 3;
 // Far enough from the finger not to be hidden by it.
 const LIFT = 120;
+// The status bar, and the row with Back and the badge.
+const TOP_CONTROLS_HEIGHT = 104;
 const LENS = {
   position: "absolute",
   width: 2 * RADIUS,
@@ -24,7 +26,7 @@ export default function Loupe({ focus, size, aim }) {
   const snap = useStore(aim.status, (status) => status.snap);
   const x = clamp(focus[0] * size.width, RADIUS, size.width - RADIUS);
   const y = focus[1] * size.height;
-  const lift = y > LIFT + RADIUS ? -LIFT : LIFT;
+  const lift = y > TOP_CONTROLS_HEIGHT + LIFT + RADIUS ? -LIFT : LIFT;
   const lifting = useAnimatedStyle(() => ({ transform: [{ translateY: withSpring(lift) }] }));
   const place = { left: x - RADIUS, top: y - RADIUS, borderColor: snap ? colours.blue.DEFAULT : colours.white };
 

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useAction } from "../useAction.js";
@@ -10,9 +10,15 @@ const TAP_SLOP = 12;
 const FINE_TUNING = 0.35;
 
 /** Picks a point of the world: with a tap, or by holding for the loupe, dragging, and letting go. */
-export default function PickSurface({ aim, size, onPick }) {
+export default function PickSurface({ aim, size, onPick, onLoupe }) {
   const [focus, setFocus] = useState(null);
   const [pickAt] = useAction(async (place) => onPick(await aim.pointAt(place)));
+
+  const hasLoupe = focus !== null;
+  useEffect(() => {
+    onLoupe(hasLoupe);
+    return () => onLoupe(false);
+  }, [hasLoupe, onLoupe]);
 
   const placeOf = ({ x, y }) => [x / size.width, y / size.height];
   const fineTuned = ({ x, y, translationX, translationY }) =>
