@@ -48,6 +48,7 @@ function sampleRow(picture, row, { left, right, stride, farthestM }, surface) {
   const { positions, normals, weights } = surface;
   const sqrt = Math.sqrt;
   const rayY = (cy - row) / fy;
+  const rowRaySquared = rayY * rayY + 1;
   const [rowX, rowY, rowZ] = transformDirection(picture.camera, [0, rayY, -1]);
   const reachAtOneMetre = NORMAL_REACH_M * fx;
   const jumpPerPixelAtOneMetre = 1 / (fx * LEAST_FACING_COSINE);
@@ -71,17 +72,16 @@ function sampleRow(picture, row, { left, right, stride, farthestM }, surface) {
     const ny = (changeAcross(belowM, depthM, aboveM, jumpM) * fy) / reach;
     const nz = depthM + rayX * nx + rayY * ny;
     const size = sqrt(nx * nx + ny * ny + nz * nz);
-    const facingCosine = depthM / (size * sqrt(rayX * rayX + rayY * rayY + 1));
+    const facingCosine = depthM / (size * sqrt(rayX * rayX + rowRaySquared));
     if (!(facingCosine >= LEAST_FACING_COSINE)) continue;
 
     const at = 3 * count;
-    const perSize = 1 / size;
     positions[at] = cameraX + depthM * (xx * rayX + rowX);
     positions[at + 1] = cameraY + depthM * (xy * rayX + rowY);
     positions[at + 2] = cameraZ + depthM * (xz * rayX + rowZ);
-    normals[at] = (xx * nx + yx * ny + zx * nz) * perSize;
-    normals[at + 1] = (xy * nx + yy * ny + zy * nz) * perSize;
-    normals[at + 2] = (xz * nx + yz * ny + zz * nz) * perSize;
+    normals[at] = (xx * nx + yx * ny + zx * nz) / size;
+    normals[at + 1] = (xy * nx + yy * ny + zy * nz) / size;
+    normals[at + 2] = (xz * nx + yz * ny + zz * nz) / size;
     weights[count++] = depthM * size * areaAtOneMetre;
   }
   surface.count = count;
