@@ -17,7 +17,7 @@ export function shapesOnSnapshot(record, snapshot, format) {
   return [...own, ...shapesInSnapshot(snapshot, itemsOf(record), formatIn(quantities, format))];
 }
 
-async function pictureSections(app, record, format) {
+async function picturesSection(app, record, format) {
   const candidates = usefulSnapshots(record.snapshots, itemsOf(record));
   const drawnOn = candidates.filter((snapshot) => shapesOnSnapshot(record, snapshot, format).length > 0);
   const useful = drawnOn.length > 0 ? drawnOn : candidates;
@@ -29,16 +29,29 @@ async function pictureSections(app, record, format) {
   }
   const leftOut = useful.length - figures.length;
   const notes = leftOut > 0 ? [format.t("report.picturesLeftOut", { count: leftOut })] : [];
-  return useful.length > 0 ? [{ title: format.t("report.pictures"), figures, notes }] : [];
+  return useful.length > 0 ? { title: format.t("report.pictures"), figures, notes } : null;
+}
+
+/** A last section that `takesPictures` has room for them beside its own figure. */
+function withPicturesAfter(sections, pictures) {
+  if (!pictures) return sections;
+  const last = sections.at(-1);
+  if (!last?.takesPictures) return [...sections, pictures];
+  const joined = {
+    ...last,
+    figures: [...last.figures, ...pictures.figures],
+    notes: [...last.notes, ...pictures.notes],
+  };
+  return [...sections.slice(0, -1), joined];
 }
 
 /** A capture's part of a report or CSV. */
 export async function captureSections(app, record, format, { withPictures }) {
   if (!hasResults(record)) return [];
   const estimates = await runJob(estimatesOf(record, format));
+  const own = (await kindOf(record.capture).sections?.(app, record, format, { withPictures })) ?? [];
   return [
-    ...((await kindOf(record.capture).sections?.(app, record, format, { withPictures })) ?? []),
-    ...(withPictures ? await pictureSections(app, record, format) : []),
+    ...withPicturesAfter(own, withPictures ? await picturesSection(app, record, format) : null),
     ...itemSections(record, format),
     ...(estimates.length > 0 ? [estimatesSection(estimates, format)] : []),
   ].map((section) => sectionIn(kindOf(record.capture).quantities, section));
