@@ -13,8 +13,11 @@ const SAME_LAYER_M = 0.08;
 // A centre on the edge between two faces must not be lost to rounding.
 const EDGE_SLACK = 1e-6;
 
-/** Gives `add(cell, heightM)`, which keeps in each cell the mean of the layer nearest `nearHeightM`. */
-function layerKeeper(grid, nearHeightM) {
+/**
+ * Gives `add(cell, heightM)`, which keeps in each cell the mean of the layer nearest `nearHeightM`. A layer that loses
+ * to a lower one goes to `addOver`.
+ */
+function layerKeeper(grid, nearHeightM, addOver) {
   const { heights, seen } = grid;
   const counts = new Uint32Array(cellCountOf(grid));
   return function add(cell, heightM) {
@@ -24,7 +27,11 @@ function layerKeeper(grid, nearHeightM) {
         heights[cell] += (heightM - keptM) / ++counts[cell];
         return;
       }
-      if (Math.abs(heightM - nearHeightM) > Math.abs(keptM - nearHeightM)) return;
+      if (Math.abs(heightM - nearHeightM) > Math.abs(keptM - nearHeightM)) {
+        if (heightM > keptM) addOver?.(cell, heightM);
+        return;
+      }
+      if (keptM > heightM) addOver?.(cell, keptM);
     }
     heights[cell] = heightM;
     counts[cell] = 1;
@@ -85,17 +92,10 @@ function addPoints({ positions, normals }, frame, add, start, end) {
   }
 }
 
-/**
- * The height grid of what faces upwards in a scan. Where surfaces lie over each other, such as a branch over a pile
- * or a trailer's load over the road, the one nearest `nearHeightM` counts. A mesh's last `patchFaceCount` faces
- * close the holes of removed objects, and count as unseen.
- */
-export function* heightGridOfScan(scan, frame, nearHeightM) {
-  const grid = emptyGrid(frame);
-  const add = layerKeeper(grid, nearHeightM);
+function* addScan(scan, frame, add) {
   if (!isMesh(scan)) {
     yield* inChunks(vertexCountOf(scan), POINTS_PER_CHUNK, (start, end) => addPoints(scan, frame, add, start, end));
-    return grid;
+    return;
   }
   const scannedFaceCount = faceCountOf(scan) - (scan.patchFaceCount ?? 0);
   let face = 0;
@@ -103,5 +103,22 @@ export function* heightGridOfScan(scan, frame, nearHeightM) {
     face = addFaces(scan, frame, add, face, scannedFaceCount);
     yield face / scannedFaceCount;
   }
+}
+
+/**
+ * The height grid of what faces upwards in a scan. Where surfaces lie over each other, such as a branch over a pile
+ * or a trailer's load over the road, the one nearest `nearHeightM` counts. A mesh's last `patchFaceCount` faces
+ * close the holes of removed objects, and count as unseen.
+ */
+export function* heightGridOfScan(scan, frame, nearHeightM) {
+  const grid = emptyGrid(frame);
+  yield* addScan(scan, frame, layerKeeper(grid, nearHeightM));
   return grid;
+}
+
+/** The same grid as `lower`, and as `upper` the next surface over it, where there is one. */
+export function* heightLayersOfScan(scan, frame, nearHeightM) {
+  const [lower, upper] = [emptyGrid(frame), emptyGrid(frame)];
+  yield* addScan(scan, frame, layerKeeper(lower, nearHeightM, layerKeeper(upper, nearHeightM)));
+  return { lower, upper };
 }

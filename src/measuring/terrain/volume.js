@@ -1,4 +1,4 @@
-import { max, mean } from "d3-array";
+import { max } from "d3-array";
 import { toDegrees } from "../../geometry/angles.js";
 import { fillHoles } from "../../geometry/heightGrid/fill.js";
 import {
@@ -10,7 +10,6 @@ import {
   zOfRow,
 } from "../../geometry/heightGrid/heightGrid.js";
 import { cellsInside } from "../../geometry/heightGrid/marks.js";
-import { heightGridOfScan } from "../../geometry/heightGrid/ofScan.js";
 import { isMesh } from "../../geometry/mesh.js";
 import { areaOf, boundsOf2, crossesItself } from "../../geometry/polygon.js";
 import { toPlan } from "../../geometry/vector2.js";
@@ -18,6 +17,7 @@ import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
 import { amount } from "../../utils/units.js";
 import { baseHeightAt, fitBase, STRIP_OFFSETS_M } from "./volumeBase.js";
+import { surfaceToMeasure } from "./volumeSurface.js";
 
 const GRID_SIZE = { finestCellM: 0.02, mostCells: 50_000 };
 
@@ -40,7 +40,7 @@ function* heightsOverBase(grid, isInside, base) {
 }
 
 /** `tilt` is added to each height: it is how far the fitted base lies over the one that was asked for. */
-function* tallyCells(overBase, isInside, tilt) {
+function* tallyCells(overBase, isInside, isDoubtful, tilt) {
   const tally = { aboveM: 0, belowM: 0, cells: 0, seenCells: 0 };
   yield* eachCell(overBase, (cell, column, row) => {
     if (!isInside[cell]) return;
@@ -48,7 +48,7 @@ function* tallyCells(overBase, isInside, tilt) {
     if (heightM > 0) tally.aboveM += heightM;
     else tally.belowM -= heightM;
     tally.cells++;
-    tally.seenCells += overBase.seen[cell];
+    if (overBase.seen[cell] && !isDoubtful[cell]) tally.seenCells++;
   });
   return tally;
 }
@@ -66,14 +66,17 @@ export function* measureVolume(scan, boundary, baseKind = "fitted") {
   if (planAreaM2 < SMALLEST_OUTLINE_M2) throw new Refusal("terrain.outlineHasNoArea");
 
   const frame = frameAround(boundsOf2(ring), isMesh(scan) ? GRID_SIZE : GRID_SIZE_FOR_POINTS, max(STRIP_OFFSETS_M));
-  const tappedHeightM = mean(boundary, (point) => point[1]);
-  const grid = yield* stage(0, 0.7, heightGridOfScan(scan, frame, tappedHeightM));
+  const isInside = yield* stage(0, 0.05, cellsInside(frame, [ring]));
+  const { surface: grid, isDoubtful } = yield* stage(0.05, 0.75, surfaceToMeasure(scan, frame, boundary, isInside));
   const fitted = yield* fitBase(boundary, grid);
   const base = baseKind === "level" ? { ...fitted, riseX: 0, riseZ: 0 } : fitted;
   const tilt = { ...fitted, heightM: 0, riseX: fitted.riseX - base.riseX, riseZ: fitted.riseZ - base.riseZ };
-  const isInside = yield* stage(0.7, 0.75, cellsInside(grid, [ring]));
   const overFitted = yield* stage(0.75, 0.95, heightsOverBase(grid, isInside, fitted));
-  const { aboveM, belowM, cells, seenCells } = yield* stage(0.95, 1, tallyCells(overFitted, isInside, tilt));
+  const { aboveM, belowM, cells, seenCells } = yield* stage(
+    0.95,
+    1,
+    tallyCells(overFitted, isInside, isDoubtful, tilt),
+  );
 
   const scannedShare = cells > 0 ? seenCells / cells : 0;
   if (scannedShare < LEAST_SCANNED_SHARE) {
