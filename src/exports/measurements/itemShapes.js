@@ -10,9 +10,15 @@ export function itemName(item, { t }) {
   return item.label || t(`measure.tools.${item.tool}`);
 }
 
+/** A sign alone would not tell whether cut or fill is the larger. */
+function readingText({ name, quantity, value }, { t, show }) {
+  if (name !== "cutFill") return show(quantity, value);
+  return t(value < 0 ? "models.cutFill.netCut" : "models.cutFill.netFill", { volume: show(quantity, Math.abs(value)) });
+}
+
 /** One of an item's readings, the main one unless another is given. "≈" marks what rests on surface that was not seen. */
-export function itemValue({ readings, isInferred }, format, { quantity, value } = readings[0]) {
-  return `${isInferred ? "≈ " : ""}${format.show(quantity, value)}`;
+export function itemValue({ readings, isInferred }, format, reading = readings[0]) {
+  return `${isInferred ? "≈ " : ""}${readingText(reading, format)}`;
 }
 
 function shortened(text) {

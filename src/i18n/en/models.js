@@ -43,6 +43,8 @@ export const models = {
     unpaired: "Tap point %{number} in the other scan too",
     agree: "Residual %{residual}. Calculate, or add more points",
     calculate: "Calculate",
+    netCut: "net cut %{volume}",
+    netFill: "net fill %{volume}",
     tips: [
       {
         title: "Common points",
@@ -71,7 +73,7 @@ export const models = {
     areaM2: "Area",
   },
   planesNote:
-    "The height of a terrace, step or ramp is over the ground or step beside it. The level of a wall is that of its top.",
+    "The height of a terrace or step is over the ground or step beside it. A ramp’s length runs up its slope, and its height is its rise. The level of a wall is that of its top.",
   nothingToDraw:
     "This scan has no contours, planes or measurements to draw. Measure something first, or share it as a model.",
   scanTips: [

@@ -47,6 +47,8 @@ export const models = {
     unpaired: "Tryck på punkt %{number} även i den andra skanningen",
     agree: "Restfel %{residual}. Beräkna, eller lägg till fler punkter",
     calculate: "Beräkna",
+    netCut: "nettoschakt %{volume}",
+    netFill: "nettofyll %{volume}",
     tips: [
       {
         title: "Passpunkter",
@@ -75,7 +77,7 @@ export const models = {
     areaM2: "Area",
   },
   planesNote:
-    "Höjden för en terrass, ett trappsteg eller en ramp räknas från marken eller steget intill. En väggs nivå avser överkanten.",
+    "Höjden för en terrass eller ett trappsteg räknas från marken eller steget intill. En ramps längd mäts i lutningens riktning, och höjden är dess stigning. En väggs nivå avser överkanten.",
   nothingToDraw:
     "Skanningen har inga höjdkurvor, ytor eller mått att rita. Mät något först, eller dela den som modell.",
   scanTips: [

@@ -1,6 +1,6 @@
 // A flat lawn is a plane too. What marks a terrace, a step or a ramp as built is an edge with a drop beyond it.
-import { max, median, quantile, sort } from "d3-array";
-import { angleBetweenDeg } from "../../geometry/angles.js";
+import { extent, max, median, quantile, sort } from "d3-array";
+import { angleBetweenDeg, toRadians } from "../../geometry/angles.js";
 import { findPlanes } from "../../geometry/fits/planeFinder.js";
 import { heightAt, keepCells } from "../../geometry/heightGrid/heightGrid.js";
 import { cellsInside } from "../../geometry/heightGrid/marks.js";
@@ -78,12 +78,20 @@ function asStep(tread, slabs, lowest) {
   return heightM <= STEP.mostRiseM ? { kind: "step", ...level, heightM } : null;
 }
 
+/** A ramp's length is the side that climbs, also where that is the shorter one. */
+function asRamp(slab) {
+  const [footM, topM] = extent(slab.outline, (corner) => corner[1]);
+  const climbM = (topM - footM) / Math.sin(toRadians(slab.slopeDeg));
+  const [lengthM, widthM] = sort([slab.lengthM, slab.widthM], (sideM) => Math.abs(sideM - climbM));
+  return { kind: "ramp", ...slab, lengthM, widthM, heightM: lengthM * Math.sin(toRadians(slab.slopeDeg)) };
+}
+
 function asTerraceOrRamp(slab, lowest) {
   if (slab.widthM <= STEP.mostWidthM || slab.rmsM > ROUGHEST_PAVING_M) return null;
   const { dropsM, droppingShare } = edgesAround(slab, (x, z) => heightAt(lowest, x, z));
   if (droppingShare < LEAST_DROPPING_SHARE) return null;
   if (slab.slopeDeg <= TERRACE.mostSlopeDeg) return { kind: "terrace", ...slab, heightM: median(dropsM) };
-  return slab.widthM <= RAMP.mostWidthM ? { kind: "ramp", ...slab, heightM: median(dropsM) } : null;
+  return slab.widthM <= RAMP.mostWidthM ? asRamp(slab) : null;
 }
 
 function* builtPlanesOf(scan, lowest) {
@@ -120,7 +128,7 @@ function* groundBetween(planes, lowest) {
  * A plane is `{ kind, outline, centre, normal, slopeDeg, areaM2, lengthM, widthM, heightM, levelM }`:
  * - `kind` is "wall", "terrace", "step" or "ramp". They come in that order, and each kind from the lowest up.
  * - `outline` is a ring of points in space. `widthM` is a step's depth, and null for a wall. A step's `slopeDeg` is null.
- * - `heightM` is a wall's own height. For the others it is how far they stand over the ground or step beside them.
+ * - `heightM` is a wall's own height, a ramp's rise, or how far a terrace or step stands over what lies beside it.
  * - `levelM` is over the contours' datum: a wall's top, or the middle of anything else.
  */
 export function* measureSite(scan, unitSystem) {

@@ -91,6 +91,17 @@ test("a ramp of 1 in 8 slopes 7.1°", () => {
   expect(ramps.map((ramp) => ramp.slopeDeg)).toEqual([expect.closeTo(7.1, 1)]);
 });
 
+test("a ramp that is wider than it is long has its length up the slope, and its rise as its height", () => {
+  const ramp = panelScan([-2, 0, 0], [4, 0, 0], [0, 0.3, -1.2], NOISY);
+  const isSeen = ([x, , z]) => Math.abs(x) > 2 || z > 0 || z < -1.2;
+
+  const ramps = ofKind(measure(groundScan({ sizeM: 6, isSeen, ...NOISY }), ramp), "ramp");
+
+  expect(ramps).toMatchObject([
+    { lengthM: expect.closeTo(1.24, 1), widthM: expect.closeTo(4, 1), heightM: expect.closeTo(0.3, 1) },
+  ]);
+});
+
 test("a rolling lawn has nothing built on it", () => {
   const heightAt = (x, z) => 0.3 * Math.sin(x) * Math.cos(0.8 * z);
 

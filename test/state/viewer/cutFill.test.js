@@ -1,9 +1,11 @@
 import { minIndex } from "d3-array";
 import { cone, groundScan } from "../../../dev/sheetScans.js";
+import { itemValue } from "../../../src/exports/measurements/itemShapes.js";
 import { surveyAmounts } from "../../../src/exports/surveys/surveyAmounts.js";
 import { transformScan } from "../../../src/geometry/scans/transformScan.js";
 import { transformPoint, turnAndShift } from "../../../src/geometry/transform.js";
 import { distance, pointAt } from "../../../src/geometry/vector3.js";
+import { itemsOf } from "../../../src/measuring/tools/items.js";
 import { changeCapture, deleteCapture } from "../../../src/state/captures.js";
 import { shareCapture } from "../../../src/state/exporting/sharing.js";
 import { loadMap } from "../../../src/state/viewer/analyses.js";
@@ -51,6 +53,14 @@ test.each(["earlier", "later"])("a dug pit is cut, also when compared from the %
   const { extras } = await compare(context, context[side]);
 
   expect(extras).toMatchObject({ cut: expect.closeTo(PIT_M3, 1), fill: expect.closeTo(0) });
+});
+
+test("a dug pit's one figure is named as a cut", async () => {
+  const context = await scanTwice();
+
+  await compare(context, context.later);
+
+  expect(itemValue(itemsOf(context.later.record())[0], english)).toMatch(/^net cut 0\.6\d\sm³$/);
 });
 
 test("the earlier scan's map shows the pit in its place after the later scan is deleted and the app restarted", async () => {
