@@ -42,6 +42,16 @@ test("every corner of an OBJ's faces is read back within a tenth of a millimetre
   expect(Math.max(...errors)).toBeLessThan(0.0001);
 });
 
+test.each([
+  ["ply", (mesh) => mesh],
+  ["obj", (mesh) => ({ parts: [mesh] })],
+  ["usdz", (mesh) => ({ parts: [mesh] })],
+])("a %s file says that it is in metres only where the scale is known", (format, modelOf) => {
+  const noteOf = (mesh) => strFromU8(exported(format, modelOf(mesh)), true).match(/in metres|not to scale/g);
+
+  expect([parts[1], { ...parts[1], isUnscaled: true }].map(noteOf)).toEqual([["in metres"], ["not to scale"]]);
+});
+
 test("a pictured part keeps its texture coordinates after a part that has none", () => {
   const [, { geometry }] = readObj(unzipSync(exported("obj", { parts }))["model.obj"]);
 

@@ -7,6 +7,9 @@ const STEPS = 10_000;
 export const nameOfPart = (index) => `part${index + 1}`;
 export const nameOfPicture = ({ picture }, index) => `${nameOfPart(index)}.${picture.extension}`;
 
+/** What a file says of its units. A mesh from photos that gave no true scale has `isUnscaled`. */
+export const unitsNote = ({ isUnscaled }) => (isUnscaled ? "not to scale" : "in metres with Y up");
+
 export const rounded = (value) => Math.round(value * STEPS) / STEPS;
 
 /** The parts' pictures, as a zip takes them. */

@@ -1,10 +1,11 @@
-// The bytes are read as they are: a phone has no quick way to turn megabytes into text.
+// The bytes are read as they are: a phone has no quick way to turn megabytes into text. The inner loops copy their
+// constants, since without a JIT a local is read much faster.
 import { inChunks, stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
 
 const BYTES_PER_CHUNK = 50_000;
 const CORNERS_PER_CHUNK = 10_000;
-const NUMBERS_PER_COPY = 500_000;
+const NUMBERS_PER_COPY = 200_000;
 
 const codesOf = (letters) => [...letters].map((letter) => letter.charCodeAt(0));
 const [NEWLINE, SPACE, MINUS, DOT, SLASH, ZERO, E, F, T, V] = codesOf("\n -./0eftv");
@@ -24,6 +25,7 @@ function* makeRoom(list, count) {
 /** Adds the `count` numbers that start at `at`, each like "-1.5" or "2e-05", and returns where they end. */
 function readDecimals(bytes, at, count, list) {
   const { numbers, length } = list;
+  const zero = ZERO;
   for (let index = 0; index < count; index++) {
     while (bytes[at] === SPACE) at++;
     let divisor = bytes[at] === MINUS ? -1 : 1;
@@ -31,10 +33,10 @@ function readDecimals(bytes, at, count, list) {
     const start = at;
     let digits = 0;
     let digit;
-    for (; (digit = bytes[at] - ZERO) >= 0 && digit <= 9; at++) digits = 10 * digits + digit;
+    for (; (digit = bytes[at] - zero) >= 0 && digit <= 9; at++) digits = digits * 10 + digit;
     if (bytes[at] === DOT) {
-      while ((digit = bytes[++at] - ZERO) >= 0 && digit <= 9) {
-        digits = 10 * digits + digit;
+      while ((digit = bytes[++at] - zero) >= 0 && digit <= 9) {
+        digits = digits * 10 + digit;
         divisor *= 10;
       }
     }
@@ -53,17 +55,19 @@ function readDecimals(bytes, at, count, list) {
 /** Adds a face as a fan of triangles, and returns where it ends. A corner is "point/place" or "point/place/normal". */
 function readFace(bytes, at, corners) {
   const { numbers, length: first } = corners;
+  const zero = ZERO;
+  const space = SPACE;
   let end = first;
   let byte = bytes[at];
-  while (byte === SPACE) byte = bytes[++at];
-  while (byte > SPACE) {
+  while (byte === space) byte = bytes[++at];
+  while (byte > space) {
     let point = 0;
     let place = 0;
-    for (; byte >= ZERO; byte = bytes[++at]) point = 10 * point + byte - ZERO;
+    for (; byte >= zero; byte = bytes[++at]) point = point * 10 + byte - zero;
     if (byte !== SLASH) throw damaged();
-    for (byte = bytes[++at]; byte >= ZERO; byte = bytes[++at]) place = 10 * place + byte - ZERO;
-    while (byte > SPACE) byte = bytes[++at];
-    while (byte === SPACE) byte = bytes[++at];
+    for (byte = bytes[++at]; byte >= zero; byte = bytes[++at]) place = place * 10 + byte - zero;
+    while (byte > space) byte = bytes[++at];
+    while (byte === space) byte = bytes[++at];
 
     if (end - first >= 6) {
       numbers.copyWithin(end, first, first + 2).copyWithin(end + 2, end - 2, end);

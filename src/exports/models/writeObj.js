@@ -2,12 +2,13 @@ import { strToU8 } from "fflate";
 import { faceCountOf, vertexCountOf } from "../../geometry/mesh.js";
 import { stage } from "../../utils/jobs.js";
 import { sharesOfColour } from "../../utils/ramps.js";
-import { nameOfPart, nameOfPicture, pictureFiles, rounded } from "./parts.js";
+import { nameOfPart, nameOfPicture, pictureFiles, rounded, unitsNote } from "./parts.js";
 import { joinPieces, piecesOf, textRows } from "./pieces.js";
 import { storedZip } from "./storedZip.js";
 
-const HEADER = "# Tumstock model, in metres with Y up\n";
 const MATERIALS_NAME = "model.mtl";
+
+const headerOf = (mesh) => `# Tumstock model, ${unitsNote(mesh)}\n`;
 
 function vertexRows({ positions }) {
   return textRows(positions.length / 3, "", (vertex) => {
@@ -35,7 +36,7 @@ function texturedFaceRows({ faces }, firstVertex, firstUv) {
 }
 
 function contentsOfParts(parts) {
-  const contents = [HEADER, `mtllib ${MATERIALS_NAME}\n`];
+  const contents = [headerOf(parts[0]), `mtllib ${MATERIALS_NAME}\n`];
   let firstVertex = 1;
   let firstUv = 1;
   for (const [index, part] of parts.entries()) {
@@ -60,7 +61,7 @@ function materialOf(part, index) {
 
 /** A job that gives the bytes of a bare mesh as an OBJ file. */
 export function* writeObj(mesh) {
-  const pieces = yield* stage(0, 0.95, piecesOf([HEADER, vertexRows(mesh), faceRows(mesh, 1)]));
+  const pieces = yield* stage(0, 0.95, piecesOf([headerOf(mesh), vertexRows(mesh), faceRows(mesh, 1)]));
   return yield* stage(0.95, 1, joinPieces(pieces));
 }
 

@@ -1,25 +1,29 @@
 import { strToU8 } from "fflate";
 import { faceCountOf, isMesh, vertexCountOf } from "../../geometry/mesh.js";
-import { inChunks } from "../../utils/jobs.js";
+import { inChunks, stage } from "../../utils/jobs.js";
+import { unitsNote } from "./parts.js";
 
 const ROWS_PER_CHUNK = 10_000;
+const BYTES_PER_COPY = 1_000_000;
 // A count in one byte, and three indices of four.
 const TRIANGLE_LIST_BYTES = 13;
 
 const floats = (...names) => names.map((name) => `property float ${name}`);
 
-function headerOf(elementLines) {
-  const lines = ["ply", "format binary_little_endian 1.0", "comment Tumstock scan, in metres with Y up"];
+function headerOf(scan, elementLines) {
+  const lines = ["ply", "format binary_little_endian 1.0", `comment Tumstock scan, ${unitsNote(scan)}`];
   return strToU8([...lines, ...elementLines, "end_header\n"].join("\n"));
 }
 
 const bytesOf = (array) => new Uint8Array(array.buffer, array.byteOffset, array.byteLength);
 
 /** A file that starts with the header and the vertices, and has room for `faceBytes` after them. */
-function startFile(header, vertices, faceBytes) {
+function* startFile(header, vertices, faceBytes) {
   const file = new Uint8Array(header.length + vertices.byteLength + faceBytes);
   file.set(header);
-  file.set(bytesOf(vertices), header.length);
+  const bytes = bytesOf(vertices);
+  const copy = (start, end) => file.set(bytes.subarray(start, end), header.length + start);
+  yield* stage(0, 0, inChunks(bytes.length, BYTES_PER_COPY, copy));
   return file;
 }
 
@@ -37,7 +41,7 @@ function writeFaces({ faces, classes }, rows, stride, start, end) {
 
 function* writeMesh(mesh) {
   const faceCount = faceCountOf(mesh);
-  const header = headerOf([
+  const header = headerOf(mesh, [
     `element vertex ${vertexCountOf(mesh)}`,
     ...floats("x", "y", "z"),
     `element face ${faceCount}`,
@@ -45,9 +49,8 @@ function* writeMesh(mesh) {
     ...(mesh.classes ? ["property uchar classification"] : []),
   ]);
   const stride = TRIANGLE_LIST_BYTES + (mesh.classes ? 1 : 0);
-  const file = startFile(header, mesh.positions, faceCount * stride);
+  const file = yield* startFile(header, mesh.positions, faceCount * stride);
   const rows = file.subarray(header.length + mesh.positions.byteLength);
-  yield;
   yield* inChunks(faceCount, ROWS_PER_CHUNK, (start, end) => writeFaces(mesh, rows, stride, start, end));
   return file;
 }
@@ -65,7 +68,8 @@ function* writePoints(points) {
   const count = vertexCountOf(points);
   const rows = new Float32Array(6 * count);
   yield* inChunks(count, ROWS_PER_CHUNK, (start, end) => interleave(points, rows, start, end));
-  return startFile(headerOf([`element vertex ${count}`, ...floats("x", "y", "z", "nx", "ny", "nz")]), rows, 0);
+  const header = headerOf(points, [`element vertex ${count}`, ...floats("x", "y", "z", "nx", "ny", "nz")]);
+  return yield* startFile(header, rows, 0);
 }
 
 /** A job that gives the bytes of a mesh or of dense points as a binary PLY. */

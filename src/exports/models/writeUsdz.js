@@ -1,13 +1,14 @@
 import { faceCountOf } from "../../geometry/mesh.js";
 import { stage } from "../../utils/jobs.js";
 import { sharesOfColour } from "../../utils/ramps.js";
-import { nameOfPart, nameOfPicture, pictureFiles, rounded } from "./parts.js";
+import { nameOfPart, nameOfPicture, pictureFiles, rounded, unitsNote } from "./parts.js";
 import { piecesOf, textRows } from "./pieces.js";
 import { storedZip } from "./storedZip.js";
 
-const HEADER = `#usda 1.0
+const headerOf = (mesh) => `#usda 1.0
 (
   defaultPrim = "Model"
+  doc = "Tumstock model, ${unitsNote(mesh)}"
   metersPerUnit = 1
   upAxis = "Y"
 )
@@ -86,6 +87,6 @@ function meshContents(part, index) {
 /** A job that gives the bytes of parts as a USDZ file. Every part has at least one face. */
 export function* writeUsdz(parts) {
   const contents = parts.flatMap((part, index) => [materialOf(part, index), ...meshContents(part, index)]);
-  const pieces = yield* stage(0, 0.5, piecesOf([HEADER, ...contents, "\n}\n"]));
+  const pieces = yield* stage(0, 0.5, piecesOf([headerOf(parts[0]), ...contents, "\n}\n"]));
   return yield* stage(0.5, 1, storedZip([{ name: "model.usda", pieces }, ...pictureFiles(parts)]));
 }
