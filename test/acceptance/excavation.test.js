@@ -145,8 +145,8 @@ test("two taps across the plan turn the section from the dig's length to its wid
   await press("Section");
   await seeInSection(/7\.00\sm,5\.00\sm/);
 
-  await tapDrawing([2, -4]);
-  await tapDrawing([2.1, 4]);
+  await tapDrawing([-2, -4]);
+  await tapDrawing([-2.1, 4]);
 
   await seeInSection(/6\.00\sm,4\.00\sm/);
 });

@@ -1,6 +1,7 @@
 import { extent, transpose } from "d3-array";
 import { intoBox } from "../../geometry/box.js";
-import { direction2, fromPlan } from "../../geometry/vector2.js";
+import { fromPlan } from "../../geometry/vector2.js";
+import { rightwardsOf } from "../../measuring/excavation/rightwards.js";
 import { colours } from "../../utils/theme.js";
 
 const UNTOUCHED_GROUND_COLOUR = "#A9A395";
@@ -13,9 +14,9 @@ const FLATTEST_STEEP_SLOPE_HV = 0.5;
 
 const closed = (ring) => [...ring, ring[0]];
 
-/** The heading from which the layout's first side runs to the right, as it does in the plan. */
+/** The heading from which the dig lies as it does in the plan. */
 function planHeadingOf(layout) {
-  const [x, z] = direction2(layout[0], layout[1]);
+  const [x, z] = rightwardsOf(layout);
   return Math.atan2(-z, x);
 }
 

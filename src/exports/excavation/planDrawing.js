@@ -1,12 +1,10 @@
 import { boundsOf2, edgesOf, signedAreaOf } from "../../geometry/polygon.js";
 import { direction2, distance2, moveAlong2, perpendicular2, scale2 } from "../../geometry/vector2.js";
+import { rightwardsOf } from "../../measuring/excavation/rightwards.js";
 import { dimension, label, labelAlong, line, mark, planFrame, polygon, shape } from "../drawings/drawing.js";
 import { SECTION_ENDS } from "./sectionDrawing.js";
 
-// The plan has the layout's first corner at its origin, and its first side running to the right.
-const rightwardsOf = (layout) => direction2(layout[0], layout[1]);
-
-/** The place on site of a point in the plan. */
+/** The place on site of a point in the plan, which has the layout's first corner at its origin. */
 export function placeOfPlanPoint({ layout }, [rightM, upM]) {
   const rightwards = rightwardsOf(layout);
   return moveAlong2(moveAlong2(layout[0], rightwards, rightM), perpendicular2(rightwards), -upM);
@@ -71,6 +69,7 @@ export function planDrawing(excavation, { top, bottom, sectionLine }, format) {
       name: "SECTION_LINE",
       tone: "pink",
       stroke: "medium",
+      keepsLabelsOff: true,
       items: sectionLineItems(sectionLine.map(toDrawing)),
     },
     { name: "DIMENSIONS", items: [...bottomLabels, ...overallDimensions([...topRings, ...bottomRings], format)] },

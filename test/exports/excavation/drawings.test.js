@@ -33,6 +33,15 @@ test("a tap on a corner in the plan is that corner on site", () => {
   expect(placeOfPlanPoint({ layout }, outline.rings[0][3])).toEqual(layout[3].map((value) => expect.closeTo(value)));
 });
 
+test.each([
+  ["one way", SLAB.layout],
+  ["the other way", [...SLAB.layout].reverse()],
+])("a layout that runs round %s lies above its first side in the plan", (_way, layout) => {
+  const [outline] = itemsOn(draw({ layout }).plan, "LAYOUT");
+
+  expect(outline.rings[0].map(([, upM]) => upM)).toEqual([0, 0, 3, 3].map((upM) => expect.closeTo(upM)));
+});
+
 test("the section gives the widths at the top and the bottom, and the depth at both edges", () => {
   expect(textsOn(draw().section, "DIMENSIONS")).toEqual([7, 5, 1, 1].map((lengthM) => english.show("length", lengthM)));
 });
