@@ -135,6 +135,17 @@ test("the badge says that drift is unchecked until a check, and then keeps what 
   expect(screen.getByText(/accuracy is worse than 50\smm/)).toBeOnTheScreen();
 });
 
+test("the closing check of a control point is asked for until it is made", async () => {
+  const device = await guideToSlab({ controlPlaces: CONTROL_PLACES });
+  await markAt(device, TRUE_CORNERS);
+  expect(screen.getByText(/End with a check/)).toBeOnTheScreen();
+
+  await sight(device, CONTROL_PLACES[1], "Check");
+  await press("Leave it");
+
+  expect(screen.queryByText(/End with a check/)).toBeNull();
+});
+
 test("an outline that misses closing by 11 mm cannot be created, and says by how much", async () => {
   await openForm("Outline by sides and angles");
 

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { canMeasure } from "../../ar/session.js";
 import { progressOf } from "../../exports/stakeout/names.js";
 import { warningsFor } from "../../measuring/stakeout/accuracy.js";
+import { doubtfulMarksOf } from "../../measuring/stakeout/comparison.js";
 import { guidedTargetOf } from "../../measuring/stakeout/layouts.js";
 import { useApp, useArStatus, useFormat, useRecord } from "../../state/hooks.js";
 import { guideTo } from "../../state/stakeout/targets.js";
@@ -21,7 +22,8 @@ import { useLayoutSteps } from "./useLayoutSteps.js";
 function hintFor(record, layout, format) {
   const target = guidedTargetOf(layout);
   const progress = progressOf(layout.targets, format);
-  if (!target) return record.controlPoints.length > 0 ? format.t("stakeout.guide.lastCheck", { progress }) : progress;
+  const needsCheck = record.controlPoints.length > 0 && doubtfulMarksOf(layout).unchecked.length > 0;
+  if (!target) return needsCheck ? format.t("stakeout.guide.lastCheck", { progress }) : progress;
 
   const warnings = warningsFor(record, [target.designPos]);
   if (warnings.length === 0) return progress;
