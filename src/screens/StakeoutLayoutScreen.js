@@ -81,7 +81,7 @@ export default function StakeoutLayoutScreen({ navigation, route }) {
       title={t(`stakeout.templates.${template}.short`)}
       tools={<TipsButton tipsKey="stakeout.form.tips" />}
       outcome={preview}
-      outcomeClassName="h-[38%]"
+      outcomeClassName="h-[42%]"
       problem={problem && t(problem.key, problem.values)}
       footer={footer}
     >

@@ -6,7 +6,7 @@ import AppText from "../AppText.js";
 import Card from "../Card.js";
 import ExportButton from "../exporting/ExportButton.js";
 import FormPage from "../forms/FormPage.js";
-import { useKeyboardIsUp } from "../forms/useKeyboardIsUp.js";
+import { useIsCramped } from "../forms/useIsCramped.js";
 import MaterialsButton from "../materials/MaterialsButton.js";
 import ToolButton from "../stage/ToolButton.js";
 import TipsButton from "../TipsButton.js";
@@ -23,8 +23,8 @@ export default function ExcavationPage({ title, excavation }) {
   const { t } = useFormat();
   const navigation = useNavigation();
   const form = useExcavationForm(excavation);
-  const isTyping = useKeyboardIsUp();
-  const Figures = isTyping ? FiguresLine : MainFigures;
+  const isCramped = useIsCramped();
+  const Figures = isCramped ? FiguresLine : MainFigures;
   const { captureId } = excavation;
   // The saved figures are not shown beside fields that say something else.
   const showsFigures = form.isValid && !form.failure && hasFigures(excavation);
@@ -55,7 +55,7 @@ export default function ExcavationPage({ title, excavation }) {
   );
 
   return (
-    <FormPage title={title} tools={tools} outcome={outcome} footer={!isTyping && footer}>
+    <FormPage title={title} tools={tools} outcome={outcome} footer={footer}>
       <DesignFields form={form} />
       {showsFigures && (
         <>
