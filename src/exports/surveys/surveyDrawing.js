@@ -1,6 +1,7 @@
+import { greatest, range } from "d3-array";
 import { toDegrees } from "../../geometry/angles.js";
 import { outOfBox } from "../../geometry/box.js";
-import { toPlan } from "../../geometry/vector2.js";
+import { dot2, normalize2, rotate2, toPlan } from "../../geometry/vector2.js";
 import { itemsOf, itemsShownWith } from "../../measuring/tools/items.js";
 import { amount } from "../../utils/units.js";
 import { label, line, mark, planFrame, polygon } from "../drawings/drawing.js";
@@ -30,13 +31,23 @@ function measurementItems(item, place, format) {
   return [
     ...(points.length > 1 ? [line(points.map(place))] : []),
     ...dots.map((point) => mark(place(point), "dot")),
-    label(place(labels[0].point), `${item.number}. ${labels[0].text}`, { towards: [0, 1] }),
+    label(place(labels[0].point), `${item.number} · ${labels[0].text}`, { towards: [0, 1] }),
   ];
+}
+
+/** The scan's heading is rough, so the plan is set square to its largest wall, as near that heading as can be. */
+function rightwardsOf(heading, planes) {
+  const rough = toPlan(outOfBox({ heading }, [1, 0, 0]));
+  const walls = planes.filter(({ kind }) => kind === "wall");
+  if (walls.length === 0) return rough;
+  const facing = normalize2(toPlan(greatest(walls, (wall) => wall.areaM2).normal));
+  const squareWays = range(4).map((quarterTurns) => rotate2(facing, (quarterTurns * Math.PI) / 2));
+  return greatest(squareWays, (way) => dot2(way, rough));
 }
 
 /** The plan of a survey's contours and planes, with the capture's measurements. Null if there are none of these. */
 export function surveyDrawing({ heading, planes, contours }, record, format) {
-  const toDrawing = planFrame([0, 0], toPlan(outOfBox({ heading }, [1, 0, 0])));
+  const toDrawing = planFrame([0, 0], rightwardsOf(heading, planes));
   const place = (point) => toDrawing(toPlan(point));
   const named = namedPlanes(planes, format);
   const lines = contours?.lines ?? [];

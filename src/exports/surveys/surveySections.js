@@ -14,7 +14,14 @@ const PLANE_COLUMNS = {
   areaM2: "area",
 };
 
-export function planesSection(planes, format) {
+/** The sizes that one plane has, each as `{ nameKey, quantity, value }`. */
+export function planeFacts(plane) {
+  return Object.entries(PLANE_COLUMNS)
+    .map(([size, quantity]) => ({ nameKey: `models.planeSizes.${size}`, quantity, value: plane[size] }))
+    .filter(({ value }) => value !== null);
+}
+
+function planesSection(planes, format) {
   const { t } = format;
   const sizes = Object.keys(PLANE_COLUMNS);
   const columns = sizes.map((size) => ({ heading: t(`models.planeSizes.${size}`), quantity: PLANE_COLUMNS[size] }));
@@ -22,7 +29,7 @@ export function planesSection(planes, format) {
   return {
     title: t("models.looks.planes"),
     table: { columns: [{ heading: t("common.name") }, ...columns], rows },
-    notes: [t("models.planesNote")],
+    notes: [...new Set(planes.map(({ kind }) => t(`models.planeNotes.${kind}`)))],
   };
 }
 

@@ -72,8 +72,12 @@ export const models = {
     slopeDeg: "Slope",
     areaM2: "Area",
   },
-  planesNote:
-    "The height of a terrace or step is over the ground or step beside it. A ramp’s length runs up its slope, and its height is its rise. The level of a wall is that of its top.",
+  planeNotes: {
+    wall: "A wall’s level is that of its top.",
+    terrace: "A terrace’s height is over the ground beside it.",
+    step: "A step’s height is over the step or ground below it.",
+    ramp: "A ramp’s length runs up its slope, and its height is its rise.",
+  },
   nothingToDraw:
     "This scan has no contours, planes or measurements to draw. Measure something first, or share it as a model.",
   scanTips: [

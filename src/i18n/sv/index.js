@@ -10,7 +10,6 @@ export { exporting } from "./exporting.js";
 export { furniture } from "./furniture.js";
 export { materials } from "./materials.js";
 export { measure } from "./measure.js";
-export { modelFiles } from "./modelFiles.js";
 export { models } from "./models.js";
 export { photoModel } from "./photoModel.js";
 export { photos } from "./photos.js";

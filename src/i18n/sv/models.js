@@ -76,8 +76,12 @@ export const models = {
     slopeDeg: "Lutning",
     areaM2: "Area",
   },
-  planesNote:
-    "Höjden för en terrass eller ett trappsteg räknas från marken eller steget intill. En ramps längd mäts i lutningens riktning, och höjden är dess stigning. En väggs nivå avser överkanten.",
+  planeNotes: {
+    wall: "En väggs nivå avser överkanten.",
+    terrace: "Höjden på en terrass räknas från marken intill.",
+    step: "Ett trappstegs höjd räknas från steget eller marken nedanför.",
+    ramp: "En ramps längd mäts i lutningens riktning, och höjden är dess stigning.",
+  },
   nothingToDraw:
     "Skanningen har inga höjdkurvor, ytor eller mått att rita. Mät något först, eller dela den som modell.",
   scanTips: [
