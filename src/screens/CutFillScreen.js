@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import CommonPointsPanel from "../components/models/CommonPointsPanel.js";
 import CommonPointsView from "../components/models/CommonPointsView.js";
 import OpeningCard from "../components/models/OpeningCard.js";
@@ -10,7 +11,7 @@ import { useApp, useFormat, useRecord } from "../state/hooks.js";
 import { inOrderOfTime, pickCommonPoint, pickedPoints, SIDES } from "../state/viewer/cutFill.js";
 import { openModel } from "../state/viewer/models.js";
 
-const PANEL_HEIGHT = 132;
+const PANEL_HEIGHT = 120;
 
 /** Two scans of one place, one over the other, for picking the points that they have in common. */
 export default function CutFillScreen({ route }) {
@@ -24,9 +25,10 @@ export default function CutFillScreen({ route }) {
     earlier: await openModel(app, records.earlier),
     later: await openModel(app, records.later),
   }));
+  const clearOfControls = { ...useCovered(PANEL_HEIGHT), left: useSafeAreaInsets().left };
 
   const scene = (
-    <View className="absolute left-0 gap-2 px-3" style={useCovered(PANEL_HEIGHT)}>
+    <View className="absolute gap-2 px-3" style={clearOfControls}>
       {models &&
         SIDES.map((side) => (
           <CommonPointsView

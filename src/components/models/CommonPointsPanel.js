@@ -12,8 +12,9 @@ import WorkProgress from "./WorkProgress.js";
 
 function hintFor(picked, { t }) {
   const count = picked.earlier.length;
-  if (count === picked.later.length && count < LEAST_COMMON_POINTS)
+  if (count === picked.later.length && count < LEAST_COMMON_POINTS) {
     return t("models.cutFill.pick", { number: count + 1 });
+  }
   try {
     return t("models.cutFill.agree", { residual: amount("joinery", residualOf(picked)) });
   } catch (error) {

@@ -11,21 +11,22 @@ export default function ModelPanel({ tools, toolGroups, extraTools, toolsOffReas
   const { t } = useFormat();
   const { work, tool } = tools;
   const smallAction = tool.smallAction ?? nextLook;
+  const exporting = { icon: "share-outline", label: t("exporting.export"), onPress: onExport };
 
-  const sharing = (
-    <>
-      {smallAction && <ToolButton {...smallAction} />}
-      <ToolButton icon="share-outline" label={t("exporting.export")} onPress={onExport} />
-    </>
-  );
   if (toolsOffReason) {
     return (
-      <ToolPanel hint={toolsOffReason} actions={sharing}>
+      <ToolPanel hint={toolsOffReason} actions={<Button {...exporting} className="flex-1" />}>
         {children}
       </ToolPanel>
     );
   }
 
+  const smallActions = (
+    <>
+      {smallAction && <ToolButton {...smallAction} />}
+      <ToolButton {...exporting} />
+    </>
+  );
   const actions = (
     <>
       <ToolButton
@@ -36,7 +37,7 @@ export default function ModelPanel({ tools, toolGroups, extraTools, toolsOffReas
         className="min-h-[52px] min-w-16 grow-0"
       />
       <UnitToggle />
-      {tool.action ? <Button {...tool.action} className="flex-1" /> : sharing}
+      {tool.action ? <Button {...tool.action} className="flex-1" /> : smallActions}
     </>
   );
   return (

@@ -5,6 +5,12 @@ import { useFormat } from "../../state/hooks.js";
 
 const captionOf = ({ labels: [{ point, number, text }] }) => ({ point, lines: [`${number} · ${text}`] });
 
+/** A cut/fill lies all over the model, so a pill would point at nothing. Its figures stand in the result's card. */
+function resultShape(result, format) {
+  const shape = itemShape(result, format);
+  return result.tool === "cutFill" ? { ...shape, labels: [] } : shape;
+}
+
 /**
  * The `{ shapes, captions }` over a model: the given ones, and the measurements of `tools`. Only the chosen tool's
  * result has a pill, since a few pills would bury a model that is seen whole. The others have captions.
@@ -19,7 +25,7 @@ export function useOverlay({ shapes, captions, scale }, { tool, result, measurin
       shapes: [
         ...(shapes ?? []),
         ...others.map((shape) => ({ ...shape, labels: [] })),
-        ...(shown.includes(result) ? [itemShape(result, format)] : []),
+        ...(shown.includes(result) ? [resultShape(result, format)] : []),
         ...(draft ? [draftShape(draft, draftNumber, format)] : []),
       ],
       captions: [...others.map(captionOf).reverse(), ...(captions ?? [])],

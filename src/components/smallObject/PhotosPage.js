@@ -12,9 +12,9 @@ export default function PhotosPage({ record: { capture, photoFrames } }) {
   const app = useApp();
   const format = useFormat();
   const { t } = format;
-  const isBuilding = Boolean(useProcessing(capture.id));
   const morePhotos = useMorePhotos(capture.id);
   const canBuild = app.ar.canReconstruct();
+  const isBuilding = Boolean(useProcessing(capture.id)) && canBuild;
 
   const actions = (
     <>

@@ -41,12 +41,13 @@ function* heightsOverBase(grid, isInside, base) {
 
 /** `tilt` is added to each height: it is how far the fitted base lies over the one that was asked for. */
 function* tallyCells(overBase, isInside, isDoubtful, tilt) {
-  const tally = { aboveM: 0, belowM: 0, cells: 0, seenCells: 0 };
+  const tally = { aboveM: 0, belowM: 0, highestM: 0, cells: 0, seenCells: 0 };
   yield* eachCell(overBase, (cell, column, row) => {
     if (!isInside[cell]) return;
     const heightM = overBase.heights[cell] + baseHeightAt(tilt, xOfColumn(overBase, column), zOfRow(overBase, row));
     if (heightM > 0) tally.aboveM += heightM;
     else tally.belowM -= heightM;
+    if (heightM > tally.highestM) tally.highestM = heightM;
     tally.cells++;
     if (overBase.seen[cell] && !isDoubtful[cell]) tally.seenCells++;
   });
@@ -56,8 +57,8 @@ function* tallyCells(overBase, isInside, isDoubtful, tilt) {
 /**
  * The volume inside `boundary`, a list of points tapped on the scan. `baseKind` is "fitted", for the plane of the
  * ground along the outline, or "level", for a level plane at that ground's mean height. Gives
- * `{ aboveM3, belowM3, netM3, planAreaM2, scannedShare, baseSlopeDeg, baseOutline }`.
- * `scannedShare` runs from 0 to 1, and `baseOutline` is the boundary moved onto the base.
+ * `{ aboveM3, belowM3, netM3, planAreaM2, scannedShare, baseSlopeDeg, highestM }`.
+ * `scannedShare` runs from 0 to 1, and `highestM` is over the base.
  */
 export function* measureVolume(scan, boundary, baseKind = "fitted") {
   const ring = boundary.map(toPlan);
@@ -72,12 +73,9 @@ export function* measureVolume(scan, boundary, baseKind = "fitted") {
   const base = baseKind === "level" ? { ...fitted, riseX: 0, riseZ: 0 } : fitted;
   const tilt = { ...fitted, heightM: 0, riseX: fitted.riseX - base.riseX, riseZ: fitted.riseZ - base.riseZ };
   const overFitted = yield* stage(0.75, 0.95, heightsOverBase(grid, isInside, fitted));
-  const { aboveM, belowM, cells, seenCells } = yield* stage(
-    0.95,
-    1,
-    tallyCells(overFitted, isInside, isDoubtful, tilt),
-  );
+  const tally = yield* stage(0.95, 1, tallyCells(overFitted, isInside, isDoubtful, tilt));
 
+  const { aboveM, belowM, highestM, cells, seenCells } = tally;
   const scannedShare = cells > 0 ? seenCells / cells : 0;
   if (scannedShare < LEAST_SCANNED_SHARE) {
     throw new Refusal("terrain.tooLittleScanned", { share: amount("percent", 100 * scannedShare) });
@@ -89,6 +87,6 @@ export function* measureVolume(scan, boundary, baseKind = "fitted") {
     planAreaM2,
     scannedShare,
     baseSlopeDeg: toDegrees(Math.atan(Math.hypot(base.riseX, base.riseZ))),
-    baseOutline: ring.map(([x, z]) => [x, baseHeightAt(base, x, z), z]),
+    highestM,
   };
 }

@@ -1,7 +1,7 @@
 // What the analyses of a scan find, as measurements: `{ kind, points, value, extras, details, isInferred }`.
 // `details` may hold a `figure` to draw in place of the points, `remarks` for the report, and the `scale` of a map.
 import { extent } from "d3-array";
-import { normalize, subtract } from "../../geometry/vector3.js";
+import { meanPoint, moveAlong, normalize, subtract, UP } from "../../geometry/vector3.js";
 import { inChunks } from "../../utils/jobs.js";
 import { amount } from "../../utils/units.js";
 import { STRAIGHTEDGE_M } from "../terrain/straightedge.js";
@@ -30,7 +30,10 @@ export function volumeMeasurement(volume, boundary, baseKind) {
       area_plan: volume.planAreaM2,
       base_slope: volume.baseSlopeDeg,
     },
-    details: { remarks: [remark(baseKind)] },
+    details: {
+      figure: { labelAt: moveAlong(meanPoint(boundary), UP, volume.highestM) },
+      remarks: [remark(baseKind)],
+    },
     isInferred: volume.scannedShare < WHOLLY_SCANNED_SHARE,
   };
 }
