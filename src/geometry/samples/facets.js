@@ -8,9 +8,21 @@ import { emptySurface } from "./surface.js";
 const SAME_SIDE_COSINE = 0.7;
 // A facet has about ten samples or more, so most buckets stay empty.
 const SAMPLES_PER_BUCKET = 3;
+const NUMBERS_PER_FACET = { positions: 3, normals: 3, weights: 1, smoothness: 1, nextInBucket: 1 };
 const SAMPLES_PER_CHUNK = 5000;
 
 export const NO_FACET = -1;
+
+/** Room for a facet to every sample would take 70 MB for a large scan, and nearly all of it would stay unused. */
+function makeRoom(facets, extraCount) {
+  const neededCount = facets.count + extraCount;
+  if (neededCount <= facets.weights.length) return;
+  for (const [name, width] of Object.entries(NUMBERS_PER_FACET)) {
+    const larger = new facets[name].constructor(2 * neededCount * width);
+    larger.set(facets[name]);
+    facets[name] = larger;
+  }
+}
 
 function addSamples(surface, facets, cellM, start, end) {
   const { positions, normals, weights } = surface;
@@ -83,20 +95,20 @@ function turnSumsIntoMeans({ positions, normals, weights, smoothness }, start, e
  * `firstInBucket[key & bucketMask]`. A Map would stall the screen each time that it grew.
  */
 export function* facetsOf(surface, cellM) {
-  const most = surface.count;
-  const bucketCount = 2 ** Math.ceil(Math.log2(1 + most / SAMPLES_PER_BUCKET));
+  const bucketCount = 2 ** Math.ceil(Math.log2(1 + surface.count / SAMPLES_PER_BUCKET));
   const facets = {
-    ...emptySurface(most),
-    count: 0,
-    ofSample: new Int32Array(most),
+    ...emptySurface(0),
+    smoothness: new Float32Array(0),
+    ofSample: new Int32Array(surface.count),
     cellKeys: [],
     bucketMask: bucketCount - 1,
     firstInBucket: new Int32Array(bucketCount).fill(NO_FACET),
-    nextInBucket: new Int32Array(most),
-    smoothness: new Float32Array(most),
+    nextInBucket: new Int32Array(0),
   };
-  yield;
-  yield* inChunks(most, SAMPLES_PER_CHUNK, (start, end) => addSamples(surface, facets, cellM, start, end));
+  yield* inChunks(surface.count, SAMPLES_PER_CHUNK, (start, end) => {
+    makeRoom(facets, end - start);
+    addSamples(surface, facets, cellM, start, end);
+  });
   yield* inChunks(facets.count, SAMPLES_PER_CHUNK, (start, end) => turnSumsIntoMeans(facets, start, end));
   return facets;
 }

@@ -60,6 +60,7 @@ function weighPoints({ positions, normals, weights }, start, end) {
 function* surfaceOfMesh(mesh) {
   const count = faceCountOf(mesh);
   const surface = { ...emptySurface(count), classes: mesh.classes ?? null };
+  yield;
   yield* inChunks(count, SAMPLES_PER_CHUNK, (start, end) => sampleFaces(mesh, surface, start, end));
   return surface;
 }
