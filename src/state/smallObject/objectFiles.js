@@ -27,7 +27,9 @@ export async function prepareObjectEdit({ mesh, ...facts }, texture, frames) {
 /** The model's mesh, with its `uvs`. */
 export async function loadObject(app, record) {
   const mesh = await loadScan(app, record, ROLE);
-  return { ...mesh, uvs: await app.store.readFloats(record.objectModels[0].uvsPath, 2 * vertexCountOf(mesh)) };
+  const [{ uvsPath, scaleFault }] = record.objectModels;
+  const uvs = await app.store.readFloats(uvsPath, 2 * vertexCountOf(mesh));
+  return { ...mesh, uvs, isUnscaled: Boolean(scaleFault) };
 }
 
 const texturedWriter = (formatName) => async (app, record, _, run) => {
