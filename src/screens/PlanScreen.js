@@ -1,15 +1,12 @@
 import { useCallback, useState } from "react";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import Button from "../components/Button.js";
-import ExportButton from "../components/exporting/ExportButton.js";
-import MaterialsButton from "../components/materials/MaterialsButton.js";
 import Message from "../components/Message.js";
 import Page from "../components/Page.js";
 import Elevations from "../components/plans/Elevations.js";
 import FloorPlan from "../components/plans/FloorPlan.js";
+import PlanControls from "../components/plans/PlanControls.js";
 import { useSpaceCheck } from "../components/projects/useSpaceCheck.js";
-import Segments from "../components/Segments.js";
-import ToolButton from "../components/stage/ToolButton.js";
 import TipsButton from "../components/TipsButton.js";
 import UnitToggle from "../components/UnitToggle.js";
 import { useJobResult } from "../components/useJobResult.js";
@@ -43,7 +40,6 @@ export default function PlanScreen({ navigation, route }) {
   }
 
   const isLandscape = width > height;
-  const compact = isLandscape ? { icon: null } : {};
   // A room whose sides are all open has no elevations.
   const Drawings = view === "elevations" && facesOf(plan?.rooms ?? []).length > 0 ? Elevations : FloorPlan;
   const tools = (
@@ -58,41 +54,15 @@ export default function PlanScreen({ navigation, route }) {
       <View className={mergeClasses("flex-1 gap-2 px-3 pb-2", isLandscape && "flex-row")}>
         {!plan?.rooms.length && <ActivityIndicator className="flex-1" />}
         {plan?.rooms.length > 0 && <Drawings plan={plan} showsCeilings={showsCeilings} onPick={edit} />}
-        <View className={mergeClasses("justify-end gap-2", isLandscape ? "w-60" : "w-full max-w-page self-center")}>
-          <Segments
-            label={t("plans.view")}
-            options={["plan", "elevations"].map((value) => ({ value, label: t(`plans.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
-          <View className="flex-row flex-wrap">
-            <ToolButton
-              role="switch"
-              aria-checked={showsCeilings}
-              icon="layers-outline"
-              label={t("plans.planes")}
-              isActive={showsCeilings && view === "plan"}
-              disabled={view !== "plan"}
-              onPress={() => setShowsCeilings(!showsCeilings)}
-            />
-            <ToolButton icon="pencil" label={t("plans.edit")} onPress={edit} />
-            <ToolButton icon="add-circle-outline" label={t("plans.addRoom")} onPress={addRoom} />
-            <ToolButton
-              icon="cube-outline"
-              label={t("photoModel.open")}
-              onPress={() => navigation.navigate("RoomModel", { captureId })}
-            />
-            <ToolButton
-              icon="list"
-              label={t("plans.tables")}
-              onPress={() => navigation.navigate("Results", { captureId })}
-            />
-          </View>
-          <View className="flex-row gap-2">
-            <MaterialsButton captureId={captureId} className="grow" {...compact} />
-            <ExportButton captureId={captureId} className="grow" {...compact} />
-          </View>
-        </View>
+        <PlanControls
+          captureId={captureId}
+          isLandscape={isLandscape}
+          view={view}
+          onView={setView}
+          showsCeilings={showsCeilings}
+          onShowCeilings={setShowsCeilings}
+          onAddRoom={addRoom}
+        />
       </View>
     </Page>
   );

@@ -1,16 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
 import { estimateName } from "../../exports/materials/estimateTexts.js";
 import { useApp, useFormat } from "../../state/hooks.js";
 import { deleteEstimate, estimatesToStartFrom, saveEstimate } from "../../state/materials/estimates.js";
 import AppText from "../AppText.js";
 import Button from "../Button.js";
 import Card from "../Card.js";
-import FormScrollView from "../forms/FormScrollView.js";
+import FormPage from "../forms/FormPage.js";
 import { useLeaveQuestion } from "../forms/useLeaveQuestion.js";
 import { useQuestions } from "../modals/useQuestions.js";
-import Page from "../Page.js";
 import Segments from "../Segments.js";
 import UnitToggle from "../UnitToggle.js";
 import EstimateCautions from "./EstimateCautions.js";
@@ -53,25 +51,24 @@ export default function EstimatePage({ record, amounts, wanted }) {
     </>
   );
 
+  const outcome = (
+    <Card className="min-h-[106px] justify-center py-3">
+      {form.estimate ? <EstimateResult estimate={form.estimate} /> : <AppText>{t("materials.incomplete")}</AppText>}
+    </Card>
+  );
+
   return (
-    <Page title={t(`materials.names.${material}`)} tools={<UnitToggle />} footer={footer} scrolls={false} hasFields>
-      <View className="w-full max-w-page self-center px-4 py-2">
-        <Card className="min-h-[106px] justify-center py-3">
-          {form.estimate ? <EstimateResult estimate={form.estimate} /> : <AppText>{t("materials.incomplete")}</AppText>}
-        </Card>
-      </View>
-      <FormScrollView contentContainerClassName="w-full max-w-page gap-3 self-center px-4 pb-4 pt-1">
-        {starts.length > 1 && (
-          <Segments
-            label={t("materials.material")}
-            options={starts.map((start) => ({ value: start.material, label: estimateName(start, format) }))}
-            value={material}
-            onChange={setMaterial}
-          />
-        )}
-        {form.estimate && <EstimateCautions estimate={form.estimate} />}
-        <EstimateFields material={material} form={form} />
-      </FormScrollView>
-    </Page>
+    <FormPage title={t(`materials.names.${material}`)} tools={<UnitToggle />} footer={footer} outcome={outcome}>
+      {starts.length > 1 && (
+        <Segments
+          label={t("materials.material")}
+          options={starts.map((start) => ({ value: start.material, label: estimateName(start, format) }))}
+          value={material}
+          onChange={setMaterial}
+        />
+      )}
+      {form.estimate && <EstimateCautions estimate={form.estimate} />}
+      <EstimateFields material={material} form={form} />
+    </FormPage>
   );
 }
