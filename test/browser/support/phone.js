@@ -4,12 +4,20 @@ import { expect } from "@playwright/test";
 
 const POSE_MS = 100;
 // Long enough for the picture to be drawn, and for the app to find what to snap to.
-const STEADY_MS = 600;
+const STEADY_FRAMES = 18;
+
+/** Runs in the page. Frames are counted and not timed, so that a slow computer sees as many as a quick one. */
+async function showFrames(count) {
+  for (let frame = 0; frame < count; frame++) {
+    window.simulator.tick();
+    await new Promise((resolve) => setTimeout(resolve, 1000 / 30));
+  }
+}
 
 /** What a journey does with the phone, apart from using the app's own controls. Points are in the scene. */
 export function createPhone(page) {
   const panel = page.locator("aside.panel");
-  const holdSteady = () => page.waitForTimeout(STEADY_MS);
+  const holdSteady = () => page.evaluate(showFrames, STEADY_FRAMES);
 
   async function simulate(call, argument) {
     await page.waitForFunction(() => "simulator" in window);
