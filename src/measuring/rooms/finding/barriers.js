@@ -5,7 +5,8 @@ import { mapInSteps } from "../../../utils/jobs.js";
 import { lineOfWall, wallLengthM } from "../room.js";
 import { PAST_WALL_M, ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";
 import { cellsAlong, isFloorAt, PLAN_CELL_M, shareAlong } from "./planView.js";
-import { stretchOfLine } from "./stretches.js";
+import { isNarrow } from "./runs.js";
+import { liesOn, stretchOfLine } from "./stretches.js";
 
 // Just over a cell, so that nothing slips through a slanting barrier.
 const THICKNESS_M = 0.06;
@@ -38,10 +39,11 @@ function gapToNextBarrierM(plan, barriers, end) {
 
 /** Whether the ceiling was seen to run across a gap with no lintel below it. */
 function hasCeilingAcross(plan, gap) {
-  const [frontM, aboveM, behindM] = [PAST_WALL_M / 2, -THICKNESS_M, -PAST_WALL_M].map((inwardM) =>
-    median(cellsAlong(plan, gap, inwardM), (cell) => plan.overheadM[cell]),
-  );
-  return frontM > 0 && behindM > 0 && aboveM > Math.min(frontM, behindM) - LEAST_LINTEL_DROP_M;
+  const overheadAt = (inwardM) => median(cellsAlong(plan, gap, inwardM), (cell) => plan.overheadM[cell]);
+  const frontM = overheadAt(PAST_WALL_M / 2);
+  // An alcove ends before the next room would begin.
+  const behindM = overheadAt(-PAST_WALL_M) || frontM;
+  return frontM > 0 && overheadAt(-THICKNESS_M) > Math.min(frontM, behindM) - LEAST_LINTEL_DROP_M;
 }
 
 /** A wing or a bay has a wall that leads away from the gap's edge. Another room is wider than the way into it. */
@@ -62,6 +64,12 @@ function doorwayAt(plan, barriers, end) {
   return isDoor || leadsToAnotherRoom(plan, barriers, end, widthM) ? gap : null;
 }
 
+/** A narrow face with no other in line is a reveal or a cupboard's side, and points across the room at no door. */
+function couldFlankDoor(face, faces) {
+  const line = lineOfWall(face);
+  return face.kind !== "leaf" && (!isNarrow(face) || faces.some((other) => other !== face && liesOn(line, other)));
+}
+
 /** A flag for each cell of the plan. */
 export function* barriersOf(plan, faces) {
   const barriers = new Uint8Array(cellCountOf(plan));
@@ -69,7 +77,9 @@ export function* barriersOf(plan, faces) {
   const intoCorners = (face) => stretchOfLine(lineOfWall(face), -ROUNDED_EDGE_M, wallLengthM(face) + ROUNDED_EDGE_M);
   yield* mapInSteps(solidFaces, (face) => block(plan, barriers, intoCorners(face)));
 
-  const ends = cross(solidFaces, [-1, 1], (face, way) => ({ face, way }));
+  const arePiers = yield* mapInSteps(solidFaces, (face) => couldFlankDoor(face, solidFaces));
+  const piers = solidFaces.filter((_, index) => arePiers[index]);
+  const ends = cross(piers, [-1, 1], (face, way) => ({ face, way }));
   const doorways = yield* mapInSteps(ends, (end) => doorwayAt(plan, barriers, end));
   yield* mapInSteps(doorways.filter(Boolean), (doorway) => block(plan, barriers, doorway));
   return barriers;

@@ -1,6 +1,7 @@
 // What room finding takes for granted about buildings and their scans.
 
 export const WIDEST_DOOR_M = 1.3;
+export const LOWEST_DOOR_M = 1.8;
 export const HIGHEST_DOOR_M = 2.15;
 
 /** This far behind a wall's face lies the next room, if there is one. */

@@ -4,7 +4,7 @@ import { inFrontOfLine } from "../../../geometry/lines.js";
 import { levelOfPlaneAt } from "../../../geometry/plane.js";
 import { dot2, length2, perpendicular2, scale2 } from "../../../geometry/vector2.js";
 import { pairsAmong } from "../../../utils/lists.js";
-import { PARALLEL_COSINE, quarterTurnsOf } from "./stretches.js";
+import { areSquare, SQUARE_COSINE } from "./stretches.js";
 
 const STRIP_M = 0.02;
 // A cut must set at least about this much ceiling right.
@@ -96,8 +96,9 @@ export function* bestCut(spots, planes, directions) {
   for (const direction of directions) {
     yield;
     const cut = bestCutAlong(direction, spots, whole);
-    const isSquare = quarterTurnsOf(directions[0]).some((turn) => dot2(turn, direction) > PARALLEL_COSINE);
-    cuts.push(isSquare ? cut : { ...cut, gainM2: OBLIQUE_PREFERENCE * cut.gainM2 });
+    cuts.push(
+      areSquare(directions[0], direction, SQUARE_COSINE) ? cut : { ...cut, gainM2: OBLIQUE_PREFERENCE * cut.gainM2 },
+    );
   }
   const present = planes.filter((_, index) => whole[index] >= LEAST_STRAY_M2);
   const creases = pairsAmong(present).map(([earlier, later]) => creaseOf(later, earlier));

@@ -1,5 +1,5 @@
 // Cuts a room's plan along straight lines until each piece lies under one ceiling plane.
-import { greatestIndex, leastIndex, min, sum } from "d3-array";
+import { greatestIndex, leastIndex, min, sort, sum } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
 import { distanceAlongLine, inFrontOfLine } from "../../../geometry/lines.js";
 import { levelOfPlaneAt } from "../../../geometry/plane.js";
@@ -10,7 +10,7 @@ import { directionOfWall, lineOfWall, wallLengthM } from "../room.js";
 import { areasByPlane, bestCut, partSpots } from "./ceilingCuts.js";
 import { REACH_M, samplesWithin } from "./planView.js";
 import { steepestPart } from "./reveals.js";
-import { bandAround, stretchOfLine } from "./stretches.js";
+import { areSquare, bandAround, SQUARE_COSINE, stretchOfLine } from "./stretches.js";
 import { placesOf } from "./wallView.js";
 
 const PARALLEL_SINE = Math.sin(toRadians(1.5));
@@ -25,10 +25,13 @@ const LEAST_RISER_M = 0.008;
 const LAST_SPOT_TO_EDGE_M = 0.04;
 const IN_LINE_WITH_WALL_M = 0.05;
 
-/** Ceilings are built along the walls and square to them. */
+/** Ceilings are built along the walls and square to them. The first two are those that most of the walls follow. */
 export function directionsOf(walls) {
+  const squareTo = (wall) =>
+    walls.filter((other) => areSquare(directionOfWall(wall), directionOfWall(other), SQUARE_COSINE));
+  const squareLengthM = (wall) => sum(squareTo(wall), wallLengthM);
   const directions = [];
-  for (const wall of [...walls].sort((a, b) => wallLengthM(b) - wallLengthM(a))) {
+  for (const wall of sort(walls, squareLengthM, wallLengthM).reverse()) {
     const direction = directionOfWall(wall);
     const isNew = directions.every((known) => Math.abs(cross2(known, direction)) > PARALLEL_SINE);
     if (isNew) directions.push(direction, perpendicular2(direction));

@@ -3,6 +3,7 @@
 //   wall       stands tall, and nothing shows that the room goes on behind it
 //   lintel     hangs over a doorway, or over furniture that hides the wall's foot
 //   doubtful   too low or too folded to tell: a half-scanned wall, a sofa's back, a curtain
+//   leaf       a door that stands open: it hides a wall, and blocks the way as that would
 //
 // Furniture with ceiling above it is left out, and so are the sides of soffits and beams.
 import { greatest } from "d3-array";
@@ -14,7 +15,7 @@ import { directionOfWall, distanceToWall, lineOfWall, wallLengthM } from "../roo
 import { HIGHEST_DOOR_M, PAST_WALL_M, ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";
 import { isOnStorey, isOverheadAt } from "./planView.js";
 import { isNarrow, runsOfPlane } from "./runs.js";
-import { liesOn, quarterTurnsOf, SAME_LINE_M, stretchOfLine } from "./stretches.js";
+import { areSquare, liesOn, quarterTurnsOf, SAME_LINE_M, SQUARE_COSINE, stretchOfLine } from "./stretches.js";
 
 const UPRIGHT_NORMAL_Y = Math.sin(toRadians(12));
 const LEAST_WALL_TOP_M = 1.1;
@@ -24,6 +25,8 @@ const SLIVER_M = 0.25;
 const NEARLY_SQUARE_COSINE = Math.cos(toRadians(25));
 const NEIGHBOURING_M = 0.45;
 const LONGEST_FURNITURE_M = 1.3;
+const NARROWEST_ROOM_M = 0.75;
+const WIDEST_LEAF_M = 1.1;
 const CURTAIN_TO_WALL_M = 0.5;
 const MOSTLY = 0.7;
 const MOST_GUIDES = 200;
@@ -36,16 +39,16 @@ function isSideOfSoffit(plan, run) {
   return isAboveDoors && !isOverheadAt(plan, run, -PAST_WALL_M, highM);
 }
 
-function kindOfHanging(plan, run) {
-  const isBeam = run.isWholePlane && wallLengthM(run) > WIDEST_DOOR_M && isOverheadAt(plan, run, -PAST_WALL_M, 0);
-  return isBeam || isSideOfSoffit(plan, run) ? null : "lintel";
+const kindOfHanging = (plan, run) => (isSideOfSoffit(plan, run) ? null : "lintel");
+
+function meetsCeiling(plan, run) {
+  return isOverheadAt(plan, run, ROUNDED_EDGE_M, run.topM - ROUNDED_EDGE_M, run.topM + 3 * ROUNDED_EDGE_M);
 }
 
 function kindOfStanding(plan, run) {
   const { topM, bottomM, isFolded } = run;
-  const meetsCeiling = isOverheadAt(plan, run, ROUNDED_EDGE_M, topM - ROUNDED_EDGE_M, topM + 3 * ROUNDED_EDGE_M);
   const isTall = topM > LEAST_WALL_TOP_M && topM - bottomM > LEAST_WALL_SPAN_M;
-  return (isTall || meetsCeiling) && !isFolded ? "wall" : "doubtful";
+  return (isTall || meetsCeiling(plan, run)) && !isFolded ? "wall" : "doubtful";
 }
 
 /** The face turned square to the large face that bears most on it. */
@@ -80,21 +83,49 @@ function judgeCurtain(face, { flat }) {
   return flat.some(isItsWall) ? null : curtain;
 }
 
-/** Where no ceiling was scanned, a wardrobe still shows by the strip of wall above and behind it. */
+/** Where no ceiling was scanned, furniture still shows by a wall that is seen above it or runs on behind it. */
 function standsBefore(face, other) {
-  if (other.kind !== "lintel" || other.isWholePlane || other.topM < face.topM + ROUNDED_EDGE_M / 2) return false;
+  const showsAbove = other.kind === "lintel" && !other.isWholePlane && other.topM > face.topM + ROUNDED_EDGE_M / 2;
+  const runsPast =
+    face.kind === "wall" &&
+    other.kind === "wall" &&
+    other.topM > face.topM &&
+    wallLengthM(other) > wallLengthM(face) + NEIGHBOURING_M;
+  if (!showsAbove && !runsPast) return false;
+
   const line = lineOfWall(face);
   const depthM = -inFrontOfLine(line, other.start);
   const overlapM =
     Math.min(wallLengthM(face), distanceAlongLine(line, other.end)) - Math.max(0, distanceAlongLine(line, other.start));
-  return depthM > ROUNDED_EDGE_M && depthM < LONGEST_FURNITURE_M && overlapM > MOSTLY * wallLengthM(face);
+  const deepestM = showsAbove ? LONGEST_FURNITURE_M : NARROWEST_ROOM_M;
+  return depthM > ROUNDED_EDGE_M && depthM < deepestM && overlapM > MOSTLY * wallLengthM(face);
+}
+
+/** A beam is longer than a door is wide and has ceiling behind it. Unlike a lintel, it does not rest on two piers. */
+function isBeam(plan, face, { standing }) {
+  if (!face.hangs || !face.isWholePlane || wallLengthM(face) <= WIDEST_DOOR_M) return false;
+  const isPier = (other) =>
+    dot2(directionOfWall(other), directionOfWall(face)) > NEARLY_SQUARE_COSINE && comesWithin(SAME_LINE_M, other, face);
+  return standing.filter(isPier).length < 2 && isOverheadAt(plan, face, -PAST_WALL_M, 0);
+}
+
+/** An open door stands a little askew to the walls, and is not seen to reach the ceiling. */
+function isLikeDoorLeaf(plan, face, { flat }) {
+  const isDoorSized = (run) => wallLengthM(run) < WIDEST_LEAF_M && run.topM < HIGHEST_DOOR_M;
+  if (face.kind !== "wall" || !isDoorSized(face) || meetsCeiling(plan, face)) return false;
+  const walls = flat.filter((other) => !isDoorSized(other));
+  const isSquareToWall = (cosine) =>
+    walls.some((wall) => areSquare(directionOfWall(wall), directionOfWall(face), cosine));
+  return isSquareToWall(NEARLY_SQUARE_COSINE) && !isSquareToWall(SQUARE_COSINE);
 }
 
 function judgeByNeighbours(plan, face, neighbours) {
+  if (isBeam(plan, face, neighbours)) return null;
   const hasWallBehind = !face.hangs && neighbours.flat.some((other) => standsBefore(face, other));
   if (hasWallBehind && !isOverheadAt(plan, face, ROUNDED_EDGE_M, 0, face.topM + ROUNDED_EDGE_M)) return null;
   if (face.isFolded) return judgeCurtain(face, neighbours);
   if (isNarrow(face)) return judgeNarrow(face, neighbours);
+  if (isLikeDoorLeaf(plan, face, neighbours)) return { ...face, kind: "leaf" };
   const carriesOn = (other) =>
     other.kind === "wall" && liesOn(lineOfWall(other), face) && comesWithin(WIDEST_DOOR_M, face, other);
   return face.kind === "doubtful" && neighbours.flat.some(carriesOn) ? { ...face, kind: "wall" } : face;
@@ -111,6 +142,7 @@ export function* findFaces(plan, planes) {
   }
   const neighbours = {
     flat: found.filter((face) => !isNarrow(face) && !face.isFolded).slice(0, MOST_GUIDES),
+    standing: found.filter((face) => face.kind === "wall").slice(0, MOST_GUIDES),
     folded: found.filter((face) => face.isFolded).slice(0, MOST_GUIDES),
   };
   const faces = yield* mapInSteps(found, (face) => judgeByNeighbours(plan, face, neighbours));

@@ -49,7 +49,7 @@ function* sidesAround(standpoint, { plan, faces }) {
   const lines = yield* findWallLines(plan, faces, space);
   if (lines.length === 0) throw new Refusal("roomFinding.noWalls");
   const traced = yield* traceOutline(plan, space, lines);
-  const fitted = yield* fitSides(plan, yield* tidyOutline(traced));
+  const fitted = yield* fitSides({ plan, faces }, yield* tidyOutline(traced));
   return yield* tidyOutline(fitted);
 }
 
@@ -89,7 +89,7 @@ export function* measureRoomWithin(scan, tappedPoints, standpoint) {
 
   const survey = yield* stage(0, 0.7, surveyOf(scan, standpoint));
   const tapped = edgesOf(corners).map(([start, end]) => ({ start, end, faces: [] }));
-  const fitted = yield* stage(0.7, 0.8, fitSides(survey.plan, tapped));
+  const fitted = yield* stage(0.7, 0.8, fitSides(survey, tapped));
   const sides = (enclosesRoom(outlineOf({ walls: fitted })) ? fitted : tapped).map((side) => {
     const line = lineOfWall(side);
     return { ...side, faces: survey.faces.filter((face) => liesOn(line, face)) };

@@ -2,7 +2,7 @@
 import { FACE_CLASS } from "../../../geometry/mesh.js";
 import { mapJobs } from "../../../utils/jobs.js";
 import { wallLengthM } from "../room.js";
-import { WIDEST_DOOR_M } from "./buildingSizes.js";
+import { LOWEST_DOOR_M, WIDEST_DOOR_M } from "./buildingSizes.js";
 import { depthOfJambs, depthToFilling, placesAround, revealsOf } from "./reveals.js";
 import { boxesAround, shareOfBox, widenToWall } from "./wallBoxes.js";
 import { isOpen, isSolid, mapWall, solidAreaM2 } from "./wallMap.js";
@@ -12,7 +12,6 @@ const LEAST_SIZES = { door: { widthM: 0.5, heightM: 1.5 }, window: { widthM: 0.3
 // Someone who keeps the phone low still shows this much of a doorway.
 const LEAST_SEEN_DOORWAY_M = 0.9;
 const HIGHEST_THRESHOLD_M = 0.2;
-const LOWEST_DOOR_HEAD_M = 1.8;
 const LOWEST_WINDOW_HEAD_M = 1;
 const LEAST_LABELLED_M = 0.5;
 const LEAST_LABELLED_SHARE = 0.7;
@@ -34,7 +33,7 @@ function kindOf(map, box, reveals) {
   const isFootHidden =
     reveals.bottomM === null &&
     shareOfBox(map, { ...box, bottomM: 0, topM: box.bottomM }, (cell) => isSolid(map, cell)) < HARDLY_ANY_SHARE;
-  const isDoorSized = box.rightM - box.leftM < WIDEST_DOOR_M && box.topM > LOWEST_DOOR_HEAD_M;
+  const isDoorSized = box.rightM - box.leftM < WIDEST_DOOR_M && box.topM > LOWEST_DOOR_M;
   return isFootHidden && isDoorSized && labelledShare(map, box, "window") < HARDLY_ANY_SHARE ? "door" : "window";
 }
 

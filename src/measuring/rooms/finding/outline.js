@@ -2,7 +2,7 @@
 // So a corner needs no scanning, and a wall carries on behind whatever hides it.
 import { max, min, pairs } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
-import { crossingOfLines, distanceAlongLine } from "../../../geometry/lines.js";
+import { crossingOfLines, distanceAlongLine, pointOnLine } from "../../../geometry/lines.js";
 import { distance2, dot2 } from "../../../geometry/vector2.js";
 import { mapInSteps } from "../../../utils/jobs.js";
 import { CORNER_REACH_M } from "./buildingSizes.js";
@@ -28,6 +28,7 @@ const OBLIQUE_CORNER_COST = 0.2;
 const STEP_M = 0.05;
 // Where to look for free space: behind a line, just in front of it, and further in.
 const PROBES_M = [-0.15, 0.12, 0.4];
+const NEAR_PHONE_M = 1;
 const FARTHEST_HIDDEN_CORNER_M = 1;
 const NEARLY_SQUARE_COSINE = Math.cos(toRadians(80));
 const GENTLEST_TURN_COSINE = Math.cos(toRadians(4));
@@ -41,7 +42,7 @@ const spansOf = (line) =>
   }));
 
 /** Gives `costTo(alongM)`: the cost of following the line from `fromM` to there. */
-function costsAlong(plan, { isFree }, line, [fromM, toM]) {
+function costsAlong(plan, { isFree, centre }, line, [fromM, toM]) {
   const stretch = stretchOfLine(line, fromM, toM + 2 * STEP_M);
   const [behind, justInFront, inFront] = PROBES_M.map((inwardM) => cellsAlong(plan, stretch, inwardM, STEP_M));
   const costs = new Float32Array(behind.length).fill(line.spans.length > 0 ? COST_PER_M.unseen : COST_PER_M.guessed);
@@ -57,13 +58,16 @@ function costsAlong(plan, { isFree }, line, [fromM, toM]) {
     costs.fill(COST_PER_M[span.kind], stepAt(span.fromM - STEP_M), stepAt(span.toM + STEP_M));
   }
 
+  // Without this, the cheapest way to cut off free space would be a tiny loop round the phone.
+  const nearnessOf = (step) =>
+    Math.max(1, NEAR_PHONE_M / (STEP_M + distance2(centre, pointOnLine(line, fromM + step * STEP_M))));
   const totals = new Float64Array(costs.length + 1);
   for (let step = 0; step < costs.length; step++) {
     const isOnWall = costs[step] < 2 * COST_PER_M.wall;
     // Furniture may hide the floor at a wall's foot. Where the wall is unseen too, the line is probably inside a wall.
     const facesRoom = isFree[justInFront[step]] || (isOnWall && isFree[inFront[step]]);
     if (!facesRoom) costs[step] += COST_PER_M.noRoomInFront;
-    if (!isOnWall && isFree[behind[step]]) costs[step] += COST_PER_M.roomBehind;
+    if (!isOnWall && isFree[behind[step]]) costs[step] += COST_PER_M.roomBehind * nearnessOf(step);
     totals[step + 1] = totals[step] + costs[step] * STEP_M;
   }
   return (alongM) => {

@@ -22,15 +22,13 @@ const OVER_FURNITURE_M = [0.03, 0.08, 0.15];
 // A curtain's normals swing from side to side but not up and down. This is the difference of their variances.
 const FOLDED_SWING = 0.045;
 
-/** A narrow run is mostly rounded corner, so neither its direction nor its swing is to be trusted. */
+/** A narrow run is mostly rounded corner, so its direction is not to be trusted. */
 export const isNarrow = (run) => run.isWholePlane && wallLengthM(run) < NARROW_M;
 
-function addToColumns({ surface, floorY }, members, { point, direction }, profile, start, end) {
+function addToColumns({ surface, floorY }, members, { point, direction }, columns, start, end) {
   const { positions, normals, weights } = surface;
   const [dx, dz] = direction;
   const originM = dot2(point, direction);
-  const { columns } = profile;
-  let swing = 0;
   for (let index = start; index < end; index++) {
     const sample = members[index];
     const at = 3 * sample;
@@ -39,7 +37,7 @@ function addToColumns({ surface, floorY }, members, { point, direction }, profil
     const key = Math.floor(alongM / COLUMN_M);
     let column = columns.get(key);
     if (column === undefined) {
-      column = { fromM: alongM, toM: alongM, bottomM: heightM, topM: heightM, areaM2: 0 };
+      column = { fromM: alongM, toM: alongM, bottomM: heightM, topM: heightM, areaM2: 0, swingM2: 0 };
       columns.set(key, column);
     }
     if (alongM < column.fromM) column.fromM = alongM;
@@ -48,12 +46,18 @@ function addToColumns({ surface, floorY }, members, { point, direction }, profil
     else if (heightM > column.topM) column.topM = heightM;
     column.areaM2 += weights[sample];
     const sideways = dx * normals[at] + dz * normals[at + 2];
-    swing += sideways * sideways - normals[at + 1] * normals[at + 1];
+    column.swingM2 += weights[sample] * (sideways * sideways - normals[at + 1] * normals[at + 1]);
   }
-  profile.swing += swing / members.length;
 }
 
 const hangs = (column) => column.bottomM > HANGING_ABOVE_M;
+
+/** The columns at either end have no say, since a rounded corner swings too. */
+function isFolded(columns) {
+  const inner = columns.slice(1, -1);
+  const swing = sum(inner, (column) => column.swingM2) / sum(inner, (column) => column.areaM2);
+  return columns.at(-1).toM - columns[0].fromM > NARROW_M && swing > FOLDED_SWING;
+}
 
 function runOf(line, columns) {
   return {
@@ -84,16 +88,15 @@ function withoutFurniture(plan, line, columns) {
 
 export function* runsOfPlane(plan, { normal, centre, members }) {
   const line = { point: toPlan(centre), direction: normalize2([normal[2], -normal[0]]) };
-  const profile = { columns: new Map(), swing: 0 };
+  const columnsByKey = new Map();
   yield* inChunks(members.length, SAMPLES_PER_CHUNK, (start, end) =>
-    addToColumns(plan, members, line, profile, start, end),
+    addToColumns(plan, members, line, columnsByKey, start, end),
   );
 
-  const inOrder = [...profile.columns.values()].sort((a, b) => a.fromM - b.fromM);
+  const inOrder = [...columnsByKey.values()].sort((a, b) => a.fromM - b.fromM);
   const groups = splitIntoRuns(inOrder, (first, column) => hangs(first) === hangs(column));
   return groups
     .map((columns) => withoutFurniture(plan, line, columns))
     .filter((columns) => columns.length > 0)
-    .map((columns) => ({ ...runOf(line, columns), isWholePlane: groups.length === 1 }))
-    .map((run) => ({ ...run, isFolded: profile.swing > FOLDED_SWING && !isNarrow(run) }));
+    .map((columns) => ({ ...runOf(line, columns), isWholePlane: groups.length === 1, isFolded: isFolded(columns) }));
 }

@@ -8,6 +8,9 @@ import { direction2, dot2, midpoint2, moveAlong2, perpendicular2 } from "../../.
 export const PARALLEL_COSINE = Math.cos(toRadians(10));
 export const SAME_LINE_M = 0.08;
 
+/** Most rooms are built at least this square. */
+export const SQUARE_COSINE = Math.cos(toRadians(5));
+
 export const stretchOfLine = (line, fromM, toM) => ({ start: pointOnLine(line, fromM), end: pointOnLine(line, toM) });
 
 /** Whether a stretch lies on a line and faces the same way. */
@@ -26,6 +29,11 @@ export function quarterTurnsOf([x, z]) {
     [-x, -z],
     [z, -x],
   ];
+}
+
+/** Whether two directions run along or square to each other. */
+export function areSquare(first, second, leastCosine) {
+  return quarterTurnsOf(first).some((turn) => dot2(turn, second) > leastCosine);
 }
 
 /** The rectangle that reaches from `behindM` behind a stretch to `inFrontM` in front of it. */

@@ -1,11 +1,11 @@
 // Settles each side of the outline on its wall's own samples, and finds the corners anew.
-import { greatest, group, mean, median, sum } from "d3-array";
+import { extent, greatest, group, mean, median, quantile, sum } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
-import { crossingOfLines, pointOnLine } from "../../../geometry/lines.js";
+import { crossingOfLines, distanceAlongLine, pointOnLine } from "../../../geometry/lines.js";
 import { cross2, distance2, dot2, moveAlong2, normalize2, perpendicular2 } from "../../../geometry/vector2.js";
 import { mapInSteps, mapJobs } from "../../../utils/jobs.js";
-import { lineOfWall, wallLengthM } from "../room.js";
-import { ROUNDED_EDGE_M } from "./buildingSizes.js";
+import { distanceToWall, lineOfWall, wallLengthM } from "../room.js";
+import { HIGHEST_DOOR_M, LOWEST_DOOR_M, ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";
 import { samplesWithin } from "./planView.js";
 import { bandAround, quarterTurnsOf } from "./stretches.js";
 import { placesOf } from "./wallView.js";
@@ -19,6 +19,8 @@ const OUTLIER_M = 0.045;
 const REFITS = 5;
 const SLICE_M = 0.02;
 const REACH_STEP_M = 0.15;
+const STRAY_SHARE = 0.02;
+const LEAST_LINTEL_M = 0.15;
 
 // A wall is made square to a longer one only if the scan cannot tell the difference: its ends move by less than this.
 const UNNOTICEABLE_M = 0.015;
@@ -38,8 +40,24 @@ function layersAt(slope, places) {
   return [...slices].map(([index, slice]) => {
     const layer = slice.concat(slices.get(index + 1) ?? []);
     const worth = reachOf(layer, "alongM") * reachOf(layer, "heightM") * Math.sqrt(sum(layer, (place) => place.areaM2));
-    return { alongM: 0, inFrontM: mean(layer, offsetOf), slope, seenLengthM: 0, worth };
+    return { alongM: 0, inFrontM: mean(layer, offsetOf), slope, seenLengthM: 0, worth, places: layer };
   });
+}
+
+/** A door may fill nearly all of a short wall. If a layer is sized like one, this gives the lintel over it. */
+function lintelOver(layer, places) {
+  const [leftM, rightM] = extent(layer.places, (place) => place.alongM);
+  const topM = quantile(layer.places, 1 - STRAY_SHARE, (place) => place.heightM);
+  if (rightM - leftM > 2 * WIDEST_DOOR_M || topM < LOWEST_DOOR_M || topM > HIGHEST_DOOR_M) return null;
+  const above = places.filter(({ alongM, heightM }) => heightM > topM && alongM > leftM && alongM < rightM);
+  return sum(above, (place) => place.areaM2) > LEAST_LINTEL_M * (rightM - leftM) ? above : null;
+}
+
+function* bestLayerOf(places) {
+  // The side's own direction may straddle two layers. The normals never do, but they are noisier.
+  const slopeOfNormals = -median(places, (place) => place.facesRight / place.facesIn);
+  const layers = yield* mapInSteps([0, slopeOfNormals], (slope) => layersAt(slope, places));
+  return greatest(layers.flat(), (layer) => layer.worth);
 }
 
 /** One round of a straight-line fit of `inFrontM` to `alongM`, with Tukey's weights. */
@@ -62,20 +80,30 @@ function refit(places, fit) {
   return total > 0 ? { alongM, inFrontM, slope, seenLengthM: Math.sqrt(12 * variance) } : fit;
 }
 
-function* fitLine(plan, side) {
-  const line = lineOfWall(side);
+/** Leaves out the rounded corners, and the stretches that an open door hides. */
+function* placesOnWall(plan, side, leaves) {
   const lengthM = wallLengthM(side);
   const marginM = Math.min(ROUNDED_EDGE_M, lengthM / 3);
+  const hiddenSpans = leaves
+    .map(({ start, end }) => [start, end])
+    .filter((ends) => ends.some((end) => distanceToWall(side, end) < BAND_M))
+    .map((ends) => extent(ends, (end) => distanceAlongLine(lineOfWall(side), end)));
+  const isHidden = ({ alongM, heightM }) =>
+    heightM < HIGHEST_DOOR_M && hiddenSpans.some(([fromM, toM]) => alongM > fromM && alongM < toM);
   const samples = yield* samplesWithin(plan, bandAround(side, BAND_M, BAND_M));
-  const places = (yield* placesOf(plan, side, samples, MOST_SAMPLES)).filter(
-    ({ facesIn, alongM }) => facesIn > FACING_COSINE && alongM > marginM && alongM < lengthM - marginM,
-  );
+  return (yield* placesOf(plan, side, samples, MOST_SAMPLES))
+    .filter(({ facesIn, alongM }) => facesIn > FACING_COSINE && alongM > marginM && alongM < lengthM - marginM)
+    .filter((place) => !isHidden(place));
+}
+
+function* fitLine(plan, side, leaves) {
+  const line = lineOfWall(side);
+  const places = yield* placesOnWall(plan, side, leaves);
   if (places.length < LEAST_SAMPLES) return { ...line, seenLengthM: 0 };
 
-  // The side's own direction may straddle two layers. The normals never do, but they are noisier.
-  const slopeOfNormals = -median(places, (place) => place.facesRight / place.facesIn);
-  const layers = yield* mapInSteps([0, slopeOfNormals], (slope) => layersAt(slope, places));
-  let fit = greatest(layers.flat(), (layer) => layer.worth);
+  const largest = yield* bestLayerOf(places);
+  const lintel = lintelOver(largest, places);
+  let fit = lintel ? yield* bestLayerOf(lintel) : largest;
   for (let round = 0; round < REFITS; round++) fit = refit(places, fit);
   const inward = perpendicular2(line.direction);
   return {
@@ -98,8 +126,9 @@ function squareWhereInDoubt(lines) {
   }
 }
 
-export function* fitSides(plan, sides) {
-  const lines = yield* mapJobs(sides, (side) => fitLine(plan, side));
+export function* fitSides({ plan, faces }, sides) {
+  const leaves = faces.filter((face) => face.kind === "leaf");
+  const lines = yield* mapJobs(sides, (side) => fitLine(plan, side, leaves));
   squareWhereInDoubt(lines);
   const corners = sides.map(({ start }, index) => {
     const crossing = crossingOfLines(lines.at(index - 1), lines[index]);

@@ -84,7 +84,7 @@ function linesAroundSpace({ points }, mainDirection) {
 
 export function* findWallLines(plan, allFaces, space) {
   const borders = yield* mapInSteps(allFaces, (face) => bordersOn(plan, space, face));
-  const faces = allFaces.filter((_, index) => borders[index]);
+  const faces = allFaces.filter((face, index) => borders[index] && face.kind !== "leaf");
   const worthOf = (face) => (face.kind === "doubtful" ? DOUBTFUL_WORTH * face.areaM2 : face.areaM2);
   faces.sort((a, b) => worthOf(b) - worthOf(a));
   const walls = faces.filter((face) => face.kind === "wall" && wallLengthM(face) > LEAST_WALL_M);

@@ -69,3 +69,18 @@ test("an unscanned ceiling is inferred, as high as the walls were seen", () => {
 
   expect(ceilingsOf(room)).toMatchObject([{ inferred: true, maxHeightM: expect.closeTo(2, 1) }]);
 });
+
+test("a beam keeps its shape where its end is hidden, though the longest wall slants", () => {
+  const outline = [
+    [0, 0],
+    [5, 0],
+    [5, 2],
+    [0, 3.5],
+  ];
+  const isHidden = ([x, y, z]) => y > 2 && Math.abs(x - 2.5) < 0.9 && z > 2.3;
+  const isMissed = (point) => isHidden(point) || (point[1] > 2.22 && Math.abs(point[0] - 2.5) < 0.28);
+
+  const room = roomIn(scanOf([...shellOf({ outline }), ...box([2.2, 2.2, 0], [2.8, 2.5, 2.6])], { isMissed }));
+
+  expect(ceilingsOf(room).at(-1)).toMatchObject({ kind: "soffit", trueAreaM2: aboutM2(0.6 * 2.75) });
+});

@@ -1,4 +1,5 @@
 import { flat } from "../../../../dev/scenes/flat.js";
+import { box } from "../../../../dev/scenes/shapes.js";
 import { FACE_CLASS } from "../../../../src/geometry/mesh.js";
 import { about, roomIn, scanOf, shellOf } from "../../../support/roomScans.js";
 
@@ -61,4 +62,14 @@ test("a door that is flush with the wall is taken from the labels", () => {
   expect(openingsOf([], { labelAt })).toMatchObject([
     { kind: "door", widthM: expect.closeTo(0.9, 0.7), depthM: null, inferred: true },
   ]);
+});
+
+test("a wide doorway's lintel is no beam, though the scan does not join it to the wall", () => {
+  const doorway = { ...DOOR, kind: "doorway", startM: 1.2, widthM: 1.6, revealM: 0.12 };
+  const ceilingBeyond = box([0, 2.5, -1.5], [4, 2.55, -0.12]);
+  const isMissed = ([x, y, z]) => Math.abs(z) < 0.02 && y > 1.7 && Math.abs(x - 2) > 0.85;
+
+  const room = roomIn(scanOf([...shellOf({ openings: [doorway] }), ...ceilingBeyond], { isMissed }));
+
+  expect(room.openings).toMatchObject([{ kind: "door", widthM: about(1.6) }]);
 });

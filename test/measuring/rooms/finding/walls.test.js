@@ -143,3 +143,50 @@ test("a larger storey above does not make furniture of the walls", () => {
   expect(lengthsOf(room.walls)).toEqual(FOUR_BY_THREE);
   expect(room.ceilings).toHaveLength(1);
 });
+
+test("a shallow alcove is part of the room, not a door", () => {
+  const outline = [
+    [0, 0],
+    [1, 0],
+    [1, -0.4],
+    [2, -0.4],
+    [2, 0],
+    [4, 0],
+    [4, 3],
+    [0, 3],
+  ];
+
+  expect(floorAreaM2(roomIn(scanOf(shellOf({ outline }))))).toBeCloseTo(12.4, 1);
+});
+
+test("a corridor ends at the wall, not at the door that nearly fills it", () => {
+  const door = { kind: "door", wall: 1, startM: 0.1, widthM: 0.9, sillM: 0, heightM: 2.05, revealM: 0.1 };
+  const corridor = shellOf({ outline: rectangle([0, 0], [4, 1.1]), openings: [door] });
+
+  expect(lengthsOf(roomIn(scanOf(corridor), [1, 1.4, 0.5]).walls)).toEqual([1.1, 1.1, 4, 4].map(about));
+});
+
+describe("when the phone was never raised,", () => {
+  const isMissed = ([, y]) => y > 1.8;
+
+  test("an open door does not make its wall slant", () => {
+    const leaf = wall({ left: [0.05, 0.25], right: [0.95, 0.06], heightM: 2, openings: [] });
+    const isHidden = (point) => isMissed(point) || (point[0] < 1 && point[2] < 0.03);
+    const shape = [...shellOf({ outline: rectangle([0, 0], [2.2, 2]) }), ...leaf];
+
+    expect(lengthsOf(roomIn(scanOf(shape, { isMissed: isHidden })).walls)).toEqual([2, 2, 2.2, 2.2].map(about));
+  });
+
+  test("a window's reveals do not cut a corridor in two", () => {
+    const window = { kind: "window", wall: 0, startM: 2, widthM: 1, sillM: 0.6, heightM: 1.4, revealM: 0.25 };
+    const corridor = shellOf({ outline: rectangle([0, 0], [5, 1.1]), openings: [window] });
+
+    expect(floorAreaM2(roomIn(scanOf(corridor, { isMissed }), [1, 1.4, 0.5]))).toBeCloseTo(5.5, 1);
+  });
+
+  test("a large screen is told by the wall that runs on behind it", () => {
+    const screen = box([0.3, 0.3, 0.2], [3.7, 1.5, 0.25]);
+
+    expect(lengthsOf(roomIn(scanOf([...shellOf(), ...screen], { isMissed })).walls)).toEqual(FOUR_BY_THREE);
+  });
+});
