@@ -1,6 +1,8 @@
 // Picks, from the gaps in every wall, the opening that the user faces.
 import { least } from "d3-array";
-import { dot } from "../../geometry/vector3.js";
+import { between, samplesThatAre } from "../../geometry/slabs.js";
+import { extentAlong } from "../../geometry/spread.js";
+import { dot, UP } from "../../geometry/vector3.js";
 import { mapJobs } from "../../utils/jobs.js";
 import { edgesOfGap } from "./edges.js";
 import { findGaps } from "./gaps.js";
@@ -24,6 +26,12 @@ const UNSEEN_EDGE_COST_M = 0.8;
 const SET_BACK_JAMB_COST_M = 0.2;
 const ASIDE_COST = 2;
 
+// A wall screens off an opening if it stands this far before it, is in sight, and is higher than a worktop.
+const DEEPEST_WARDROBE_M = 0.75;
+const PARALLEL_COSINE = 0.95;
+const SIGHT_M = 0.7;
+const BELOW_HAND_M = 0.3;
+
 const isPlain = (jamb) => jamb.hasWallBeside && jamb.areaM2 >= PLAIN_JAMB_DEPTH_M * (jamb.topM - jamb.bottomM);
 
 function isCredible({ left, right }, { leftM, rightM, bottomM, topM, hasSill, hasHead, hasLintel }) {
@@ -36,6 +44,7 @@ function isCredible({ left, right }, { leftM, rightM, bottomM, topM, hasSill, ha
   return (hasSill || hasLintel) && (hasPlainJambs || (isTall && isAsWideAsDoor && isInWall));
 }
 
+const distanceTo = (wall, point) => dot(point, wall.out) - wall.faceM;
 const countFalse = (...facts) => facts.filter((holds) => !holds).length;
 
 function* openingsInLip(surface, wall, standpoint) {
@@ -44,7 +53,7 @@ function* openingsInLip(surface, wall, standpoint) {
     const { left, right } = gap;
     const alongM = dot(standpoint, wall.right);
     const asideM = Math.max(0, left.atM - alongM, alongM - right.atM);
-    const distanceM = dot(standpoint, wall.out) - wall.faceM;
+    const distanceM = distanceTo(wall, standpoint);
     if (asideM > MOST_ASIDE_PER_M * distanceM) continue;
 
     const edges = yield* edgesOfGap(surface, gap);
@@ -56,8 +65,7 @@ function* openingsInLip(surface, wall, standpoint) {
   return openings;
 }
 
-function* openingsIn(surface, samples, plane, standpoint) {
-  const wall = yield* wallIn(surface, samples, plane);
+function* openingsIn(surface, wall, standpoint) {
   for (const depthM of LIP_DEPTHS_M) {
     const openings = yield* openingsInLip(surface, yield* withLip(surface, wall, depthM), standpoint);
     if (openings.length > 0) return openings;
@@ -65,8 +73,22 @@ function* openingsIn(surface, samples, plane, standpoint) {
   return [];
 }
 
+/** Whether an opening is seen past the edge of a nearer wall. The user then faces a doorway that was half scanned. */
+function* screensOff(surface, wall, opening, standpoint) {
+  const aheadM = distanceTo(opening.wall, standpoint) - distanceTo(wall, standpoint);
+  if (aheadM < DEEPEST_WARDROBE_M || dot(wall.out, opening.wall.out) < PARALLEL_COSINE) return false;
+  const alongM = dot(standpoint, wall.right);
+  const inSight = yield* samplesThatAre(surface, wall.face, between(wall.right, alongM - SIGHT_M, alongM + SIGHT_M));
+  const [bottomM, topM] = yield* extentAlong(surface, inSight, UP);
+  return topM - bottomM >= TALL_M && topM > standpoint[1] - BELOW_HAND_M;
+}
+
 /** Gives `{ wall, edges }`, or undefined if the user faces no opening in any of the planes. */
 export function* chooseOpening(surface, samples, planes, standpoint) {
-  const openings = yield* mapJobs(planes, (plane) => openingsIn(surface, samples, plane, standpoint));
-  return least(openings.flat(), (opening) => opening.costM);
+  const walls = yield* mapJobs(planes, (plane) => wallIn(surface, samples, plane));
+  const openings = yield* mapJobs(walls, (wall) => openingsIn(surface, wall, standpoint));
+  const best = least(openings.flat(), (opening) => opening.costM);
+  if (!best) return undefined;
+  const screens = yield* mapJobs(walls, (wall) => screensOff(surface, wall, best, standpoint));
+  return screens.includes(true) ? undefined : best;
 }

@@ -5,6 +5,8 @@ import { joinSamples } from "../../geometry/samples/samples.js";
 import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
 import { coverOf, medianOf, peaksOf, spreadAlong } from "../../geometry/samples/spread.js";
 import { scale, UP } from "../../geometry/vector3.js";
+import { mapJobs } from "../../utils/jobs.js";
+import { clamp } from "../../utils/limits.js";
 import { COVER_STEP_M, LIP_COSINE, REVEAL_REACH_M } from "./gaps.js";
 
 const DEEPEST_REVEAL_M = 0.9;
@@ -22,15 +24,30 @@ const LEAST_FACE_COVER = 0.35;
 // A rounded corner parts a face from the reveal that runs up to it by at most this.
 const FACE_GAP_M = 0.06;
 const BREAK_M = 0.05;
+const FLAT_SINE = 0.1;
+const MOST_ROUNDING_M = 0.04;
 
-/** Where the reveal of the jamb at `atM` stops along `inwards`, or null if it runs on as a side wall does. */
-function* endOfReveal(surface, wall, samples, atM, sign) {
+function revealAt(surface, wall, samples, atM, sign) {
   const onJamb = between(wall.right, atM - REVEAL_REACH_M, atM + REVEAL_REACH_M);
-  const reveal = yield* samplesThatAre(surface, samples, onJamb, facing(scale(wall.right, -sign), LIP_COSINE));
+  return samplesThatAre(surface, samples, onJamb, facing(scale(wall.right, -sign), LIP_COSINE));
+}
+
+/** Where a reveal stops along `inwards`, or null if it runs on as a side wall does. */
+function* endOfReveal(surface, wall, reveal) {
   const depths = yield* spreadAlong(surface, reveal, scale(wall.out, -1));
   const breakM = firstBreakIn(depths, -wall.faceM, BREAK_M);
   const hasEnd = reveal.length > 0 && wall.faceM + breakM < DEEPEST_REVEAL_M - BREAK_M;
   return hasEnd ? freeEndOf(depths, breakM) : null;
+}
+
+/** The sensor rounds as much off a reveal's far edge as off its near one, whose true place the wall's face gives. */
+function* unroundedEnd(surface, { out }, reveal, faceM, endM) {
+  const inwards = scale(out, -1);
+  const upToEnd = between(inwards, -Infinity, endM + FACE_REACH_M);
+  const flat = yield* samplesThatAre(surface, reveal, upToEnd, facing(out, -FLAT_SINE), facing(inwards, -FLAT_SINE));
+  if (flat.length === 0) return endM;
+  const roundingM = clamp(faceM - freeEndOf(yield* spreadAlong(surface, flat, out)), 0, MOST_ROUNDING_M);
+  return Math.max(endM, freeEndOf(yield* spreadAlong(surface, flat, inwards)) + roundingM);
 }
 
 /** Of two ends that nearly agree, the deeper was seen better. One far deeper runs on along a door leaf or side wall. */
@@ -68,10 +85,11 @@ export function* revealOf(surface, samples, { wall, edges }) {
   const beside = yield* alongJambs(surface, wall, levelFace, edges, -WALL_BAND_M);
   const faceM = beside.length > 0 ? medianOf(yield* spreadAlong(surface, beside, wall.out)) : wall.faceM;
 
-  const endsM = [
-    yield* endOfReveal(surface, wall, level, edges.leftM, -1),
-    yield* endOfReveal(surface, wall, level, edges.rightM, 1),
+  const reveals = [
+    yield* revealAt(surface, wall, level, edges.leftM, -1),
+    yield* revealAt(surface, wall, level, edges.rightM, 1),
   ];
+  const endsM = yield* mapJobs(reveals, (reveal) => endOfReveal(surface, wall, reveal));
   const endM = sharedEnd(faceM, endsM);
   if (endM === undefined) return { faceM, revealM: null };
 
@@ -88,5 +106,6 @@ export function* revealOf(surface, samples, { wall, edges }) {
   const bearsItOut = (otherM) =>
     otherM === null || Math.abs(otherM - endM) <= FACE_GAP_M || otherM - endM >= NARROWEST_LEAF_M;
   const isSure = faceM + endM >= THINNEST_WALL_M && endsM.every(bearsItOut);
-  return { faceM, revealM: isSure ? faceM + endM : null };
+  if (!isSure) return { faceM, revealM: null };
+  return { faceM, revealM: faceM + (yield* unroundedEnd(surface, wall, reveals[endsM.indexOf(endM)], faceM, endM)) };
 }

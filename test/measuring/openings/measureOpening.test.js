@@ -1,3 +1,4 @@
+import { pairs } from "d3-array";
 import { pointsOfWalk } from "../../../dev/scenes/depthFrames.js";
 import { table } from "../../../dev/scenes/furniture.js";
 import { room, ROOM } from "../../../dev/scenes/room.js";
@@ -136,4 +137,26 @@ test("a patch that the sensor missed is not a window", () => {
 
 test("an empty floor is refused", () => {
   expect(() => measure(FLOOR)).toThrow("elementFinding.noWall");
+});
+
+test("a half-scanned doorway is refused, though a whole one shows through it", () => {
+  const doorBeyond = transformShape(turnAndShift(0, [0, 0, -1.2]), [...FLOOR, ...wallWith(DOORWAY)]);
+  const leftPier = box([0, 0, -0.14], [0.6, 2, 0]);
+
+  expect(() => measure([...FLOOR, ...leftPier, ...doorBeyond])).toThrow("elementFinding.noOpening");
+});
+
+test("rounded edges do not shorten the reveal of a doorway that was seen from one side", () => {
+  const leftSide = [
+    [0, 0],
+    [0.57, 0],
+    [0.6, -0.03],
+    [0.6, -0.17],
+  ];
+  const rightSide = leftSide.map(([x, z]) => [2 - x, z]).reverse();
+  const piers = [leftSide, rightSide].flatMap((side) =>
+    pairs(side).flatMap(([left, right]) => wall({ left, right, heightM: 2, openings: [] })),
+  );
+
+  expect(measure([...FLOOR, ...FLOOR_BEYOND, ...piers]).revealM).toEqual(withinMm(15, 0.2));
 });
