@@ -1,5 +1,5 @@
 // Measures each tread behind its nosing: its height, its depth and its two sides.
-import { median, sort } from "d3-array";
+import { sort } from "d3-array";
 import { boundaryOf, firstBreakIn, freeEndOf } from "../../geometry/samples/boundary.js";
 import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
 import { medianOf, spreadAlong } from "../../geometry/samples/spread.js";
@@ -75,7 +75,9 @@ function settleSide(run, index, side) {
   const first = clamp(index - (NEIGHBOURS - 1) / 2, 0, Math.max(0, run.length - NEIGHBOURS));
   const treads = run.slice(first, first + NEIGHBOURS).filter((step) => !step.isLanding);
   const withFaces = treads.filter((step) => step.sides[side].isFace);
-  const usualM = median(withFaces.length > 0 ? withFaces : treads, (step) => step.sides[side].atM) ?? own.atM;
+  const reachesM = sort((withFaces.length > 0 ? withFaces : treads).map((step) => step.sides[side].atM));
+  // Of two in the middle, the wider counts: a gap only ever makes a tread narrower.
+  const usualM = reachesM[Math.floor(reachesM.length / 2)] ?? own.atM;
 
   const stopsShort = own.isFace ? own.isWall && own.atM < usualM - CLUTTER_M : own.atM < usualM;
   const spreads = run[index].isLanding && own.atM > usualM + SAME_SIDE_M;

@@ -158,3 +158,13 @@ test.each([
 ])("%s is refused", (_, shape) => {
   expect(() => measure(shape)).toThrow("elementFinding.noStair");
 });
+
+test("a gap at the side of one of two treads narrows no step, and is pointed out", () => {
+  const isSecondTread = ({ corners }) => corners.every(([, y]) => y === 2 * STEP.riseM);
+  const rest = flight([STEP, STEP, LANDING]).filter((face) => !isSecondTread(face));
+  const seenPart = level([0, 0.25], [0.6, 0.5], 2 * STEP.riseM);
+
+  expect(measure([FLOOR, ...rest, seenPart]).steps).toMatchObject(
+    [true, false, true].map((isWidthSeen) => ({ widthM: withinMm(15, WIDTH_M), isWidthSeen })),
+  );
+});
