@@ -6,7 +6,7 @@ import { extentAlong, spreadAlong } from "../../geometry/samples/spread.js";
 import { dot, scale, UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { floodUnderTops } from "./floodUnderTops.js";
-import { backdropsAmong, ceilingAmong, wallsAmong } from "./surroundings.js";
+import { backdropsAmong, ceilingAmong, isWallSized, wallsAmong } from "./surroundings.js";
 
 /** What lies this near to the floor, a wall or the ceiling is taken away with it, as a skirting board must be. */
 export const CLEARANCE_M = 0.035;
@@ -14,21 +14,32 @@ export const CLEARANCE_M = 0.035;
 const HIGHEST_SKIRTING_M = 0.2;
 const BEYOND_OUTLINE_M = 0.15;
 const BEHIND_WALL_M = 0.1;
+const JUST_BEHIND_M = 0.5;
+const LOWEST_MIRROR_M = 0.5;
 // Loose, to take the rounded seam between two walls as well.
 const WALL_LIKE_COSINE = 0.5;
 const TOUCHING_M = 0.02;
 const LEAST_TOUCHING_SAMPLES = 10;
 
-function onPlane({ normal, centre, right, leftM, rightM }) {
+function onPlane({ normal, centre, right, leftM, rightM }, [fromM, toM] = [-BEHIND_WALL_M, CLEARANCE_M]) {
   const atM = dot(centre, normal);
-  return [
-    between(normal, atM - BEHIND_WALL_M, atM + CLEARANCE_M),
-    between(right, leftM - BEYOND_OUTLINE_M, rightM + BEYOND_OUTLINE_M),
-  ];
+  return [between(normal, atM + fromM, atM + toM), between(right, leftM - BEYOND_OUTLINE_M, rightM + BEYOND_OUTLINE_M)];
 }
 
 const inFrontOf = ({ normal, centre }, leastM, mostM = Infinity) =>
   between(normal, dot(centre, normal) + leastM, dot(centre, normal) + mostM);
+
+/** What floats behind a face as large as a wall is the image in a mirror. A dresser's back stands on the floor. */
+function* withoutReflections(surface, samples, backdrops, floor) {
+  let rest = samples;
+  for (const wall of backdrops.filter((backdrop) => isWallSized(backdrop, floor))) {
+    const justBehind = onPlane(wall, [-JUST_BEHIND_M, -BEHIND_WALL_M]);
+    const feet = yield* samplesThatAre(surface, rest, ...justBehind, inFrontOf(floor, 0, LOWEST_MIRROR_M));
+    if (feet.length >= LEAST_TOUCHING_SAMPLES) continue;
+    rest = yield* samplesThatAreNot(surface, rest, ...onPlane(wall, [-Infinity, -BEHIND_WALL_M]));
+  }
+  return rest;
+}
 
 /** The piece without any upright face that could be a wall. Its tops and outer sides still hold it together. */
 function* coreOf(surface, samples, backdrops, search) {
@@ -83,8 +94,9 @@ export function* isolatePiece(surface, samples, { planes, floor, picked, gapM })
   const search = { picked, gapM, overSkirting: inFrontOf(floor, skirtingM) };
   const levels = [floor, ceilingAmong(planes, floor)].filter(Boolean);
   const clearOfLevels = levels.map((plane) => inFrontOf(plane, CLEARANCE_M));
-  const standing = yield* stage(0, 0, samplesThatAre(surface, samples, ...clearOfLevels));
+  const offLevels = yield* stage(0, 0, samplesThatAre(surface, samples, ...clearOfLevels));
   const backdrops = yield* stage(0.1, 0.1, backdropsAmong(surface, planes, picked));
+  const standing = yield* stage(0.1, 0.1, withoutReflections(surface, offLevels, backdrops, floor));
   const core = yield* stage(0.2, 0.3, coreOf(surface, standing, backdrops, search));
   const walls = yield* stage(0.5, 0.5, wallsAmong(surface, backdrops, core));
   return yield* stage(0.6, 0.8, clearOfWalls(surface, standing, walls, search));

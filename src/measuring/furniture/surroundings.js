@@ -1,10 +1,10 @@
 // Tells the room's planes from those of the piece.
-import { least } from "d3-array";
+import { least, sort } from "d3-array";
 import { toRadians } from "../../geometry/angles.js";
 import { axesOfPlane, heightAbovePlane } from "../../geometry/plane.js";
 import { between, facing, samplesThatAre, samplesThatAreNot } from "../../geometry/samples/slabs.js";
 import { extentAlong } from "../../geometry/samples/spread.js";
-import { dot, UP } from "../../geometry/vector3.js";
+import { distance, dot, UP } from "../../geometry/vector3.js";
 import { mapJobs } from "../../utils/jobs.js";
 
 const ALIGNED_COSINE = Math.cos(toRadians(10));
@@ -27,6 +27,7 @@ const WALL_BEYOND_TOP_M = 0.3;
 const NARROWEST_WALL_M = 0.7;
 // A chimney breast also stands before a wall, but is as high.
 const WALL_OVER_HEADBOARD_M = 0.2;
+const HIGHEST_BACKREST_M = 1.25;
 
 const isUpright = (plane) => Math.abs(plane.normal[1]) <= UPRIGHT_SINE;
 const behind = ({ normal, centre }) => between(normal, -Infinity, dot(centre, normal) - BEHIND_M);
@@ -75,7 +76,12 @@ export function* backdropsAmong(surface, planes, picked) {
   const facingPicked = planes.filter(
     (plane) => isUpright(plane) && plane.areaM2 >= LEAST_BACKDROP_M2 && heightAbovePlane(picked, plane) >= IN_FRONT_M,
   );
-  return yield* mapJobs(facingPicked.slice(0, MOST_BACKDROPS), (plane) => withOutline(surface, plane));
+  const mostLoomingFirst = sort(facingPicked, (plane) => distance(plane.centre, picked) ** 2 / plane.areaM2);
+  return yield* mapJobs(mostLoomingFirst.slice(0, MOST_BACKDROPS), (plane) => withOutline(surface, plane));
+}
+
+export function isWallSized({ leftM, rightM, topM }, floor) {
+  return rightM - leftM >= NARROWEST_WALL_M && topM - floor.centre[1] >= HIGHEST_BACKREST_M;
 }
 
 const standsBefore = (face, wall) =>

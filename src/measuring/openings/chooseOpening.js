@@ -1,7 +1,7 @@
 // Picks, from the gaps in every wall, the opening that the user faces.
 import { least } from "d3-array";
-import { between, samplesThatAre } from "../../geometry/slabs.js";
-import { extentAlong } from "../../geometry/spread.js";
+import { between, samplesThatAre } from "../../geometry/samples/slabs.js";
+import { extentAlong } from "../../geometry/samples/spread.js";
 import { dot, UP } from "../../geometry/vector3.js";
 import { mapJobs } from "../../utils/jobs.js";
 import { edgesOfGap } from "./edges.js";

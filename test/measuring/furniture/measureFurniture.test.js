@@ -142,3 +142,16 @@ test("a piece that runs out of reach is refused, not cut short", () => {
     "elementFinding.pieceTooLarge",
   );
 });
+
+test("the image of a chest in the mirror over it is not part of it", () => {
+  const niche = wall({ left: [0, 0], right: [1.2, 0], heightM: 1.4, openings: [] });
+  const image = [...box([0, 0.88, -0.45], [1.2, 0.9, 0]), ...box([0.2, 0.9, -0.3], [0.4, 1.3, -0.15])];
+
+  expect(measure([...FLOOR, ...CHEST, ...niche, ...image], ON_CHEST).box).toMatchObject(sizesOf(CHEST_SIZES, 20));
+});
+
+test("a dresser's upper cupboard is not taken for a mirror", () => {
+  const dresser = [...box([0, 0, 0.3], [1.2, 0.9, 0.9]), ...box([0, 0.9, 0.3], [1.2, 1.5, 0.6])];
+
+  expect(measure([...FLOOR, ...dresser], [0.6, 0.9, 0.8]).box.depthM).toEqual(withinMm(10, 0.6));
+});
