@@ -4,9 +4,10 @@ import polylabel from "polylabel";
 import { toRadians } from "../../geometry/angles.js";
 import { crossingOfLines, distanceAlongLine, inFrontOfLine, lineThrough, pointOnLine } from "../../geometry/lines.js";
 import { edgesOf, perimeterOf } from "../../geometry/polygon.js";
-import { add2, cross2, direction2, distance2, dot2, midpoint2, scale2 } from "../../geometry/vector2.js";
+import { add2, cross2, direction2, distance2, dot2, midpoint2, moveAlong2, scale2 } from "../../geometry/vector2.js";
 import { Refusal } from "../../utils/refusal.js";
 import { alongLongestSide } from "./dig.js";
+import { rightwardsOf } from "./rightwards.js";
 
 const GROUND_SHOWN_BEYOND_M = 0.6;
 const MIDDLE_PRECISION_SHARE = 0.005;
@@ -28,7 +29,9 @@ function crossingsAlong(line, rings) {
 /** Lengthwise through the widest part of the layout. Its centre would not do: that of a U lies outside it. */
 export function startingSectionPoints(layout) {
   const [x, z] = polylabel([layout], MIDDLE_PRECISION_SHARE * perimeterOf(layout));
-  return [[x, z], add2([x, z], alongLongestSide(layout))];
+  const along = alongLongestSide(layout);
+  const runsLeft = dot2(along, rightwardsOf(layout)) < 0;
+  return [[x, z], moveAlong2([x, z], along, runsLeft ? -1 : 1)];
 }
 
 /** The points of the section through two taps. It must cross the layout, so that it cuts a dig of any size. */
