@@ -40,6 +40,8 @@ export function ringsAbove({ origin, cellM, columns, rows, heights }, heightM) {
   return coordinates.flat().map((ring) => ring.slice(1).map(inPlan));
 }
 
+export const ringsAroundMarks = (frame, marks) => ringsAbove({ ...frame, heights: marks }, 0.5);
+
 /** A value for each vertex of a scan: the height in `values` where the vertex lies on the grid `surface`, else NaN. */
 export function* valuesAtVertices({ positions }, surface, values) {
   const atVertices = new Float32Array(positions.length / 3).fill(NaN);

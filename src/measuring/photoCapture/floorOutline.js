@@ -1,6 +1,6 @@
 import { least } from "d3-array";
 import { cellsAround, pointOfCell } from "../../geometry/heightGrid/heightGrid.js";
-import { ringsAbove } from "../../geometry/heightGrid/shapes.js";
+import { ringsAroundMarks } from "../../geometry/heightGrid/shapes.js";
 import { areaOf } from "../../geometry/polygon.js";
 import { simplifyLine } from "../../geometry/simplify.js";
 import { distance2, fromPlan, toPlan } from "../../geometry/vector2.js";
@@ -16,7 +16,7 @@ export function* outlinesOfFloor(floor) {
   }
 
   const outlines = [];
-  for (const ring of ringsAbove({ ...floor, heights: floor.seen }, 0.5)) {
+  for (const ring of ringsAroundMarks(floor, floor.seen)) {
     yield;
     if (areaOf(ring) >= LEAST_AREA_M2) outlines.push(simplifyLine([...ring, ring[0]], floor.cellM).map(onFloor));
   }

@@ -2,8 +2,9 @@
 import { greatest, pairs } from "d3-array";
 import { meanAngleOf } from "../../geometry/headings.js";
 import { frameAround, planBoundsOf } from "../../geometry/heightGrid/heightGrid.js";
-import { cellsUnder } from "../../geometry/heightGrid/marks.js";
-import { ringsAbove } from "../../geometry/heightGrid/shapes.js";
+import { cellsUnder, markCells } from "../../geometry/heightGrid/marks.js";
+import { findHoles } from "../../geometry/heightGrid/regions.js";
+import { ringsAroundMarks } from "../../geometry/heightGrid/shapes.js";
 import { crossingOfLines } from "../../geometry/lines.js";
 import { boundsOfScan } from "../../geometry/mesh.js";
 import { layFlat } from "../../geometry/plane.js";
@@ -65,10 +66,13 @@ function* rectangleAround(flat, heading, spacingM) {
   return [min, [max[0], min[1]], max, [min[0], max[1]]].map((corner) => rotate2(corner, heading));
 }
 
-/** The ring around the cells that the samples cover. */
+/** The ring around the cells that the samples cover. Holes are closed first, since each would be traced too. */
 function* traceAround(flat) {
   const frame = frameAround(planBoundsOf(yield* boundsOfScan(flat)), GRID_SIZE);
-  const rings = ringsAbove({ ...frame, heights: yield* cellsUnder(frame, flat.positions) }, 0.5);
+  const seen = yield* cellsUnder(frame, flat.positions);
+  const { regionOf, isEnclosed } = yield* findHoles({ ...frame, seen });
+  const isWithin = yield* markCells(frame, (cell) => seen[cell] || isEnclosed[regionOf[cell]]);
+  const rings = ringsAroundMarks(frame, isWithin);
   yield;
   return { ring: greatest(rings, areaOf), cellM: frame.cellM };
 }
