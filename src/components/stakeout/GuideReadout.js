@@ -1,13 +1,14 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { useFormat } from "../../state/hooks.js";
-import { colours, shadows } from "../../utils/theme.js";
+import { colours } from "../../utils/theme.js";
 import AppText from "../AppText.js";
 import { useFrameSample } from "../camera/hooks.js";
 import { useViewSize } from "../useViewSize.js";
 
 const LARGEST_FONT = 56;
 const MEAN_CHARACTER_EM = 0.58;
+const SIDE_MARGINS = 16;
 
 function wayAsText({ forwardM, rightM }, format) {
   // The unit of metres stands in the caption, which leaves more room for the figures.
@@ -36,7 +37,7 @@ export default function GuideReadout({ guidance, target }) {
         testID="guide-readout"
         onLayout={onLayout}
         className="w-full max-w-panel items-center rounded-panel pb-1 pt-2"
-        style={[shadows.floating, { backgroundColor: isOnTarget ? colours.green.deep : colours.ink.DEFAULT }]}
+        style={{ backgroundColor: isOnTarget ? colours.green.deep : colours.ink.DEFAULT }}
       >
         <AppText variant="strong" className="text-white">
           {format.t(caption, { number: target.number })}
@@ -48,7 +49,7 @@ export default function GuideReadout({ guidance, target }) {
           allowFontScaling={false}
           className="text-white"
           style={{
-            fontSize: Math.min(LARGEST_FONT, Math.floor(width / (MEAN_CHARACTER_EM * text.length))),
+            fontSize: Math.min(LARGEST_FONT, Math.floor((width - SIDE_MARGINS) / (MEAN_CHARACTER_EM * text.length))),
             lineHeight: 1.2 * LARGEST_FONT,
             fontVariant: ["tabular-nums"],
           }}
