@@ -111,6 +111,16 @@ test("no figures stand beside a size that is not a number", async () => {
   expect(await see("Use only one decimal sign.")).toBeOnTheScreen();
 });
 
+test("the old figures are shown as busy until those of a new depth have come", async () => {
+  await digSlab();
+
+  type("Depth", "1,2");
+
+  expect(screen.getByTestId("figures")).toBeBusy();
+  await see("39.26 m³");
+  expect(screen.getByTestId("figures")).not.toBeBusy();
+});
+
 test("a slope of 1:1.5, which trades read both ways, is asked for as one number", async () => {
   await digSlab();
 

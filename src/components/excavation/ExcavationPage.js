@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
 import { hasFigures } from "../../measuring/excavation/figures.js";
 import { LOOSE_VOLUME } from "../../state/captureKinds/excavation.js";
 import { useFormat } from "../../state/hooks.js";
+import { mergeClasses } from "../../utils/mergeClasses.js";
 import AppText from "../AppText.js";
 import Card from "../Card.js";
 import ExportButton from "../exporting/ExportButton.js";
@@ -48,11 +50,12 @@ export default function ExcavationPage({ title, excavation }) {
     </>
   );
 
-  const outcome = (
-    <Card className="gap-1.5 py-3">
-      {form.failure ? <FailedAttempt attempt={form} /> : <Figures excavation={showsFigures ? excavation : null} />}
-    </Card>
+  const figures = (
+    <View testID="figures" aria-busy={form.isBusy} className={mergeClasses("gap-1.5", form.isBusy && "opacity-30")}>
+      <Figures excavation={showsFigures ? excavation : null} />
+    </View>
   );
+  const outcome = <Card className="py-3">{form.failure ? <FailedAttempt attempt={form} /> : figures}</Card>;
 
   return (
     <FormPage title={title} tools={tools} outcome={outcome} footer={footer}>

@@ -9,7 +9,7 @@ const UNTOUCHED_GROUND_COLOUR = "#A9A395";
 const SIDELONG_RADIANS = 0.35;
 
 // From this far above the level, in radians, the near side of a steep dig hides little of its bottom.
-const PITCH = { open: 0.7, steep: 1.1 };
+const PITCH = { open: 0.7, steep: 1.25 };
 const FLATTEST_STEEP_SLOPE_HV = 0.5;
 
 const closed = (ring) => [...ring, ring[0]];

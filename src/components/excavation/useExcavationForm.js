@@ -7,7 +7,7 @@ import { useApp } from "../../state/hooks.js";
 import { useNumberForm } from "../forms/useNumberForm.js";
 import { useAttempt } from "./useAttempt.js";
 
-/** An excavation's fields, which are saved as they are typed. Gives `{ field, isValid, failure, retry }`. */
+/** An excavation's fields, which are saved as they are typed. Gives `{ field, isValid, isBusy, failure, retry }`. */
 export function useExcavationForm(excavation) {
   const app = useApp();
   const navigation = useNavigation();
@@ -26,5 +26,6 @@ export function useExcavationForm(excavation) {
       throw error;
     }
   }
-  return { field, isValid, ...useAttempt(JSON.stringify(toSave), save) };
+  const isBusy = Object.keys(toSave).some((name) => toSave[name] !== excavation[name]);
+  return { field, isValid, isBusy, ...useAttempt(JSON.stringify(toSave), save) };
 }

@@ -27,7 +27,7 @@ export const excavation = {
   figures: {
     cutM3: "Объём выемки",
     looseM3: "Рыхлый грунт",
-    truckloads: "Число рейсов",
+    truckloads: "Рейсы",
     fillM3: "Подсыпка",
     bottomAreaM2: "Площадь дна",
     layoutAreaM2: "Площадь контура",
