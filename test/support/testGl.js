@@ -30,6 +30,7 @@ function createContext(state) {
     drawArrays: () => known.drawElements(),
     createBuffer: () => ({ number: ++state.bufferCount }),
     deleteBuffer: () => state.bufferCount--,
+    clearColor: (red, green, blue) => (state.backdrop = [red, green, blue]),
     endFrameEXP: () => state.frameCount++,
   };
   return new Proxy(known, {

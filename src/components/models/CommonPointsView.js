@@ -1,15 +1,13 @@
 import { useRef } from "react";
 import { View } from "react-native";
-import { useFormat } from "../../state/hooks.js";
 import { colourOfNumber } from "../../utils/theme.js";
 import AppText from "../AppText.js";
-import RoundButton from "../RoundButton.js";
+import ViewButtons from "../viewer/ViewButtons.js";
 import Viewer from "../viewer/Viewer.js";
 import { HEIGHT_LOOK } from "./looks.js";
 
 /** One of the two scans of a cut/fill, with the numbered `points` that have been picked in it. */
 export default function CommonPointsView({ title, model, points, onPick }) {
-  const { t } = useFormat();
   const viewerRef = useRef(null);
   const shapes = points.map((point, index) => ({
     colour: colourOfNumber(index + 1),
@@ -34,10 +32,7 @@ export default function CommonPointsView({ title, model, points, onPick }) {
             {title}
           </AppText>
         </View>
-        <View className="gap-2">
-          <RoundButton icon="map-outline" label={t("viewer.top")} onPress={() => viewerRef.current.showTop()} />
-          <RoundButton icon="scan-outline" label={t("viewer.reset")} onPress={() => viewerRef.current.reset()} />
-        </View>
+        <ViewButtons viewerRef={viewerRef} withZoom={false} />
       </View>
     </View>
   );

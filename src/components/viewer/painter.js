@@ -7,6 +7,9 @@ import { colours } from "../../utils/theme.js";
 import { freeObject, liftTowards, objectOfLayer } from "./layerObjects.js";
 import { showPicture } from "./scanMaterial.js";
 
+// A photo model may be black or white, so it stands against a middle tone.
+const PHOTO_BACKDROP = "#74839B";
+
 function createRenderer(context) {
   // expo-gl has no canvas, and this is all that three asks of one.
   const canvas = {
@@ -16,7 +19,6 @@ function createRenderer(context) {
     removeEventListener() {},
   };
   const renderer = new WebGLRenderer({ canvas, context });
-  renderer.setClearColor(colours.ink.soft);
   // To sort, three would first go through every vertex without a pause.
   renderer.sortObjects = false;
   return renderer;
@@ -66,6 +68,7 @@ export function createPainter(context, { heightPt, loadTexture }) {
   function draw(camera, clipBox) {
     for (const entry of shown) liftTowards(camera.position, entry);
     renderer.clippingPlanes = clipBox ? planesAround(clipBox) : [];
+    renderer.setClearColor(shown.some(({ layer }) => layer.picturePath) ? PHOTO_BACKDROP : colours.ink.soft);
     renderer.render(scene, camera);
     context.endFrameEXP();
   }

@@ -1,4 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native";
+import { mean } from "d3-array";
 import { createRef } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -14,6 +15,7 @@ import { createTestGl } from "../../support/testGl.js";
 import "../../support/user.js";
 
 const scan = groundScan({ sizeM: 4, edgeM: 0.5 });
+const textured = { ...scan, uvs: new Float32Array((2 * scan.positions.length) / 3) };
 const pickIndex = finishJob(pickIndexOf(scan));
 const lines = [
   [
@@ -118,8 +120,13 @@ test("leaving frees every buffer", async () => {
   expect([held > 0, gl.state.bufferCount]).toEqual([true, 0]);
 });
 
+test("a photo model, which may be black or white, stands against a middle tone", async () => {
+  const { gl } = await showViewer({ layers: [{ scan: textured, picturePath: "wall.jpg" }] });
+
+  expect(mean(gl.state.backdrop)).toBeCloseTo(0.5, 1);
+});
+
 test("a picture is loaded once, however often the screen renders", async () => {
-  const textured = { ...scan, uvs: new Float32Array((2 * scan.positions.length) / 3) };
   const { gl, renderAgain } = await showViewer({ layers: [{ scan: textured, picturePath: "wall.jpg" }] });
 
   renderAgain();
