@@ -9,7 +9,7 @@ import { faceCountOf } from "../../src/geometry/mesh.js";
 import { finishJob } from "../../src/utils/jobs.js";
 import { objectsOfDxf } from "../support/drawings.js";
 import { modelSettles, scanAs, tapModel } from "../support/models.js";
-import { openApp, press, restart, see, settle, startCapture } from "../support/user.js";
+import { openApp, press, restart, see, settle, startCapture, walk } from "../support/user.js";
 
 const AROUND_PILE = range(6).map((step) => [
   2.8 + 1.9 * Math.cos((step * Math.PI) / 3),
@@ -49,7 +49,8 @@ async function removeBox() {
 
 /** The number in the large card of the newest result. */
 async function shownValue(name) {
-  const card = await screen.findByRole("button", { name: new RegExp(`^${name} -?\\d`) });
+  await modelSettles();
+  const card = screen.getByRole("button", { name: new RegExp(`^${name} -?\\d`) });
   return parseFloat(card.props.accessibilityLabel.slice(name.length));
 }
 
@@ -77,8 +78,9 @@ describe("in airplane mode", () => {
     const { shared } = await measurePile();
 
     await press("Export");
-    for (const name of ["PDF report", "CSV tables", "DXF drawing", "PLY model", "OBJ model", "USDZ model"])
+    for (const name of ["PDF report", "CSV tables", "DXF drawing", "PLY model", "OBJ model", "USDZ model"]) {
       await press(name);
+    }
 
     const [pdf, csv, dxf, ply, obj, usdz] = shared;
     expect(network.attempt).not.toHaveBeenCalled();
@@ -100,12 +102,13 @@ test("a pile's volume is right within 2 %, and is there after a restart", async 
 });
 
 test("while scanning, the panel states the size so far and the limit", async () => {
-  const device = await openApp({ scene: SCENES.pile() });
-
+  const device = await openApp({ scene: SCENES.pile(), meshEdgeM: 0.1 });
   await startCapture(device, "3D Scan", "Terrain or object");
 
+  await walk(device, "pile");
+
   expect(
-    await screen.findByText(/^\d+ thousand of at most 2 million triangles$/, { includeHiddenElements: true }),
+    screen.getByText(/^\d+ thousand of at most 2 million triangles$/, { includeHiddenElements: true }),
   ).toBeTruthy();
 });
 
@@ -131,7 +134,9 @@ test("cut/fill with fewer than three common points is refused", async () => {
   await press("Back");
   await scanAs(device, "Terrain or object");
 
-  for (const label of ["Analyse", "Cut/fill", "Choose the other scan", "Scan 1", "Calculate"]) await press(label);
+  for (const label of ["Analyse", "Cut/fill", "Choose the other scan", "Scan 1"]) await press(label);
+  await modelSettles();
+  await press("Calculate");
 
   expect(await see(/at least 3 common points/)).toBeOnTheScreen();
 });

@@ -1,10 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { unzipSync } from "fflate";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { SCENES } from "../../dev/scenes/index.js";
-import { modelSettles } from "../support/models.js";
+import { modelSettles, tapScanPoint } from "../support/models.js";
 import { goRoundObject } from "../support/smallObject.js";
-import { until } from "../support/until.js";
 import { holdStill, openApp, press, restart, see, startCapture } from "../support/user.js";
 
 const MODES = ["Measure", "Room", "Element", "3D Scan", "Small object", "Stake-out", "Excavation"];
@@ -29,11 +27,12 @@ async function takePhotos(device, count) {
   });
 }
 
-const waitForText = (device, text) =>
-  until(
-    () => screen.queryAllByText(text).length > 0,
-    () => holdStill(device),
-  );
+const isShown = (text) => screen.queryAllByText(text).length > 0;
+
+/** The simulated build moves on only with the simulator's frames. */
+async function waitForText(device, text) {
+  while (!isShown(text)) await holdStill(device);
+}
 
 async function builtObject() {
   const device = await startObject();
@@ -43,12 +42,9 @@ async function builtObject() {
   return device;
 }
 
-async function measureAlongRidge({ services }) {
+async function measureAlongRidge(device) {
   await press("View from above");
-  for (const x of [-0.004, 0.004]) {
-    await modelSettles();
-    act(() => fireGestureHandler(getByGestureTestId("model-tap"), [services.gl.pixelOf([x, 0.16, 0])]));
-  }
+  for (const x of [-0.004, 0.004]) await tapScanPoint(device, [x, 0.16, 0]);
   await press("Done");
 }
 
@@ -114,10 +110,7 @@ test("after another photo the model can be rebuilt, and keeps its measurements",
   await press("More photos");
   await holdStill(device);
   for (const label of ["Take photo", "Back", "Rebuild"]) await press(label);
-  await until(
-    () => screen.queryAllByText("Processing…").length === 0,
-    () => holdStill(device),
-  );
+  while (isShown("Processing…")) await holdStill(device);
   await modelSettles();
 
   for (const label of ["Export", "CSV tables"]) await press(label);

@@ -1,19 +1,22 @@
 // What a user does in 3D Scan and the model viewer, through the real screens.
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { pause } from "../../src/utils/jobs.js";
-import { holdStill, press, walk } from "./user.js";
+import { holdStill, press, settle, walk } from "./user.js";
 
-const PATIENCE = { timeout: 60_000 };
-const FRAME_MS = 30;
+// Looking through the screen takes longer than a job's slice, so a job gets this long between two looks.
+const WORKING_MS = 200;
 
-/** Waits until the model is drawn, and nothing is being opened or worked out. */
+const nextFrame = () => act(() => new Promise(requestAnimationFrame));
+const isModelReady = () =>
+  screen.queryAllByTestId("gl").length > 0 &&
+  screen.queryAllByText(/^(Opening the model|Working it out|Finding the floor)/).length === 0;
+
+/** Waits until the model is drawn, and nothing is being opened or worked out, for as long as the test may run. */
 export async function modelSettles() {
-  await act(() => pause(FRAME_MS));
-  await screen.findAllByTestId("gl", {}, PATIENCE);
-  // A count, since a failed try would spend seconds on describing an element.
-  await waitFor(() => expect(screen.queryAllByText(/^(Opening the model|Working it out)/).length).toBe(0), PATIENCE);
-  await act(() => pause(FRAME_MS));
+  await settle();
+  while (!isModelReady()) await act(() => pause(WORKING_MS));
+  await nextFrame();
 }
 
 /** From a project's screen: scans the scene as this kind, and waits for the model. */
@@ -25,11 +28,14 @@ export async function scanAs(device, kindName) {
   await modelSettles();
 }
 
-/** Taps points of the scene on the model of the latest scan. */
-export async function tapModel({ services, simulator }, ...points) {
-  for (const point of points) {
-    await modelSettles();
-    act(() => fireGestureHandler(getByGestureTestId("model-tap"), [services.gl.pixelOf(simulator.toSession(point))]));
-  }
+/** Taps a point of the scan that the viewer shows. */
+export async function tapScanPoint({ services }, point) {
   await modelSettles();
+  act(() => fireGestureHandler(getByGestureTestId("model-tap"), [services.gl.pixelOf(point)]));
+  await modelSettles();
+}
+
+/** Taps points of the scene on the model of the latest scan. */
+export async function tapModel(device, ...points) {
+  for (const point of points) await tapScanPoint(device, device.simulator.toSession(point));
 }

@@ -18,6 +18,10 @@ test("a cone holds a third of its base times its height", () => {
   expect(volumeOf(pile, { noiseM: 0.003 }).netM3).toBeCloseTo(PILE_M3);
 });
 
+test("a pile on a slope has its height over the base", () => {
+  expect(volumeOf((x, z) => pile(x, z) + 0.2 * x + 3).highestM).toBeCloseTo(1, 1);
+});
+
 test("a pit lies below the base", () => {
   expect(volumeOf((x, z) => -pile(x, z))).toMatchObject({
     aboveM3: expect.closeTo(0),
