@@ -5,7 +5,7 @@
 //   doubtful   too low or too folded to tell: a half-scanned wall, a sofa's back, a curtain
 //   leaf       a door that stands open: it hides a wall, and blocks the way as that would
 //
-// Furniture with ceiling above it is left out, and so are the sides of soffits and beams.
+// Furniture with ceiling above it is left out, and so are blinds and the sides of soffits and beams.
 import { greatest } from "d3-array";
 import { toRadians } from "../../../geometry/angles.js";
 import { distanceAlongLine, inFrontOfLine } from "../../../geometry/lines.js";
@@ -26,6 +26,7 @@ const NEARLY_SQUARE_COSINE = Math.cos(toRadians(25));
 const NEIGHBOURING_M = 0.45;
 const LONGEST_FURNITURE_M = 1.3;
 const NARROWEST_ROOM_M = 0.75;
+const LOWEST_SILL_M = 0.3;
 const WIDEST_LEAF_M = 1.1;
 const CURTAIN_TO_WALL_M = 0.5;
 const MOSTLY = 0.7;
@@ -60,6 +61,8 @@ function squared(face, flatFaces) {
   return { ...face, ...stretchOfLine({ point, direction }, -wallLengthM(face) / 2, wallLengthM(face) / 2) };
 }
 
+const faceAlike = (face, other) => dot2(directionOfWall(face), directionOfWall(other)) > NEARLY_SQUARE_COSINE;
+
 function comesWithin(reachM, face, other) {
   return [face.start, face.end].some((point) => distanceToWall(other, point) < reachM);
 }
@@ -68,7 +71,7 @@ function comesWithin(reachM, face, other) {
 function judgeNarrow(face, { flat, folded }) {
   const turned = squared(face, flat);
   const kind = folded.some((curtain) => comesWithin(SLIVER_M, face, curtain)) ? "doubtful" : face.kind;
-  if (dot2(directionOfWall(turned), directionOfWall(face)) > NEARLY_SQUARE_COSINE) return { ...turned, kind };
+  if (faceAlike(turned, face)) return { ...turned, kind };
   return wallLengthM(face) < SLIVER_M || kind === "doubtful" ? null : face;
 }
 
@@ -78,7 +81,7 @@ function judgeCurtain(face, { flat }) {
   const isItsWall = (wall) =>
     wall.kind === "wall" &&
     comesWithin(CURTAIN_TO_WALL_M, curtain, wall) &&
-    dot2(directionOfWall(wall), directionOfWall(curtain)) > NEARLY_SQUARE_COSINE &&
+    faceAlike(wall, curtain) &&
     inFrontOfLine(lineOfWall(wall), curtain.start) > SAME_LINE_M;
   return flat.some(isItsWall) ? null : curtain;
 }
@@ -104,8 +107,7 @@ function standsBefore(face, other) {
 /** A beam is longer than a door is wide and has ceiling behind it. Unlike a lintel, it does not rest on two piers. */
 function isBeam(plan, face, { standing }) {
   if (!face.hangs || !face.isWholePlane || wallLengthM(face) <= WIDEST_DOOR_M) return false;
-  const isPier = (other) =>
-    dot2(directionOfWall(other), directionOfWall(face)) > NEARLY_SQUARE_COSINE && comesWithin(SAME_LINE_M, other, face);
+  const isPier = (other) => faceAlike(other, face) && comesWithin(SAME_LINE_M, other, face);
   return standing.filter(isPier).length < 2 && isOverheadAt(plan, face, -PAST_WALL_M, 0);
 }
 
@@ -119,8 +121,19 @@ function isLikeDoorLeaf(plan, face, { flat }) {
   return isSquareToWall(NEARLY_SQUARE_COSINE) && !isSquareToWall(SQUARE_COSINE);
 }
 
+/** A blind or a pane lies just behind two walls that flank it, and that reach both lower and higher. */
+function fillsWindow(face, { flat }) {
+  const flanks = (end) => (wall) =>
+    wall.bottomM < face.bottomM - LOWEST_SILL_M &&
+    wall.topM > face.topM + ROUNDED_EDGE_M / 2 &&
+    distanceToWall(wall, end) < NEIGHBOURING_M &&
+    faceAlike(wall, face) &&
+    inFrontOfLine(lineOfWall(wall), end) < -SAME_LINE_M;
+  return !face.hangs && flat.some(flanks(face.start)) && flat.some(flanks(face.end));
+}
+
 function judgeByNeighbours(plan, face, neighbours) {
-  if (isBeam(plan, face, neighbours)) return null;
+  if (isBeam(plan, face, neighbours) || fillsWindow(face, neighbours)) return null;
   const hasWallBehind = !face.hangs && neighbours.flat.some((other) => standsBefore(face, other));
   if (hasWallBehind && !isOverheadAt(plan, face, ROUNDED_EDGE_M, 0, face.topM + ROUNDED_EDGE_M)) return null;
   if (face.isFolded) return judgeCurtain(face, neighbours);

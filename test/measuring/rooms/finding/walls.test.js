@@ -190,3 +190,13 @@ describe("when the phone was never raised,", () => {
     expect(lengthsOf(roomIn(scanOf([...shellOf(), ...screen], { isMissed })).walls)).toEqual(FOUR_BY_THREE);
   });
 });
+
+test("a blind in a window is not a wall, though the wall over and under it is hidden", () => {
+  const window = { kind: "window", wall: 0, startM: 1.4, widthM: 1.2, sillM: 0.9, heightM: 1.3, revealM: 0.25 };
+  const blind = box([1.4, 0.9, -0.25], [2.6, 2.2, -0.24]);
+  const isMissed = ([x, , z]) => Math.abs(x - 2) < 0.59 && Math.abs(z) < 0.02;
+
+  const room = roomIn(scanOf([...shellOf({ openings: [window] }), ...blind], { isMissed }));
+
+  expect(lengthsOf(room.walls)).toEqual(FOUR_BY_THREE);
+});
