@@ -33,10 +33,16 @@ const inFrontOf = ({ normal, centre }, leastM, mostM = Infinity) =>
 function* withoutReflections(surface, samples, backdrops, floor) {
   let rest = samples;
   for (const wall of backdrops.filter((backdrop) => isWallSized(backdrop, floor))) {
-    const justBehind = onPlane(wall, [-JUST_BEHIND_M, -BEHIND_WALL_M]);
-    const feet = yield* samplesThatAre(surface, rest, ...justBehind, inFrontOf(floor, 0, LOWEST_MIRROR_M));
-    if (feet.length >= LEAST_TOUCHING_SAMPLES) continue;
-    rest = yield* samplesThatAreNot(surface, rest, ...onPlane(wall, [-Infinity, -BEHIND_WALL_M]));
+    const isBehind = onPlane(wall, [-Infinity, -BEHIND_WALL_M]);
+    const behind = yield* samplesThatAre(surface, rest, ...isBehind);
+    const feet = yield* samplesThatAre(
+      surface,
+      behind,
+      inFrontOf(wall, -JUST_BEHIND_M),
+      inFrontOf(floor, 0, LOWEST_MIRROR_M),
+    );
+    const floats = behind.length > 0 && feet.length < LEAST_TOUCHING_SAMPLES;
+    if (floats) rest = yield* samplesThatAreNot(surface, rest, ...isBehind);
   }
   return rest;
 }
