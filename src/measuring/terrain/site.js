@@ -8,7 +8,7 @@ import { growRing } from "../../geometry/offset.js";
 import { ringContains } from "../../geometry/polygon.js";
 import { surfaceOf } from "../../geometry/samples/surface.js";
 import { uniteShapes } from "../../geometry/shapes.js";
-import { fromPlan, toPlan } from "../../geometry/vector2.js";
+import { distanceInPlan, fromPlan, toPlan } from "../../geometry/vector2.js";
 import { UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
@@ -62,8 +62,9 @@ const isTread = (slab) => slab.widthM <= STEP.mostWidthM && slab.slopeDeg <= STE
 /** The ground shows through an open stair, so the treads just under a tread are asked before it. */
 function heightsBeside(tread, slabs, lowest) {
   const isJustUnder = ({ centre }) => centre[1] < tread.centre[1] && tread.centre[1] - centre[1] <= STEP.mostRiseM;
+  const isBeside = (slab) => distanceInPlan(slab.centre, tread.centre) <= slab.lengthM + tread.lengthM;
   const lowerTreads = slabs
-    .filter((slab) => isTread(slab) && isJustUnder(slab))
+    .filter((slab) => isTread(slab) && isJustUnder(slab) && isBeside(slab))
     .map((slab) => ({ ring: slab.outline.map(toPlan), heightM: slab.centre[1] }));
   return (x, z) => lowerTreads.find(({ ring }) => ringContains(ring, x, z))?.heightM ?? heightAt(lowest, x, z);
 }
