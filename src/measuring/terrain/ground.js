@@ -13,11 +13,12 @@ import {
   xOfColumn,
   zOfRow,
 } from "../../geometry/heightGrid/heightGrid.js";
-import { heightGridOfScan } from "../../geometry/heightGrid/ofScan.js";
+import { heightLayersOfScan } from "../../geometry/heightGrid/ofScan.js";
 import { findHoles, findRegions } from "../../geometry/heightGrid/regions.js";
 import { boundsOfScan, vertexCountOf } from "../../geometry/mesh.js";
 import { stage } from "../../utils/jobs.js";
 import { spreadIndices } from "../../utils/lists.js";
+import { chooseSurface } from "./overlaps.js";
 
 const GRID_SIZE = { finestCellM: 0.05, mostCells: 100_000 };
 
@@ -78,19 +79,26 @@ function* boundsWithoutStrays(scan) {
   return bounds;
 }
 
-/** The height grid of the lowest things that face upwards in a scan. Null if there are none. */
-export function* lowestSurfaceOf(scan) {
+/** The lowest things that face upwards in a scan, and the next, as heightLayersOfScan gives them. Null if there are none. */
+export function* lowestLayersOf(scan) {
   const bounds = yield* stage(0, 0.1, boundsWithoutStrays(scan));
   if (![...bounds.min, ...bounds.max].every(Number.isFinite)) return null;
   const frame = frameAround(planBoundsOf(bounds), GRID_SIZE);
-  const lowest = yield* stage(0.1, 1, heightGridOfScan(scan, frame, bounds.min[1]));
-  return lowest.seen.includes(1) ? lowest : null;
+  const layers = yield* stage(0.1, 1, heightLayersOfScan(scan, frame, bounds.min[1]));
+  return layers.lower.seen.includes(1) ? layers : null;
 }
 
 /** The height grid of the bare ground in a scan, with holes where it was not seen. Null if the scan shows none. */
 export function* seenGroundOf(scan) {
-  const lowest = yield* stage(0, 0.8, lowestSurfaceOf(scan));
-  return lowest && (yield* stage(0.8, 1, withoutStandingThings(lowest)));
+  const layers = yield* stage(0, 0.6, lowestLayersOf(scan));
+  if (!layers) return null;
+  const { surface, isDoubtful } = yield* stage(0.6, 0.8, chooseSurface(scan, layers));
+  const sure = yield* stage(
+    0.8,
+    0.8,
+    keepCells(surface, (cell) => !isDoubtful[cell]),
+  );
+  return sure.seen.includes(1) ? yield* stage(0.8, 1, withoutStandingThings(sure)) : null;
 }
 
 /** The same with its holes filled in, as an excavation needs it. */

@@ -13,7 +13,7 @@ import { UP } from "../../geometry/vector3.js";
 import { stage } from "../../utils/jobs.js";
 import { Refusal } from "../../utils/refusal.js";
 import { contoursOfGround } from "./contours.js";
-import { lowestSurfaceOf, withoutStandingThings } from "./ground.js";
+import { lowestLayersOf, withoutStandingThings } from "./ground.js";
 import { edgesAround } from "./planeEdges.js";
 import { outlineOfPlane } from "./planeOutline.js";
 
@@ -133,8 +133,9 @@ function* groundBetween(planes, lowest) {
  * - `levelM` is over the contours' datum: a wall's top, or the middle of anything else.
  */
 export function* measureSite(scan, unitSystem) {
-  const lowest = yield* stage(0, 0.2, lowestSurfaceOf(scan));
-  if (!lowest) throw new Refusal("terrain.noGround");
+  const layers = yield* stage(0, 0.2, lowestLayersOf(scan));
+  if (!layers) throw new Refusal("terrain.noGround");
+  const lowest = layers.lower;
   const planes = yield* stage(0.2, 0.75, builtPlanesOf(scan, lowest));
   const ground = yield* stage(0.75, 0.8, groundBetween(planes, lowest));
   const contours = yield* stage(0.8, 1, contoursOfGround(ground, unitSystem));

@@ -41,6 +41,12 @@ describe("a pit and a pile, scanned from another origin and heading", () => {
   });
 });
 
+test("a new pile is fill, also with the old ground meshed under it", () => {
+  const standing = groundScan({ sizeM: 8, edgeM: 0.1, heightAt: slope, isSeen: ([x, , z]) => pile(x, z) > 0.1 });
+
+  expect(compare({ change: pile, standing }).fillM3).toBeCloseTo(0.905);
+});
+
 test("noise is neither cut nor fill", () => {
   expect(compare({ noiseM: 0.01 })).toMatchObject({ cutM3: 0, fillM3: 0 });
 });
