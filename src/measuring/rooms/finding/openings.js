@@ -78,7 +78,8 @@ function* recessedOpenings(plan, wall, map) {
     if (!isBelievable(map, box, reveals, opening)) continue;
     const isDoor = opening.kind === "door";
     const depthM = depthToFilling(places, box) ?? (isDoor ? depthOfJambs(places, box) : null);
-    const inferred = [reveals.leftM, reveals.rightM, reveals.topM, isDoor ? 0 : reveals.bottomM].includes(null);
+    const isFootSeen = isDoor ? places.some((place) => place.heightM < HIGHEST_THRESHOLD_M) : reveals.bottomM !== null;
+    const inferred = !isFootSeen || [reveals.leftM, reveals.rightM, reveals.topM].includes(null);
     openings.push({ ...opening, depthM, inferred });
     yield;
   }

@@ -56,6 +56,12 @@ test("a door whose head was not scanned is marked as inferred", () => {
   expect(openingsOf([DOOR], { isMissed: ([, y]) => y > 1.6 })).toMatchObject([{ widthM: about(0.9), inferred: true }]);
 });
 
+test("a door whose foot is hidden is marked as inferred, since it may be a tall window", () => {
+  const isMissed = ([x, y, z]) => x > 2 && y < 0.6 && z < 0.3;
+
+  expect(openingsOf([DOOR], { isMissed })).toMatchObject([{ kind: "door", inferred: true }]);
+});
+
 test("a door that is flush with the wall is taken from the labels", () => {
   const labelAt = ([x, y, z]) => (z < 0.02 && x > 1 && x < 1.9 && y < 2.05 ? FACE_CLASS.door : FACE_CLASS.none);
 
@@ -66,10 +72,10 @@ test("a door that is flush with the wall is taken from the labels", () => {
 
 test("a wide doorway's lintel is no beam, though the scan does not join it to the wall", () => {
   const doorway = { ...DOOR, kind: "doorway", startM: 1.2, widthM: 1.6, revealM: 0.12 };
-  const ceilingBeyond = box([0, 2.5, -1.5], [4, 2.55, -0.12]);
-  const isMissed = ([x, y, z]) => Math.abs(z) < 0.02 && y > 1.7 && Math.abs(x - 2) > 0.85;
+  const hall = [...box([0, -0.05, -1], [4, 0, -0.12]), ...box([0, 2.5, -1], [4, 2.8, -0.12])];
+  const isMissed = ([x, y, z]) => Math.abs(z) < 0.02 && y > 1.7 && Math.abs(x - 2) > 0.8;
 
-  const room = roomIn(scanOf([...shellOf({ openings: [doorway] }), ...ceilingBeyond], { isMissed }));
+  const room = roomIn(scanOf([...shellOf({ openings: [doorway] }), ...hall], { isMissed }));
 
   expect(room.openings).toMatchObject([{ kind: "door", widthM: about(1.6) }]);
 });

@@ -184,16 +184,16 @@ describe("when the phone was never raised,", () => {
     expect(floorAreaM2(roomIn(scanOf(corridor, { isMissed }), [1, 1.4, 0.5]))).toBeCloseTo(5.5, 1);
   });
 
-  test("a large screen is told by the wall that runs on behind it", () => {
-    const screen = box([0.3, 0.3, 0.2], [3.7, 1.5, 0.25]);
+  test("a tall chest in a corner is told by the wall that runs on behind it", () => {
+    const chest = box([0, 0, 0], [2, 1.4, 0.5]);
 
-    expect(lengthsOf(roomIn(scanOf([...shellOf(), ...screen], { isMissed })).walls)).toEqual(FOUR_BY_THREE);
+    expect(lengthsOf(roomIn(scanOf([...shellOf(), ...chest], { isMissed })).walls)).toEqual(FOUR_BY_THREE);
   });
 });
 
 test("a blind in a window is not a wall, though the wall over and under it is hidden", () => {
-  const window = { kind: "window", wall: 0, startM: 1.4, widthM: 1.2, sillM: 0.9, heightM: 1.3, revealM: 0.25 };
-  const blind = box([1.4, 0.9, -0.25], [2.6, 2.2, -0.24]);
+  const window = { kind: "window", wall: 0, startM: 1.4, widthM: 1.2, sillM: 0.9, heightM: 1.5, revealM: 0.25 };
+  const blind = box([1.4, 0.9, -0.25], [2.6, 2.4, -0.24]);
   const isMissed = ([x, , z]) => Math.abs(x - 2) < 0.59 && Math.abs(z) < 0.02;
 
   const room = roomIn(scanOf([...shellOf({ openings: [window] }), ...blind], { isMissed }));
