@@ -2,7 +2,10 @@ import { amount } from "../../utils/units.js";
 import { BOX_SIZES, boxSection } from "../elements/furniture.js";
 import { factsTable } from "../table.js";
 
-export const outerSizesText = (box, { show }) => BOX_SIZES.map((name) => show("joinery", box[name])).join(" × ");
+export function outerSizesText(box, { t }) {
+  const [width, depth, height] = BOX_SIZES.map((name) => amount("joinery", box[name]));
+  return t("smallObject.sizes", { width, depth, height });
+}
 
 /** Why a model cannot be measured, and what to do about it. */
 export function noScaleText({ scaleFault }, { t }) {

@@ -28,6 +28,7 @@ export const smallObject = {
   placeNotFound:
     "The place was not recognised, so no photos can be added. Try again where you took them, in similar light. If the object has been moved, start a new capture.",
   outerSizes: "Width × depth × height",
+  sizes: "%{width} × %{depth} × %{height}",
   notToScale: "Not to scale",
   noScale: "The true size is unknown, so measuring is off.",
   scaleFaults: {

@@ -28,6 +28,7 @@ export const smallObject = {
   placeNotFound:
     "Platsen kändes inte igen, så det går inte att lägga till foton. Försök igen där du tog dem, i liknande ljus. Börja om ifall föremålet har flyttats.",
   outerSizes: "Bredd × djup × höjd",
+  sizes: "%{width} × %{depth} × %{height}",
   notToScale: "Ej skalenlig",
   noScale: "Den verkliga storleken är okänd, så det går inte att mäta.",
   scaleFaults: {
