@@ -24,6 +24,8 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
   moduleNameMapper: {
+    // Its CommonJS entry only warns, and then loads this.
+    "^three$": "<rootDir>/node_modules/three/build/three.module.js",
     // Metro takes this from its source too: the built copy has lost its worklets.
     "^react-native-gesture-handler/ReanimatedSwipeable$":
       "react-native-gesture-handler/src/components/ReanimatedSwipeable",
