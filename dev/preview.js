@@ -14,7 +14,7 @@ async function startApp() {
   const files = await openFiles();
   const choice = await recallChoice();
   const painter = createPainter();
-  const simulator = createSimulator({ scene: sceneOf(choice), files, takePicture: painter.takePicture });
+  const simulator = createSimulator({ scene: sceneOf(choice), files, jpegOfView: painter.jpegOfView });
   const services = createServices(simulator, files, createCameraViews(simulator, painter));
 
   window.simulator = simulator;

@@ -15,7 +15,7 @@ export const pathOf = (uri) => uri.replace("file:///", "").replace(/\/$/, "");
 const bytesOf = (numbers) => new Uint8Array(numbers.buffer);
 
 /** The calls of docs/sensor.md over a simulated phone, and the `tick` that sends their events. */
-export function createSensor(phone, { files, noise, takePicture }) {
+export function createSensor(phone, { files, noise, jpegOfView }) {
   const photogrammetry = createPhotogrammetry(phone, files);
   let isRunning = false;
 
@@ -91,7 +91,7 @@ export function createSensor(phone, { files, noise, takePicture }) {
       const chip = chipOf(phone.pose);
       const { scene } = phone.world;
       // The note tells the stand-in for photogrammetry where the photo was taken from.
-      const photoThrough = async (lens) => withNote(await takePicture(scene, chip, lens), { chip });
+      const photoThrough = async (lens) => withNote(await jpegOfView(scene, chip, lens), { chip });
       await files.write(pathOf(uri), await photoThrough(PHOTO_LENS));
       await files.write(pathOf(smallUri), await photoThrough(SMALL_PHOTO_LENS));
       return taken;
@@ -101,7 +101,7 @@ export function createSensor(phone, { files, noise, takePicture }) {
       requirePicture();
       const lens = resizeLens(phone.viewLens, SNAPSHOT_PIXELS_PER_POINT * phone.viewLens.width);
       const taken = { width: lens.width, height: lens.height, viewProjection: viewProjection() };
-      await files.write(pathOf(uri), await takePicture(phone.world.scene, eyeOf(phone.pose), lens));
+      await files.write(pathOf(uri), await jpegOfView(phone.world.scene, eyeOf(phone.pose), lens));
       return taken;
     },
 

@@ -40,7 +40,7 @@ function createEvents() {
 }
 
 /** A phone in a scene: its sensor, and the means to carry it about. docs/preview.md describes them. */
-export function createSimulator({ scene, seed = 1, files, noise, meshEdgeM = 0.05, takePicture = blankJpeg }) {
+export function createSimulator({ scene, seed = 1, files, noise, meshEdgeM = 0.05, jpegOfView = blankJpeg }) {
   const deviations = { ...USUAL_NOISE, ...noise };
   const worldOf = (newScene) => createWorld(newScene, { edgeM: meshEdgeM, noiseM: deviations.meshM, seed });
   const { addListener, emit } = createEvents();
@@ -56,7 +56,7 @@ export function createSimulator({ scene, seed = 1, files, noise, meshEdgeM = 0.0
     emit,
   };
   phone.session = createSession(phone, {});
-  const sensor = createSensor(phone, { files, noise: deviations, takePicture });
+  const sensor = createSensor(phone, { files, noise: deviations, jpegOfView });
 
   function tick() {
     phone.timeS += TICK_S;

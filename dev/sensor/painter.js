@@ -71,12 +71,12 @@ export function createPainter() {
     canvas.getContext("2d").drawImage(renderer.domElement, 0, 0);
   }
 
-  async function takePicture(scene, eye, lens) {
+  async function jpegOfView(scene, eye, lens) {
     const canvas = Object.assign(document.createElement("canvas"), { width: lens.width, height: lens.height });
     paint(canvas, { scene, eye, lens });
     // toBlob waits for the browser to be idle, which takes seconds beside a running camera.
     return bytesOf(await fetch(canvas.toDataURL("image/jpeg", 0.85)));
   }
 
-  return { paint, takePicture };
+  return { paint, jpegOfView };
 }

@@ -4,7 +4,7 @@ import { CAPTURE_KINDS, kindOf } from "../../src/state/captureKinds/index.js";
 import { changeCapture } from "../../src/state/captures.js";
 import { filesOf, shareCapture, shareProjectReport } from "../../src/state/exporting/sharing.js";
 import { amountsOf, newEstimate, saveEstimate } from "../../src/state/materials/estimates.js";
-import { placePoint } from "../../src/state/measure/drafts.js";
+import { addToDraft } from "../../src/state/measure/drafts.js";
 import { labelItem } from "../../src/state/measure/items.js";
 import { createModelSpace } from "../../src/state/measure/modelSpace.js";
 import { changeProject } from "../../src/state/projects.js";
@@ -110,7 +110,7 @@ describe.each(Object.keys(FINISHED))("an awkward name on all that can be named i
     const { app, captureId, record } = context;
     const picture = { bytes: Uint8Array.of(1), width: 400, height: 300, viewProjection: IDENTITY };
     const space = createModelSpace(app, groundScan({ sizeM: 1 }), () => picture);
-    await placePoint(app, captureId, space, { tool: "custom", point: [0.5, 0.3, 0] });
+    await addToDraft(app, captureId, space, { tool: "custom", point: [0.5, 0.3, 0] });
     await pause(0);
     await changeProject(app, { name: NAME });
     await changeCapture(app, captureId, { name: NAME });

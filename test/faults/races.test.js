@@ -4,7 +4,7 @@ import { selectObject } from "../../src/measuring/terrain/removeObject.js";
 import { changeCapture, deleteCapture, settleCapture } from "../../src/state/captures.js";
 import { shareCapture } from "../../src/state/exporting/sharing.js";
 import { createCameraSpace } from "../../src/state/measure/cameraSpace.js";
-import { placePoint } from "../../src/state/measure/drafts.js";
+import { addToDraft } from "../../src/state/measure/drafts.js";
 import { takeSnapshot } from "../../src/state/measure/snapshots.js";
 import { takeFrame } from "../../src/state/photos/frames.js";
 import { startProcessing } from "../../src/state/processing.js";
@@ -32,7 +32,7 @@ test("a first marker is kept, with its world map, when the user leaves before it
   const { app, captureId, record } = context;
   const closeCamera = await openCamera(context);
   const letGo = holdUp(context.services.sensor, "listMesh");
-  const placing = placePoint(app, captureId, createCameraSpace(app), { tool: "socket", point: [0, 0, 0] });
+  const placing = addToDraft(app, captureId, createCameraSpace(app), { tool: "socket", point: [0, 0, 0] });
 
   const leaving = closeCamera().then(() => settleCapture(app, captureId));
   await pause(0).then(letGo);

@@ -14,7 +14,7 @@ import { changeExcavation } from "../../src/state/excavation/edits.js";
 import { excavateOwnLayout } from "../../src/state/excavation/start.js";
 import { deleteEstimate, newEstimate, saveEstimate } from "../../src/state/materials/estimates.js";
 import { createCameraSpace } from "../../src/state/measure/cameraSpace.js";
-import { finishDraft, placePoint } from "../../src/state/measure/drafts.js";
+import { finishDraft, addToDraft } from "../../src/state/measure/drafts.js";
 import { deleteItem } from "../../src/state/measure/items.js";
 import { takeFrame } from "../../src/state/photos/frames.js";
 import { startProcessing } from "../../src/state/processing.js";
@@ -112,7 +112,7 @@ const newCapture =
 async function measureWall(context) {
   const { app, captureId, simulator } = context;
   const space = createCameraSpace(app);
-  const place = (tool, point) => placePoint(app, captureId, space, { tool, point: simulator.toSession(point) });
+  const place = (tool, point) => addToDraft(app, captureId, space, { tool, point: simulator.toSession(point) });
   await startSession(context);
   await place("custom", [1.5, 0.5, 0]);
   for (const x of [1.3, 1.5, 1.7]) await place("distance", [x, 1, 0]);

@@ -5,7 +5,7 @@ import { distance } from "../../src/geometry/vector3.js";
 import { itemsOf } from "../../src/measuring/tools/items.js";
 import { createAim } from "../../src/state/aim.js";
 import { createCameraSpace } from "../../src/state/measure/cameraSpace.js";
-import { placePoint, undoPoint } from "../../src/state/measure/drafts.js";
+import { addToDraft, undoPoint } from "../../src/state/measure/drafts.js";
 import { takeFrame } from "../../src/state/photos/frames.js";
 import { planToWorld } from "../../src/state/rooms/planFrame.js";
 import { createScanRun } from "../../src/state/scanning/scanRun.js";
@@ -75,7 +75,7 @@ test("a marker stays on its mark when tracking jumps while its floor is being fo
   await openCamera(context);
   services.sensor.listMesh = () => simulator.sensor.listMesh().finally(simulator.jumpPose);
 
-  await placePoint(app, captureId, createCameraSpace(app), { tool: "socket", point: simulator.toSession(SOCKET) });
+  await addToDraft(app, captureId, createCameraSpace(app), { tool: "socket", point: simulator.toSession(SOCKET) });
 
   expect(distance((await placesInScene(context))[0], SOCKET)).toBeLessThan(0.001);
 });

@@ -1,7 +1,7 @@
 import { distance } from "../../src/geometry/vector3.js";
 import { itemsOf } from "../../src/measuring/tools/items.js";
 import { createCameraSpace } from "../../src/state/measure/cameraSpace.js";
-import { placePoint } from "../../src/state/measure/drafts.js";
+import { addToDraft } from "../../src/state/measure/drafts.js";
 import { appWithCapture, openCamera, tick } from "../support/testApp.js";
 
 const SOCKET = [1.5, 0.3, 0];
@@ -9,7 +9,7 @@ const SOCKET = [1.5, 0.3, 0];
 const phaseOf = ({ app }) => app.ar.status.getState().phase;
 
 function markSocket({ app, captureId, simulator }) {
-  return placePoint(app, captureId, createCameraSpace(app), { tool: "socket", point: simulator.toSession(SOCKET) });
+  return addToDraft(app, captureId, createCameraSpace(app), { tool: "socket", point: simulator.toSession(SOCKET) });
 }
 
 async function closedCaptureWithSocket() {

@@ -3,7 +3,7 @@ import { itemsOf, nextItemNumber, readingOfDraft } from "../../measuring/tools/i
 import { hasEnoughPoints, MARKER_CATEGORIES } from "../../measuring/tools/tools.js";
 import { inBackground } from "../../state/failures.js";
 import { useApp, useFormat, useRecord } from "../../state/hooks.js";
-import { finishDraft, placePoint, undoPoint } from "../../state/measure/drafts.js";
+import { finishDraft, addToDraft, undoPoint } from "../../state/measure/drafts.js";
 
 function hintFor(tool, draft, { t }) {
   if (!draft) return t(`measure.firstHints.${tool}`);
@@ -29,7 +29,7 @@ export function useMeasuring(captureId, space) {
   async function place(point) {
     setWaitingPoints((count) => count + 1);
     try {
-      await placePoint(app, captureId, space, { tool, point });
+      await addToDraft(app, captureId, space, { tool, point });
     } finally {
       setWaitingPoints((count) => count - 1);
     }

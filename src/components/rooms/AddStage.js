@@ -4,7 +4,7 @@ import { addOpening } from "../../measuring/rooms/corrections/correct.js";
 import { openingBetween } from "../../measuring/rooms/corrections/openings.js";
 import { itemsOf } from "../../measuring/tools/items.js";
 import { useApp, useFormat } from "../../state/hooks.js";
-import { placePoint } from "../../state/measure/drafts.js";
+import { addToDraft } from "../../state/measure/drafts.js";
 import { deleteItem } from "../../state/measure/items.js";
 import ItemLegend from "../measure/ItemLegend.js";
 import { toolChoices } from "../measure/toolLooks.js";
@@ -36,7 +36,7 @@ export default function AddStage({ review: { captureId, room, space, correct, se
 
   const picking = usePicking((worldPoint) => {
     const sighting = space.sight(worldPoint);
-    if (MARKERS.includes(tool)) return placePoint(app, captureId, space, { tool, point: sighting.point });
+    if (MARKERS.includes(tool)) return addToDraft(app, captureId, space, { tool, point: sighting.point });
     return firstCorner ? finishOpening([firstCorner, sighting]) : setFirstCorner(sighting);
   });
 

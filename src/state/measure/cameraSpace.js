@@ -38,7 +38,7 @@ export function createCameraSpace({ ar }) {
     restsOnPatch: () => false,
 
     /** Writes a JPEG of the view and gives its `{ width, height, viewProjection }`, or null if there is none to take. */
-    async takePicture(file) {
+    async writePicture(file) {
       return canMeasure(ar.status.getState()) ? ar.snapshot(file.uri).catch(() => null) : null;
     },
   };

@@ -80,7 +80,7 @@ async function editDraft(app, captureId, space, edit) {
 }
 
 /** Adds a point to the draft, or starts one with `tool`. A draft that has all its points is finished. */
-export function placePoint(app, captureId, space, { tool, point }) {
+export function addToDraft(app, captureId, space, { tool, point }) {
   return editDraft(app, captureId, space, async (change, record) => {
     if (isDoubleTap(record, tool, point)) return;
     const saved = record.capture.draft;

@@ -15,10 +15,10 @@ export function createFramedSpace(app, toWorld) {
     locate: (items) => items,
     restsOnPatch: () => false,
 
-    async takePicture(file) {
+    async writePicture(file) {
       // As it lies when the picture is taken, not when it has been written.
       const transform = toWorld();
-      const view = transform && (await camera.takePicture(file));
+      const view = transform && (await camera.writePicture(file));
       return view && { ...view, viewProjection: multiply(view.viewProjection, transform) };
     },
   };

@@ -16,7 +16,7 @@ export function createModelSpace({ services }, scan, snapshot) {
     floorBelow: async (point) => runJob(floorBelow(point, await runJob(surfaceOf(scan)))),
     restsOnPatch: (points) => runJob(restsOnPatch(scan, points)),
 
-    async takePicture(file) {
+    async writePicture(file) {
       const picture = await snapshot();
       if (!picture) return null;
       const { bytes, ...view } = picture;

@@ -17,7 +17,7 @@ function keepSnapshot(app, captureId, file, snapshot) {
 export function takeSnapshot(app, captureId, space) {
   return app.store.withScratchFiles(1, async (file) => {
     const items = await space.locate(itemsOf(await readRecord(app, captureId)));
-    const view = await space.takePicture(file);
+    const view = await space.writePicture(file);
     if (!view) return;
     const pointsById = pointsInViewById(view, itemsShownWith(view.scale, items));
     await keepSnapshot(app, captureId, file, { ...view, pointsById });

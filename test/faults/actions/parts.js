@@ -1,6 +1,6 @@
 import { IDENTITY } from "../../../src/geometry/transform.js";
 import { createCameraSpace } from "../../../src/state/measure/cameraSpace.js";
-import { placePoint } from "../../../src/state/measure/drafts.js";
+import { addToDraft } from "../../../src/state/measure/drafts.js";
 
 export const PEGS = [
   [-1.8, 0, -1],
@@ -17,11 +17,11 @@ export const call =
     action(app, captureId, ...restOf(record(), arranged));
 
 // A finished item's picture is an action of its own.
-export const blindSpace = ({ app }) => ({ ...createCameraSpace(app), takePicture: () => null });
+export const blindSpace = ({ app }) => ({ ...createCameraSpace(app), writePicture: () => null });
 
 export const draftOf = (tool) => async (context) => {
   const space = blindSpace(context);
-  for (const point of PEGS) await placePoint(context.app, context.captureId, space, { tool, point });
+  for (const point of PEGS) await addToDraft(context.app, context.captureId, space, { tool, point });
   return space;
 };
 

@@ -3,7 +3,7 @@ import { changeCapture, createCapture, deleteCapture, settleCapture } from "../.
 import { shareCapture, shareProjectReport, shareScreenshot } from "../../../src/state/exporting/sharing.js";
 import { deleteEstimate, newEstimate, saveEstimate } from "../../../src/state/materials/estimates.js";
 import { createCameraSpace } from "../../../src/state/measure/cameraSpace.js";
-import { finishDraft, placePoint, undoPoint } from "../../../src/state/measure/drafts.js";
+import { finishDraft, addToDraft, undoPoint } from "../../../src/state/measure/drafts.js";
 import { deleteItem, labelItem } from "../../../src/state/measure/items.js";
 import { takeSnapshot } from "../../../src/state/measure/snapshots.js";
 import { changeProject, createProject, deleteProject } from "../../../src/state/projects.js";
@@ -39,11 +39,11 @@ export const PROJECT_ACTIONS = on(FINISHED.measure, {
 export const MEASURING_ACTIONS = inCamera(FINISHED.measure, {
   "placing a point": {
     arrange: blindSpace,
-    act: call(placePoint, (_, space) => [space, { tool: "distance", point: PEGS[0] }]),
+    act: call(addToDraft, (_, space) => [space, { tool: "distance", point: PEGS[0] }]),
   },
   "placing a marker": {
     arrange: blindSpace,
-    act: call(placePoint, (_, space) => [space, { tool: "socket", point: PEGS[0] }]),
+    act: call(addToDraft, (_, space) => [space, { tool: "socket", point: PEGS[0] }]),
   },
   "finishing a measurement": { arrange: draftOf("distance"), act: call(finishDraft, (_, space) => [space]) },
   "undoing a point": { arrange: blindSpace, act: call(undoPoint, (_, space) => [space]), repeats: true },

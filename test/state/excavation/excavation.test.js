@@ -46,7 +46,7 @@ async function digSlab(scanOptions) {
   return { app, services, stakeout, layoutId, captureId, change, share, record, row: () => excavationOf(record()) };
 }
 
-function takePicture({ app, captureId }) {
+function writePicture({ app, captureId }) {
   const picture = { bytes: Uint8Array.of(1), width: 4, height: 3, viewProjection: Array(16).fill(0) };
   return takeSnapshot(
     app,
@@ -109,7 +109,7 @@ test("of changes in quick succession, the last gives the figures", async () => {
 
 test("a picture of the dig goes when its depth changes", async () => {
   const dig = await digSlab();
-  await takePicture(dig);
+  await writePicture(dig);
 
   await dig.change({ depthM: 2 });
 
@@ -118,7 +118,7 @@ test("a picture of the dig goes when its depth changes", async () => {
 
 test("a picture of the dig stays when only the truck changes", async () => {
   const dig = await digSlab();
-  await takePicture(dig);
+  await writePicture(dig);
 
   await dig.change({ truckCapacityM3: 7 });
 

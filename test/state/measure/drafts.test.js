@@ -1,5 +1,5 @@
 import { createCameraSpace } from "../../../src/state/measure/cameraSpace.js";
-import { finishDraft, placePoint, undoPoint } from "../../../src/state/measure/drafts.js";
+import { finishDraft, addToDraft, undoPoint } from "../../../src/state/measure/drafts.js";
 import { appWithCapture, launchApp, openCamera, tick } from "../../support/testApp.js";
 
 async function startMeasuring() {
@@ -10,7 +10,7 @@ async function startMeasuring() {
   return {
     ...context,
     async place(tool, ...points) {
-      for (const point of points) await placePoint(app, captureId, space, { tool, point: simulator.toSession(point) });
+      for (const point of points) await addToDraft(app, captureId, space, { tool, point: simulator.toSession(point) });
     },
     finish: () => finishDraft(app, captureId, space),
     undo: () => undoPoint(app, captureId, space),

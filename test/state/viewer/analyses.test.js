@@ -4,7 +4,7 @@ import { fromPlan } from "../../../src/geometry/vector2.js";
 import { createFormat } from "../../../src/i18n/format.js";
 import { selectObject } from "../../../src/measuring/terrain/removeObject.js";
 import { shareCapture } from "../../../src/state/exporting/sharing.js";
-import { placePoint } from "../../../src/state/measure/drafts.js";
+import { addToDraft } from "../../../src/state/measure/drafts.js";
 import { createModelSpace } from "../../../src/state/measure/modelSpace.js";
 import { addFlatness, finishVolume, loadMap } from "../../../src/state/viewer/analyses.js";
 import { removeObject, undoRemoval } from "../../../src/state/viewer/edits.js";
@@ -26,7 +26,7 @@ async function outlinePile() {
   const context = await openScan(PILE);
   const space = createModelSpace(context.app, PILE, () => null);
   for (const corner of rectangle(3, 3)) {
-    await placePoint(context.app, context.id, space, { tool: "volume", point: fromPlan(corner, 0) });
+    await addToDraft(context.app, context.id, space, { tool: "volume", point: fromPlan(corner, 0) });
   }
   const model = await context.model();
   return { ...context, finish: () => finishVolume(context.app, context.id, model, "fitted", runJob) };
