@@ -1,4 +1,5 @@
 import { max } from "d3-array";
+import { isMesh } from "../../geometry/mesh.js";
 import { samplesNear } from "../../geometry/samples/samples.js";
 import { between, facing, samplesThatAre } from "../../geometry/samples/slabs.js";
 import { peaksOf, spreadAlong } from "../../geometry/samples/spread.js";
@@ -69,7 +70,7 @@ export function* measureOpening(scan, standpoint) {
   const { wall, edges } = opening;
   const { leftM, rightM, bottomM, topM } = edges;
   const floorM = yield* stage(0.9, 0.9, floorBefore(surface, samples, opening, standpoint));
-  const { faceM, revealM } = yield* stage(0.95, 0.95, revealOf(surface, samples, opening));
+  const { faceM, revealM } = yield* stage(0.95, 0.95, revealOf(surface, samples, opening, isMesh(scan)));
   const cornerAt = (alongM, heightM) => moveAlong(moveAlong([0, heightM, 0], wall.out, faceM), wall.right, alongM);
   return {
     kind: kindOf(edges, floorM),

@@ -40,7 +40,7 @@ function* endOfReveal(surface, wall, reveal) {
   return hasEnd ? freeEndOf(depths, breakM) : null;
 }
 
-/** The sensor rounds as much off a reveal's far edge as off its near one, whose true place the wall's face gives. */
+/** A mesh rounds as much off a reveal's far edge as off its near one, whose true place the wall's face gives. */
 function* unroundedEnd(surface, { out }, reveal, faceM, endM) {
   const inwards = scale(out, -1);
   const upToEnd = between(inwards, -Infinity, endM + FACE_REACH_M);
@@ -76,7 +76,7 @@ function* alongJambs(surface, wall, samples, { leftM, rightM }, widthM) {
 }
 
 /** Gives `{ faceM, revealM }`: where the wall's face lies beside the opening, and the depth, or null if not seen. */
-export function* revealOf(surface, samples, { wall, edges }) {
+export function* revealOf(surface, samples, { wall, edges }, isMesh) {
   const inwards = scale(wall.out, -1);
   const atItsHeight = between(UP, edges.bottomM, edges.topM);
   const behindFace = between(wall.out, wall.faceM - DEEPEST_REVEAL_M, wall.faceM);
@@ -107,5 +107,6 @@ export function* revealOf(surface, samples, { wall, edges }) {
     otherM === null || Math.abs(otherM - endM) <= FACE_GAP_M || otherM - endM >= NARROWEST_LEAF_M;
   const isSure = faceM + endM >= THINNEST_WALL_M && endsM.every(bearsItOut);
   if (!isSure) return { faceM, revealM: null };
+  if (!isMesh) return { faceM, revealM: faceM + endM };
   return { faceM, revealM: faceM + (yield* unroundedEnd(surface, wall, reveals[endsM.indexOf(endM)], faceM, endM)) };
 }

@@ -1,4 +1,4 @@
-import { pairs } from "d3-array";
+import { cross, pairs } from "d3-array";
 import { pointsOfWalk } from "../../../dev/scenes/depthFrames.js";
 import { table } from "../../../dev/scenes/furniture.js";
 import { room, ROOM } from "../../../dev/scenes/room.js";
@@ -159,4 +159,11 @@ test("rounded edges do not shorten the reveal of a doorway that was seen from on
   );
 
   expect(measure([...FLOOR, ...FLOOR_BEYOND, ...piers]).revealM).toEqual(withinMm(15, 0.2));
+});
+
+test("dense points reach the far edge of an open doorway, so nothing is added to its reveal", async () => {
+  const poses = cross([0.2, 1.8], [0.3, 1.8], (x, y) => ({ at: [x, 1.3, 1.2], towards: [1, y, 0] }));
+  const points = await pointsOfWalk([...FLOOR, ...wallWith(DOORWAY)], poses);
+
+  expect(finishJob(measureOpening(points, STANDPOINT)).revealM).toEqual(withinMm(10, DOORWAY.revealM));
 });
