@@ -2,7 +2,7 @@
 import { cross, median } from "d3-array";
 import { cellCountOf } from "../../../geometry/heightGrid/heightGrid.js";
 import { mapInSteps } from "../../../utils/jobs.js";
-import { lineOfWall, wallLengthM } from "../room.js";
+import { distanceToWall, lineOfWall, wallLengthM } from "../room.js";
 import { PAST_WALL_M, ROUNDED_EDGE_M, WIDEST_DOOR_M } from "./buildingSizes.js";
 import { cellsAlong, isFloorAt, PLAN_CELL_M, shareAlong } from "./planView.js";
 import { isNarrow } from "./runs.js";
@@ -64,10 +64,12 @@ function doorwayAt(plan, barriers, end) {
   return isDoor || leadsToAnotherRoom(plan, barriers, end, widthM) ? gap : null;
 }
 
-/** A narrow face with no other in line is a reveal or a cupboard's side, and points across the room at no door. */
+/** Most narrow faces are reveals or cupboards' sides. A pier has another face in line, or an open door beside it. */
 function couldFlankDoor(face, faces) {
   const line = lineOfWall(face);
-  return face.kind !== "leaf" && (!isNarrow(face) || faces.some((other) => other !== face && liesOn(line, other)));
+  const showsDoorway = (other) =>
+    other.kind === "leaf" ? distanceToWall(other, face.start) < WIDEST_DOOR_M : other !== face && liesOn(line, other);
+  return face.kind !== "leaf" && (!isNarrow(face) || faces.some(showsDoorway));
 }
 
 /** A flag for each cell of the plan. */
