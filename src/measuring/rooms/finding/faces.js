@@ -114,7 +114,7 @@ function isBeam(plan, face, { standing }) {
 /** An open door stands a little askew to the walls, and is not seen to reach the ceiling. */
 function isLikeDoorLeaf(plan, face, { flat }) {
   const isDoorSized = (run) => wallLengthM(run) < WIDEST_LEAF_M && run.topM < HIGHEST_DOOR_M;
-  if (face.kind !== "wall" || !isDoorSized(face) || meetsCeiling(plan, face)) return false;
+  if (face.kind !== "wall" || !face.isWholePlane || !isDoorSized(face) || meetsCeiling(plan, face)) return false;
   const walls = flat.filter((other) => !isDoorSized(other));
   const isSquareToWall = (cosine) =>
     walls.some((wall) => areSquare(directionOfWall(wall), directionOfWall(face), cosine));

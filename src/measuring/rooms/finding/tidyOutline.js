@@ -1,17 +1,19 @@
 // Takes out the kinks, jogs and chamfers that are too small to be more than drift, trim or a rounded corner.
+import { toRadians } from "../../../geometry/angles.js";
 import { crossingOfLines, distanceToSegment } from "../../../geometry/lines.js";
 import { distance2, dot2 } from "../../../geometry/vector2.js";
 import { directionOfWall, lineOfWall, wallLengthM } from "../room.js";
-import { PARALLEL_COSINE } from "./stretches.js";
 
 const SHORTEST_WALL_M = 0.13;
 const SHORTEST_CHAMFER_M = 0.3;
+// A plane that straddles the rounded jamb of a shut door slants by up to this much.
+const SHARPEST_KINK_COSINE = Math.cos(toRadians(20));
 
 function straightened(sides) {
   const [first, last] = [sides[0], sides.at(-1)];
   const chord = [first.start, last.end];
   const isStraight =
-    dot2(directionOfWall(first), directionOfWall(last)) > PARALLEL_COSINE &&
+    dot2(directionOfWall(first), directionOfWall(last)) > SHARPEST_KINK_COSINE &&
     sides.every((side) => distanceToSegment(side.start, chord) < SHORTEST_WALL_M);
   return isStraight ? [{ start: first.start, end: last.end, faces: [...first.faces, ...last.faces] }] : null;
 }
