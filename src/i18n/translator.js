@@ -1,5 +1,5 @@
 import { I18n, useMakePlural as pluralizerFrom } from "i18n-js";
-import { ru as russianPlurals } from "make-plural/cardinals";
+import { ru as russianPlurals } from "make-plural";
 import * as en from "./en/index.js";
 import * as ru from "./ru/index.js";
 import * as sv from "./sv/index.js";
