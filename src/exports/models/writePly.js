@@ -7,6 +7,7 @@ const ROWS_PER_CHUNK = 10_000;
 const BYTES_PER_COPY = 1_000_000;
 // A count in one byte, and three indices of four.
 const TRIANGLE_LIST_BYTES = 13;
+const POINT_BYTES = 6 * Float32Array.BYTES_PER_ELEMENT;
 
 const floats = (...names) => names.map((name) => `property float ${name}`);
 
@@ -55,21 +56,30 @@ function* writeMesh(mesh) {
   return file;
 }
 
+/** Fills `rows` with the points `start…end`, each followed by its normal, and gives the part that it filled. */
 function interleave({ positions, normals }, rows, start, end) {
-  for (let point = start; point < end; point++) {
-    for (let axis = 0; axis < 3; axis++) {
-      rows[6 * point + axis] = positions[3 * point + axis];
-      rows[6 * point + 3 + axis] = normals[3 * point + axis];
-    }
+  let to = 0;
+  for (let from = 3 * start; from < 3 * end; from += 3, to += 6) {
+    rows[to] = positions[from];
+    rows[to + 1] = positions[from + 1];
+    rows[to + 2] = positions[from + 2];
+    rows[to + 3] = normals[from];
+    rows[to + 4] = normals[from + 1];
+    rows[to + 5] = normals[from + 2];
   }
+  return rows.subarray(0, to);
 }
 
 function* writePoints(points) {
   const count = vertexCountOf(points);
-  const rows = new Float32Array(6 * count);
-  yield* inChunks(count, ROWS_PER_CHUNK, (start, end) => interleave(points, rows, start, end));
   const header = headerOf(points, [`element vertex ${count}`, ...floats("x", "y", "z", "nx", "ny", "nz")]);
-  return yield* startFile(header, rows, 0);
+  const file = new Uint8Array(header.length + POINT_BYTES * count);
+  file.set(header);
+  const rows = new Float32Array(6 * ROWS_PER_CHUNK);
+  yield* inChunks(count, ROWS_PER_CHUNK, (start, end) =>
+    file.set(bytesOf(interleave(points, rows, start, end)), header.length + POINT_BYTES * start),
+  );
+  return file;
 }
 
 /** A job that gives the bytes of a mesh or of dense points as a binary PLY. */
