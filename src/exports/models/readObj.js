@@ -33,10 +33,10 @@ function readDecimals(bytes, at, count, list) {
     const start = at;
     let digits = 0;
     let digit;
-    for (; (digit = bytes[at] - zero) >= 0 && digit <= 9; at++) digits = digits * 10 + digit;
+    for (; (digit = bytes[at] - zero) >= 0 && digit <= 9; at++) digits = digit + digits * 10;
     if (bytes[at] === DOT) {
       while ((digit = bytes[++at] - zero) >= 0 && digit <= 9) {
-        digits = digits * 10 + digit;
+        digits = digit + digits * 10;
         divisor *= 10;
       }
     }
@@ -63,9 +63,9 @@ function readFace(bytes, at, corners) {
   while (byte > space) {
     let point = 0;
     let place = 0;
-    for (; byte >= zero; byte = bytes[++at]) point = point * 10 + byte - zero;
+    for (; byte >= zero; byte = bytes[++at]) point = byte + point * 10 - zero;
     if (byte !== SLASH) throw damaged();
-    for (byte = bytes[++at]; byte >= zero; byte = bytes[++at]) place = place * 10 + byte - zero;
+    for (byte = bytes[++at]; byte >= zero; byte = bytes[++at]) place = byte + place * 10 - zero;
     while (byte > space) byte = bytes[++at];
     while (byte === space) byte = bytes[++at];
 
@@ -73,8 +73,9 @@ function readFace(bytes, at, corners) {
       numbers.copyWithin(end, first, first + 2).copyWithin(end + 2, end - 2, end);
       end += 4;
     }
-    numbers[end++] = point - 1;
-    numbers[end++] = place - 1;
+    numbers[end] = point - 1;
+    numbers[end + 1] = place - 1;
+    end += 2;
   }
   if (end - first < 6) throw damaged();
   corners.length = end;
@@ -106,14 +107,26 @@ function* readLists(bytes) {
   return { points: numbersOf(lists.points), places: numbersOf(lists.places), corners: numbersOf(lists.corners) };
 }
 
+function copyRows(numbers, width, rows, picked, start, end) {
+  for (let at = start, to = width * start; at < end; at++) {
+    const from = width * rows[at];
+    for (let column = 0; column < width; column++) picked[to++] = numbers[from + column];
+  }
+}
+
 function* pickRows(numbers, width, rows) {
   const picked = new Float32Array(width * rows.length);
-  yield* inChunks(rows.length, CORNERS_PER_CHUNK, (start, end) => {
-    for (let at = start; at < end; at++) {
-      for (let column = 0; column < width; column++) picked[width * at + column] = numbers[width * rows[at] + column];
-    }
-  });
+  yield* inChunks(rows.length, CORNERS_PER_CHUNK, (start, end) => copyRows(numbers, width, rows, picked, start, end));
   return picked;
+}
+
+/** Most corners repeat the first place of their point. Only the others need `vertexOf`. */
+function numberCorners(corners, faces, { firstPlaceOf, firstVertexOf, vertexOf }, start, end) {
+  for (let corner = start, at = 2 * start; corner < end; corner++, at += 2) {
+    const point = corners[at];
+    const place = corners[at + 1];
+    faces[corner] = firstPlaceOf[point] === place ? firstVertexOf[point] : vertexOf(point, place);
+  }
 }
 
 /** A point on a seam of the picture has several places in it, and becomes a vertex for each. */
@@ -126,30 +139,23 @@ function* meshOfLists({ points, places, corners }) {
   const seamVertices = new Map();
   let vertexCount = 0;
 
-  function addVertex(point, place) {
+  function vertexOf(point, place) {
+    if (point >= pointCount || place >= placeCount) throw damaged();
+    if (firstPlaceOf[point] < 0) {
+      firstPlaceOf[point] = place;
+      firstVertexOf[point] = vertexCount;
+    } else {
+      const key = point * placeCount + place;
+      if (seamVertices.has(key)) return seamVertices.get(key);
+      seamVertices.set(key, vertexCount);
+    }
     pointOfVertex[vertexCount] = point;
     placeOfVertex[vertexCount] = place;
     return vertexCount++;
   }
 
-  function seamVertex(point, place) {
-    const key = point * placeCount + place;
-    if (!seamVertices.has(key)) seamVertices.set(key, addVertex(point, place));
-    return seamVertices.get(key);
-  }
-
-  yield* inChunks(faces.length, CORNERS_PER_CHUNK, (start, end) => {
-    for (let corner = start; corner < end; corner++) {
-      const point = corners[2 * corner];
-      const place = corners[2 * corner + 1];
-      if (point >= pointCount || place >= placeCount) throw damaged();
-      if (firstPlaceOf[point] < 0) {
-        firstPlaceOf[point] = place;
-        firstVertexOf[point] = addVertex(point, place);
-      }
-      faces[corner] = firstPlaceOf[point] === place ? firstVertexOf[point] : seamVertex(point, place);
-    }
-  });
+  const vertices = { firstPlaceOf, firstVertexOf, vertexOf };
+  yield* inChunks(faces.length, CORNERS_PER_CHUNK, (start, end) => numberCorners(corners, faces, vertices, start, end));
   const positions = yield* pickRows(points, 3, pointOfVertex.subarray(0, vertexCount));
   return { positions, faces, uvs: yield* pickRows(places, 2, placeOfVertex.subarray(0, vertexCount)) };
 }
